@@ -1,0 +1,41 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from marvento.accounts.models import User
+from marvento.accounts.schemas import ProfileUpdate
+from marvento.errors import UnauthorizedError
+from marvento.i18n import DEFAULT_LOCALE, Locale
+
+
+async def upsert_user(
+    session: AsyncSession, email: str, locale: Locale | None, now: datetime
+) -> User:
+    """Return the user of `email`, created if new. A `locale` of None keeps the stored one."""
+    new_user = User(email=email, locale=locale or DEFAULT_LOCALE, created_at=now)
+    statement = (
+        insert(User)
+        .values(new_user.model_dump())
+        .on_conflict_do_update(
+            index_elements=[User.email], set_={"locale": locale or col(User.locale)}
+        )
+    )
+    return (await session.scalars(statement.returning(User))).one()
+
+
+async def lock_user(session: AsyncSession, user_id: UUID) -> None:
+    """Serialise this transaction with the user's other writes and with account deletion."""
+    statement = select(User.id).where(User.id == user_id).with_for_update(key_share=True)
+    if (await session.exec(statement)).first() is None:
+        raise UnauthorizedError(f"User id={user_id} was deleted.")
+
+
+async def update_profile(session: AsyncSession, user: User, changes: ProfileUpdate) -> None:
+    await lock_user(session, user.id)
+    user.display_name = changes.display_name or user.display_name
+    user.locale = changes.locale or user.locale
+    if "phone" in changes.model_fields_set:
+        user.phone = changes.phone or None

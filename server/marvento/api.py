@@ -1,0 +1,34 @@
+"""Every router. Routes are matched in order, so the most requested come first."""
+
+from fastapi import FastAPI
+from starlette.types import Lifespan
+
+from marvento import health
+from marvento.accounts.router import router as accounts_router
+from marvento.auth.router import router as auth_router
+from marvento.error_handlers import ErrorResponse
+
+ROUTERS = [
+    auth_router,
+    accounts_router,
+    health.router,
+]
+
+
+def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
+    """Build the routes alone, which is all that the OpenAPI export needs."""
+    api = FastAPI(
+        title="Marvento API",
+        version="1.0.0",
+        lifespan=lifespan,
+        docs_url=None,
+        redoc_url=None,
+        generate_unique_id_function=lambda route: route.name,
+        responses={
+            "4XX": {"model": ErrorResponse, "description": "The request was refused."},
+            "5XX": {"model": ErrorResponse, "description": "The server failed or is overloaded."},
+        },
+    )
+    for router in ROUTERS:
+        api.include_router(router)
+    return api

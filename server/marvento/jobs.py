@@ -1,0 +1,12 @@
+"""Every scheduled job."""
+
+from datetime import timedelta
+
+from marvento.auth.cleanup import delete_expired_auth_records
+from marvento.mail.outbox import deliver_outbox_mails
+from marvento.scheduler import Job
+
+JOBS: list[Job] = [
+    Job(deliver_outbox_mails, timedelta(seconds=2)),
+    Job(delete_expired_auth_records, timedelta(minutes=15)),
+]

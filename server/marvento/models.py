@@ -1,0 +1,9 @@
+"""Imports every table model, so that `metadata` is complete for Alembic."""
+
+import marvento.accounts.models
+import marvento.auth.models
+import marvento.mail.models
+import marvento.scheduler  # noqa: F401
+from marvento.tables import TableModel
+
+metadata = TableModel.metadata

@@ -1,0 +1,137 @@
+import pytest
+from fastapi.testclient import TestClient
+from sqlalchemy import create_engine, event, text
+from sqlmodel import Session
+
+from dev.databases import create_temporary_database
+from marvento.app import create_app
+from marvento.config import DatabaseSettings, Settings
+from marvento.database import create_sqlalchemy_url
+from marvento.migrations import migrate_database
+from marvento.models import metadata
+from marvento.services import ServerServices
+from tests.factories.accounts import create_auth_headers, create_user
+from tests.fake_clock import FakeClock
+from tests.fakes.mailer import FakeMailer
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    """A database built from the migrations, one per run and xdist worker."""
+    with create_temporary_database(DatabaseSettings().database_url, "marvento_test") as url:
+        migrate_database(url)
+        yield url
+
+
+@pytest.fixture(scope="session")
+def engine(database_url):
+    engine = create_engine(create_sqlalchemy_url(database_url), pool_pre_ping=True)
+    with engine.begin() as connection:
+        connection.execute(
+            text(f"ALTER DATABASE {engine.url.database} SET synchronous_commit = off")
+        )
+    engine.dispose()
+    yield engine
+    engine.dispose()
+
+
+@pytest.fixture
+def db(engine):
+    """A sync session on an empty database, to arrange rows and inspect results."""
+    with Session(engine) as session:
+        yield session
+    with engine.begin() as connection:
+        tables = reversed(metadata.sorted_tables)
+        connection.execute(text("; ".join(f'DELETE FROM "{table.name}"' for table in tables)))
+
+
+@pytest.fixture
+def clock():
+    return FakeClock()
+
+
+@pytest.fixture
+def settings(database_url):
+    return Settings(
+        database_url=database_url,
+        secret_key="test-secret-key-0123456789abcdefghij",
+        feed_token="test-feed-token",
+        jobs_enabled=False,
+    )
+
+
+@pytest.fixture
+def mailer():
+    return FakeMailer()
+
+
+@pytest.fixture
+def user(db):
+    return create_user(db)
+
+
+@pytest.fixture
+def auth_headers(db, settings, user):
+    return create_auth_headers(db, settings, user)
+
+
+@pytest.fixture
+def services(mailer, clock):
+    return ServerServices(
+        clock=clock,
+        mailer=mailer,
+    )
+
+
+@pytest.fixture
+def app(settings, services, db):
+    return create_app(settings, services)
+
+
+@pytest.fixture
+def context(app):
+    return app.state.context
+
+
+@pytest.fixture
+def client(app, context, db):
+    with TestClient(app) as client:
+
+        def invalidate_snapshots(_session):
+            client.portal.call(context.snapshots.invalidate)
+
+        # Factories write without notifying, so their commits outdate the snapshots here.
+        event.listen(db, "after_commit", invalidate_snapshots)
+        yield client
+        event.remove(db, "after_commit", invalidate_snapshots)
+
+
+@pytest.fixture
+def run_async(client):
+    """Run `await function(*args, **kwargs)` on the app's event loop, such as a job."""
+    return lambda function, *args, **kwargs: client.portal.call(lambda: function(*args, **kwargs))
+
+
+@pytest.fixture
+def call_service(run_async, context):
+    """Run `await function(session, *args, **kwargs)` in a transaction of its own."""
+
+    async def call_in_transaction(function, *args, **kwargs):
+        async with context.database.begin() as session:
+            return await function(session, *args, **kwargs)
+
+    return lambda function, *args, **kwargs: run_async(
+        call_in_transaction, function, *args, **kwargs
+    )
+
+
+@pytest.fixture
+def sql_statements(context):
+    """Every statement that the app executes; call `.clear()` before the part under test."""
+    statements = []
+
+    @event.listens_for(context.database.engine.sync_engine, "before_cursor_execute")
+    def record_statement(_connection, _cursor, statement, *_):
+        statements.append(statement)
+
+    return statements

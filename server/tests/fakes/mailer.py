@@ -1,0 +1,14 @@
+from marvento.mail.mailer import MailDeliveryError
+from marvento.mail.message import Mail
+
+
+class FakeMailer:
+    def __init__(self):
+        self.sent_mails: list[Mail] = []
+        self.is_available = True
+        self.rejected_recipients: set[str] = set()
+
+    async def send_mail(self, mail):
+        if not self.is_available or mail.recipient in self.rejected_recipients:
+            raise MailDeliveryError("SMTP delivery failed")
+        self.sent_mails.append(mail)
