@@ -1,0 +1,55 @@
+import asyncio
+from collections.abc import AsyncIterator, Coroutine
+from contextlib import AsyncExitStack, asynccontextmanager
+from typing import Any
+
+from fastapi import FastAPI
+
+from marvento.api import create_api
+from marvento.config import ProductionSettings, Settings
+from marvento.context import AppContext, create_context
+from marvento.error_handlers import register_error_handlers
+from marvento.jobs import JOBS
+from marvento.middleware import BodySizeLimitMiddleware, ResponseHeadersMiddleware
+from marvento.scheduler import create_scheduler
+from marvento.services import ServerServices, create_services
+
+
+def create_app(settings: Settings, services: ServerServices) -> FastAPI:
+    app = create_api(lifespan=run_lifespan)
+    app.state.context = create_context(settings, services)
+    register_error_handlers(app, services.clock)
+    app.add_middleware(BodySizeLimitMiddleware)
+    app.add_middleware(ResponseHeadersMiddleware, clock=services.clock)
+    return app
+
+
+def create_production_app() -> FastAPI:
+    """The factory that `marvento serve` runs in each worker."""
+    settings = ProductionSettings.model_validate({})
+    return create_app(settings, create_services(settings))
+
+
+@asynccontextmanager
+async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    context: AppContext = app.state.context
+    async with AsyncExitStack() as stack:
+        stack.push_async_callback(context.database.close)
+        listener = context.snapshots.listen_for_changes(context.settings.database_url)
+        await stack.enter_async_context(run_in_background(listener))
+        if context.settings.jobs_enabled:
+            scheduler = create_scheduler(JOBS, context)
+            scheduler.start()
+            stack.callback(scheduler.shutdown)
+        yield
+
+
+@asynccontextmanager
+async def run_in_background(coroutine: Coroutine[Any, Any, None]) -> AsyncIterator[None]:
+    """Run `coroutine` as a task that is cancelled on exit."""
+    task = asyncio.create_task(coroutine)
+    try:
+        yield
+    finally:
+        task.cancel()
+        await asyncio.wait([task])

@@ -1,0 +1,88 @@
+"""Gives every failure the same JSON body."""
+
+import logging
+from http import HTTPStatus
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from pydantic import BaseModel, Field
+from sqlalchemy.exc import OperationalError
+from starlette.exceptions import HTTPException
+
+from marvento.clock import Clock
+from marvento.errors import (
+    ApiError,
+    InternalError,
+    InvalidInputError,
+    PayloadTooLargeError,
+    ServiceUnavailableError,
+)
+
+logger = logging.getLogger(__name__)
+
+MAX_REPORTED_FIELD_ERRORS = 20
+
+
+class ErrorResponse(BaseModel):
+    code: str = Field(description="Stable identifier; clients choose their text by it.")
+    message: str = Field(description="Technical English, for developers.")
+    field_errors: dict[str, str] | None = Field(
+        default=None,
+        serialization_alias="fieldErrors",
+        description="Error code by field path, such as `lines.0.qty`.",
+    )
+
+
+def create_error_response(error: ApiError) -> JSONResponse:
+    body = ErrorResponse(code=error.code, message=error.message, field_errors=error.field_errors)
+    response = JSONResponse(body.model_dump(by_alias=True, exclude_none=True), error.status_code)
+    if error.retry_after_seconds is not None:
+        response.headers["Retry-After"] = str(error.retry_after_seconds)
+    if error.status_code == HTTPStatus.UNAUTHORIZED:
+        response.headers["WWW-Authenticate"] = "Bearer"
+    return response
+
+
+def convert_validation_error(error: RequestValidationError) -> InvalidInputError:
+    details = {
+        # The first element of `loc` is "body", "query", "path" or "header".
+        ".".join(map(str, detail["loc"][1:] or detail["loc"])): detail
+        for detail in error.errors()[:MAX_REPORTED_FIELD_ERRORS]
+    }
+    return InvalidInputError(
+        "; ".join(f"{path}: {detail['msg']}" for path, detail in details.items()),
+        field_errors={path: detail["type"] for path, detail in details.items()},
+    )
+
+
+def register_error_handlers(app: FastAPI, clock: Clock) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
+        return create_error_response(error)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
+        return create_error_response(convert_validation_error(error))
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_exception(_: Request, error: HTTPException) -> JSONResponse:
+        is_too_large = error.status_code == PayloadTooLargeError.status_code
+        code = PayloadTooLargeError.code if is_too_large else HTTPStatus(error.status_code).name
+        body = {"code": code.lower(), "message": error.detail}
+        return JSONResponse(body, error.status_code, error.headers)
+
+    @app.exception_handler(OperationalError)
+    async def handle_database_error(_: Request, error: OperationalError) -> JSONResponse:
+        logger.error("Database operation failed: %s", error.orig)
+        return create_error_response(
+            ServiceUnavailableError("The database is unavailable.", retry_after_seconds=2)
+        )
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_: Request, error: Exception) -> JSONResponse:
+        # Starlette runs this handler outside the middleware that adds these headers.
+        response = create_error_response(InternalError("Unexpected server error."))
+        response.headers["X-Server-Time"] = clock.now().isoformat(timespec="milliseconds")
+        response.headers["Cache-Control"] = "no-store"
+        return response
