@@ -7,10 +7,12 @@ from marvento import health
 from marvento.accounts.router import router as accounts_router
 from marvento.auth.router import router as auth_router
 from marvento.error_handlers import ErrorResponse
+from marvento.resort_map.router import router as map_router
 
 ROUTERS = [
     auth_router,
     accounts_router,
+    map_router,
     health.router,
 ]
 

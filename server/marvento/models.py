@@ -3,6 +3,7 @@
 import marvento.accounts.models
 import marvento.auth.models
 import marvento.mail.models
+import marvento.resort_map.models
 import marvento.scheduler  # noqa: F401
 from marvento.tables import TableModel
 
