@@ -25,6 +25,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("name", name=op.f("pk_job_runs")),
     )
     op.create_table(
+        "map_documents",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("content", sa.JSON(), nullable=False),
+        sa.CheckConstraint("id = 1", name=op.f("ck_map_documents_single_row")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_map_documents")),
+    )
+    op.create_table(
         "rate_limit_counters",
         sa.Column("key_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("request_count", sa.Integer(), nullable=False),
@@ -86,5 +93,6 @@ def downgrade() -> None:
     op.drop_table("mail_outbox")
     op.drop_table("users")
     op.drop_table("rate_limit_counters")
+    op.drop_table("map_documents")
     op.drop_table("job_runs")
     op.drop_table("email_codes")
