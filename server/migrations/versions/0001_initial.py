@@ -3,6 +3,7 @@
 import sqlalchemy as sa
 import sqlmodel.sql.sqltypes
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -19,6 +20,47 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("purpose", "email", name=op.f("pk_email_codes")),
     )
     op.create_table(
+        "hotels",
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("name", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("tagline", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("description", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("stars", sa.Integer(), nullable=False),
+        sa.Column(
+            "amenities",
+            sa.ARRAY(
+                sa.Enum(
+                    "pool",
+                    "spa",
+                    "gym",
+                    "restaurant",
+                    "kids_club",
+                    "shuttle",
+                    "parking",
+                    "wifi",
+                    "beach",
+                    "water_slides",
+                    "pets",
+                    "accessible",
+                    name="amenity",
+                    native_enum=False,
+                    length=32,
+                )
+            ),
+            nullable=False,
+        ),
+        sa.Column("photo_ids", sa.ARRAY(sa.String()), nullable=False),
+        sa.Column("walk_minutes_to_gates", sa.Integer(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.CheckConstraint("stars BETWEEN 1 AND 5", name=op.f("ck_hotels_stars_range")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_hotels")),
+    )
+    op.create_table(
         "job_runs",
         sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("interval_start", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
@@ -30,6 +72,37 @@ def upgrade() -> None:
         sa.Column("content", sa.JSON(), nullable=False),
         sa.CheckConstraint("id = 1", name=op.f("ck_map_documents_single_row")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_map_documents")),
+    )
+    op.create_table(
+        "parks",
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("name", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("theme", "motor", "water", name="parkkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("description", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("photo_ids", sa.ARRAY(sa.String()), nullable=False),
+        sa.Column("open_time", sa.Time(), nullable=False),
+        sa.Column("close_time", sa.Time(), nullable=False),
+        sa.Column("center_lat", sa.Float(), nullable=False),
+        sa.Column("center_lng", sa.Float(), nullable=False),
+        sa.Column("entrance_lat", sa.Float(), nullable=False),
+        sa.Column("entrance_lng", sa.Float(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_parks")),
+    )
+    op.create_table(
+        "photos",
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.Column("thumbnail", sa.LargeBinary(), nullable=False),
+        sa.Column("dominant_color", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
     )
     op.create_table(
         "rate_limit_counters",
@@ -70,6 +143,75 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_mail_outbox_user_id"), "mail_outbox", ["user_id"], unique=False)
     op.create_table(
+        "notices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("park_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("text", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["park_id"], ["parks.id"], name=op.f("fk_notices_park_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notices")),
+    )
+    op.create_table(
+        "park_days",
+        sa.Column("park_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("open_time", sa.Time(), nullable=False),
+        sa.Column("close_time", sa.Time(), nullable=False),
+        sa.ForeignKeyConstraint(["park_id"], ["parks.id"], name=op.f("fk_park_days_park_id")),
+        sa.PrimaryKeyConstraint("park_id", "date", name=op.f("pk_park_days")),
+    )
+    op.create_index(op.f("ix_park_days_date"), "park_days", ["date"], unique=False)
+    op.create_table(
+        "promotions",
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("title", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("body", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("photo_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("valid_from", sa.Date(), nullable=False),
+        sa.Column("valid_to", sa.Date(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "ticket",
+                "hotel",
+                "restaurant",
+                "none",
+                name="promotiontargettype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.CheckConstraint("valid_from <= valid_to", name=op.f("ck_promotions_date_order")),
+        sa.ForeignKeyConstraint(["photo_id"], ["photos.id"], name=op.f("fk_promotions_photo_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_promotions")),
+    )
+    op.create_table(
+        "room_types",
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("hotel_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("name", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("description", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("photo_ids", sa.ARRAY(sa.String()), nullable=False),
+        sa.Column("max_adults", sa.Integer(), nullable=False),
+        sa.Column("max_children", sa.Integer(), nullable=False),
+        sa.Column("max_guests", sa.Integer(), nullable=False),
+        sa.Column("size_square_metres", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["hotel_id"], ["hotels.id"], name=op.f("fk_room_types_hotel_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_room_types")),
+    )
+    op.create_index(op.f("ix_room_types_hotel_id"), "room_types", ["hotel_id"], unique=False)
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -83,16 +225,292 @@ def upgrade() -> None:
         op.f("ix_user_sessions_expires_at"), "user_sessions", ["expires_at"], unique=False
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "zones",
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("park_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("name", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(["park_id"], ["parks.id"], name=op.f("fk_zones_park_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_zones")),
+    )
+    op.create_table(
+        "pois",
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "attraction",
+                "show",
+                "restaurant",
+                "shop",
+                "service",
+                name="poitype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("park_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("zone_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("hotel_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("name", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("description", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("photo_ids", sa.ARRAY(sa.String()), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("open_time", sa.Time(), nullable=True),
+        sa.Column("close_time", sa.Time(), nullable=True),
+        sa.Column("is_headline", sa.Boolean(), nullable=False),
+        sa.Column("is_step_free", sa.Boolean(), nullable=False),
+        sa.Column("is_indoor", sa.Boolean(), nullable=False),
+        sa.Column("is_good_with_children", sa.Boolean(), nullable=False),
+        sa.Column("has_feed", sa.Boolean(), nullable=False),
+        sa.Column(
+            "intensity",
+            sa.Enum(
+                "thrill",
+                "moderate",
+                "gentle",
+                "children",
+                name="intensity",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("min_height_cm", sa.Integer(), nullable=True),
+        sa.Column("min_height_alone_cm", sa.Integer(), nullable=True),
+        sa.Column("max_height_cm", sa.Integer(), nullable=True),
+        sa.Column("duration_minutes", sa.Integer(), nullable=True),
+        sa.Column("typical_wait_minutes", sa.Integer(), nullable=True),
+        sa.Column(
+            "show_category",
+            sa.Enum(
+                "acrobatics",
+                "adventure",
+                "dance",
+                "parade",
+                "musical",
+                name="showcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("show_times", sa.ARRAY(sa.Time()), nullable=False),
+        sa.Column(
+            "shop_category",
+            sa.Enum(
+                "sweets",
+                "games",
+                "photo",
+                "souvenirs",
+                "fashion",
+                "other",
+                name="shopcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "cuisine",
+            sa.Enum(
+                "mediterranean",
+                "catalan",
+                "seafood",
+                "grill",
+                "italian",
+                "mexican",
+                "asian",
+                "burgers",
+                "cafe",
+                "desserts",
+                name="cuisine",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "service_type",
+            sa.Enum(
+                "table",
+                "buffet",
+                "counter",
+                "kiosk",
+                name="servicetype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "dietary_options",
+            sa.ARRAY(
+                sa.Enum(
+                    "vegetarian",
+                    "vegan",
+                    "gluten_free",
+                    "halal",
+                    name="dietaryoption",
+                    native_enum=False,
+                    length=32,
+                )
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "service_kind",
+            sa.Enum(
+                "toilets",
+                "first_aid",
+                "lockers",
+                "baby_care",
+                "information",
+                "lost_children",
+                "atm",
+                "water_fountain",
+                "rental",
+                "changing_rooms",
+                "parking",
+                "entrance",
+                name="servicekind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.CheckConstraint(
+            "(open_time IS NULL) = (close_time IS NULL)", name=op.f("ck_pois_complete_hours")
+        ),
+        sa.CheckConstraint(
+            "park_id IS NULL OR hotel_id IS NULL", name=op.f("ck_pois_park_or_hotel")
+        ),
+        sa.ForeignKeyConstraint(["hotel_id"], ["hotels.id"], name=op.f("fk_pois_hotel_id")),
+        sa.ForeignKeyConstraint(["park_id"], ["parks.id"], name=op.f("fk_pois_park_id")),
+        sa.ForeignKeyConstraint(["zone_id"], ["zones.id"], name=op.f("fk_pois_zone_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pois")),
+    )
+    op.create_table(
+        "cancelled_performances",
+        sa.Column("poi_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("starts_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["poi_id"], ["pois.id"], name=op.f("fk_cancelled_performances_poi_id")
+        ),
+        sa.PrimaryKeyConstraint("poi_id", "starts_at", name=op.f("pk_cancelled_performances")),
+    )
+    op.create_table(
+        "menus",
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("sections", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(["id"], ["pois.id"], name=op.f("fk_menus_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_menus")),
+    )
+    op.create_table(
+        "poi_overrides",
+        sa.Column("poi_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "closed",
+                "temp_closed",
+                "weather_closed",
+                name="poistatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("wait_minutes", sa.Integer(), nullable=True),
+        sa.Column("confirmed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.CheckConstraint("wait_minutes >= 0", name=op.f("ck_poi_overrides_wait_not_negative")),
+        sa.ForeignKeyConstraint(["poi_id"], ["pois.id"], name=op.f("fk_poi_overrides_poi_id")),
+        sa.PrimaryKeyConstraint("poi_id", name=op.f("pk_poi_overrides")),
+    )
+    op.create_table(
+        "poi_readings",
+        sa.Column("poi_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "closed",
+                "temp_closed",
+                "weather_closed",
+                name="poistatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("wait_minutes", sa.Integer(), nullable=True),
+        sa.Column("confirmed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.CheckConstraint("wait_minutes >= 0", name=op.f("ck_poi_readings_wait_not_negative")),
+        sa.ForeignKeyConstraint(["poi_id"], ["pois.id"], name=op.f("fk_poi_readings_poi_id")),
+        sa.PrimaryKeyConstraint("poi_id", name=op.f("pk_poi_readings")),
+    )
+    op.create_table(
+        "resorts",
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("phone", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("address", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("lost_child_poi_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("first_aid_poi_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["first_aid_poi_id"], ["pois.id"], name=op.f("fk_resorts_first_aid_poi_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["lost_child_poi_id"], ["pois.id"], name=op.f("fk_resorts_lost_child_poi_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_resorts")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("resorts")
+    op.drop_table("poi_readings")
+    op.drop_table("poi_overrides")
+    op.drop_table("menus")
+    op.drop_table("cancelled_performances")
+    op.drop_table("pois")
+    op.drop_table("zones")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_index(op.f("ix_user_sessions_expires_at"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_index(op.f("ix_room_types_hotel_id"), table_name="room_types")
+    op.drop_table("room_types")
+    op.drop_table("promotions")
+    op.drop_index(op.f("ix_park_days_date"), table_name="park_days")
+    op.drop_table("park_days")
+    op.drop_table("notices")
     op.drop_index(op.f("ix_mail_outbox_user_id"), table_name="mail_outbox")
     op.drop_table("mail_outbox")
     op.drop_table("users")
     op.drop_table("rate_limit_counters")
+    op.drop_table("photos")
+    op.drop_table("parks")
     op.drop_table("map_documents")
     op.drop_table("job_runs")
+    op.drop_table("hotels")
     op.drop_table("email_codes")
