@@ -6,10 +6,14 @@ from starlette.types import Lifespan
 from marvento import health
 from marvento.accounts.router import router as accounts_router
 from marvento.auth.router import router as auth_router
+from marvento.catalogue.router import router as catalogue_router
 from marvento.error_handlers import ErrorResponse
+from marvento.poi_live.router import router as poi_live_router
 from marvento.resort_map.router import router as map_router
 
 ROUTERS = [
+    poi_live_router,
+    catalogue_router,
     auth_router,
     accounts_router,
     map_router,

@@ -37,6 +37,7 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
         stack.push_async_callback(context.database.close)
         listener = context.snapshots.listen_for_changes(context.settings.database_url)
         await stack.enter_async_context(run_in_background(listener))
+        await stack.enter_async_context(run_in_background(context.broadcaster.run()))
         if context.settings.jobs_enabled:
             scheduler = create_scheduler(JOBS, context)
             scheduler.start()

@@ -2,6 +2,7 @@ from dataclasses import dataclass
 
 from marvento.config import Settings
 from marvento.database import Database
+from marvento.poi_live.broadcaster import LiveBroadcaster
 from marvento.services import ServerServices
 from marvento.snapshots import SnapshotCache
 
@@ -14,8 +15,11 @@ class AppContext:
     services: ServerServices
     database: Database
     snapshots: SnapshotCache
+    broadcaster: LiveBroadcaster
 
 
 def create_context(settings: Settings, services: ServerServices) -> AppContext:
     database = Database(settings)
-    return AppContext(settings, services, database, SnapshotCache(database, services.clock))
+    snapshots = SnapshotCache(database, services.clock)
+    broadcaster = LiveBroadcaster(snapshots, services.clock)
+    return AppContext(settings, services, database, snapshots, broadcaster)

@@ -1,6 +1,7 @@
 """The connection pool, transactions and change notifications."""
 
 import asyncio
+import secrets
 from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager
 
@@ -16,6 +17,7 @@ CHANGE_CHANNEL = "marvento_changes"
 CONNECT_TIMEOUT_SECONDS = 5
 LOCK_TIMEOUT_MILLISECONDS = 10_000
 CHANGED_TOPICS_KEY = "changed_topics"
+INSTANCE_ID_KEY = "instance_id"
 
 
 def create_sqlalchemy_url(database_url: str) -> URL:
@@ -37,6 +39,8 @@ class Database:
         )
         # Called with each topic that this process changed, so it reads its own writes at once.
         self.change_callbacks: list[Callable[[str], None]] = []
+        # Sent with each notification, so that this process can skip its own.
+        self.instance_id = secrets.token_hex(8)
         self._semaphore = asyncio.Semaphore(settings.database_pool_size)
         self._queue_timeout_seconds = settings.database_queue_timeout_seconds
 
@@ -46,14 +50,16 @@ class Database:
 
         Do not nest calls in a request: under load, every connection would wait for a second one.
         """
+        changed_topics: set[str] = set()
+        info = {CHANGED_TOPICS_KEY: changed_topics, INSTANCE_ID_KEY: self.instance_id}
         await self._acquire_semaphore()
         try:
-            async with AsyncSession(self.engine, expire_on_commit=False) as session:
+            async with AsyncSession(self.engine, expire_on_commit=False, info=info) as session:
                 yield session
                 await session.commit()
         finally:
             self._semaphore.release()
-        for topic in session.info.get(CHANGED_TOPICS_KEY, ()):
+        for topic in changed_topics:
             for callback in self.change_callbacks:
                 callback(topic)
 
@@ -73,6 +79,6 @@ class Database:
 
 async def notify_change(session: AsyncSession, topic: str) -> None:
     """Make every worker rebuild the snapshots of `topic` once this transaction commits."""
-    changed_topics = session.info.setdefault(CHANGED_TOPICS_KEY, set())
-    changed_topics.add(topic)
-    await session.exec(select(func.pg_notify(CHANGE_CHANNEL, topic)))
+    session.info[CHANGED_TOPICS_KEY].add(topic)
+    payload = f"{topic} {session.info[INSTANCE_ID_KEY]}"
+    await session.exec(select(func.pg_notify(CHANGE_CHANNEL, payload)))

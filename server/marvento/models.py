@@ -2,7 +2,9 @@
 
 import marvento.accounts.models
 import marvento.auth.models
+import marvento.catalogue.models
 import marvento.mail.models
+import marvento.poi_live.models
 import marvento.resort_map.models
 import marvento.scheduler  # noqa: F401
 from marvento.tables import TableModel

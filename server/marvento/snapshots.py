@@ -71,7 +71,7 @@ def create_snapshot(value: ValueT) -> Snapshot[ValueT]:
 
 class SnapshotCache:
     def __init__(self, database: Database, clock: Clock) -> None:
-        self.invalidation_callbacks: list[Callable[[], None]] = []
+        self.invalidation_callbacks: list[Callable[[str | None], None]] = []
         self._database = database
         self._clock = clock
         self._entries: dict[tuple[SnapshotSource[Any, Any], Hashable], CacheEntry] = {}
@@ -106,7 +106,7 @@ class SnapshotCache:
             if topic is None or topic in source.topics:
                 entry.generation += 1
         for callback in self.invalidation_callbacks:
-            callback()
+            callback(topic)
 
     async def listen_for_changes(self, database_url: str) -> None:
         """Invalidate on notifications from other processes, reconnecting until cancelled."""
@@ -126,7 +126,9 @@ class SnapshotCache:
             self.invalidate()
             while True:
                 async for notification in connection.notifies(timeout=LISTENER_PING_SECONDS):
-                    self.invalidate(notification.payload)
+                    topic, _, sender_id = notification.payload.partition(" ")
+                    if sender_id != self._database.instance_id:
+                        self.invalidate(topic)
                 await connection.execute("SELECT 1")
 
     def _add_entry(self, source: SnapshotSource[KeyT, Any], key: KeyT) -> CacheEntry:

@@ -1,0 +1,3 @@
+from marvento.cli import app
+
+app(prog_name="marvento")

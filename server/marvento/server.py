@@ -1,0 +1,12 @@
+"""Uvicorn options shared by production, development and benchmarks."""
+
+from typing import Any
+
+# Clients only listen to the WebSocket. Per-message deflate doubles each connection's memory.
+UVICORN_OPTIONS: dict[str, Any] = {
+    "ws_max_size": 1024,
+    "ws_per_message_deflate": False,
+    "server_header": False,
+    "access_log": False,
+    "timeout_graceful_shutdown": 5,
+}
