@@ -1,11 +1,32 @@
 import { baseApi as api } from './base-api';
-export const addTagTypes = ['auth', 'account', 'map', 'health'] as const;
+export const addTagTypes = ['poi-live', 'catalogue', 'auth', 'account', 'map', 'health'] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      listPoiLive: build.query<ListPoiLiveApiResponse, ListPoiLiveApiArg>({
+        query: () => ({ url: `/poi-live` }),
+        providesTags: ['poi-live'],
+      }),
+      updatePoiLive: build.mutation<UpdatePoiLiveApiResponse, UpdatePoiLiveApiArg>({
+        query: (queryArg) => ({
+          url: `/poi-live`,
+          method: 'PUT',
+          body: queryArg.batch,
+        }),
+        invalidatesTags: ['poi-live'],
+      }),
+      getCatalogue: build.query<GetCatalogueApiResponse, GetCatalogueApiArg>({
+        query: (queryArg) => ({
+          url: `/catalogue`,
+          params: {
+            locale: queryArg.locale,
+          },
+        }),
+        providesTags: ['catalogue'],
+      }),
       requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
         query: (queryArg) => ({
           url: `/auth/code`,
@@ -58,6 +79,20 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
+export type ListPoiLiveApiResponse = /** status 200 Successful Response */ PoiLive[];
+export type ListPoiLiveApiArg = void;
+export type UpdatePoiLiveApiResponse = /** status 200 Successful Response */ FeedResult;
+export type UpdatePoiLiveApiArg = {
+  batch: {
+    poiId: string;
+    status: PoiStatus;
+    waitMinutes?: number | null;
+  }[];
+};
+export type GetCatalogueApiResponse = /** status 200 Successful Response */ Catalogue;
+export type GetCatalogueApiArg = {
+  locale?: Locale;
+};
 export type RequestCodeApiResponse = unknown;
 export type RequestCodeApiArg = {
   codeRequest: CodeRequest;
@@ -83,6 +118,17 @@ export type GetMapApiResponse = /** status 200 Successful Response */ ResortMap;
 export type GetMapApiArg = void;
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
+export type PoiStatus = 'open' | 'closed' | 'temp_closed' | 'weather_closed';
+export type PoiLive = {
+  poiId: string;
+  status: PoiStatus;
+  /** Null unless open; an open ride may have none. */
+  waitMinutes: number | null;
+  /** The service day's remaining starts. */
+  nextShowTimes: string[];
+  /** When this state was last confirmed. */
+  updatedAt: string;
+};
 export type ErrorResponse = {
   /** Stable identifier; clients choose their text by it. */
   code: string;
@@ -93,7 +139,222 @@ export type ErrorResponse = {
     [key: string]: string;
   } | null;
 };
+export type RejectionCode = 'invalid_reading' | 'unknown_poi' | 'poi_has_no_feed';
+export type RejectedReading = {
+  /** The reading's position in the batch, from 0. */
+  index: number;
+  poiId: string | null;
+  code: RejectionCode;
+  message: string;
+};
+export type FeedResult = {
+  appliedCount: number;
+  rejected: RejectedReading[];
+};
 export type Locale = 'es' | 'en' | 'ca' | 'fr';
+export type Resort = {
+  name: string;
+  phone: string;
+  email: string;
+  address: string;
+  lostChildPoiId: string | null;
+  firstAidPoiId: string | null;
+};
+export type ParkKind = 'theme' | 'motor' | 'water';
+export type ParkHours = {
+  date: string;
+  openTime: string;
+  closeTime: string;
+};
+export type Park = {
+  id: string;
+  name: string;
+  kind: ParkKind;
+  description: string;
+  photos: string[];
+  /** The usual time; `hours` has each date's. */
+  openTime: string;
+  closeTime: string;
+  dateOpen: string[];
+  /** Open dates from the current service day on. */
+  hours: ParkHours[];
+  centerLat: number;
+  centerLng: number;
+  entranceLat: number;
+  entranceLng: number;
+};
+export type Zone = {
+  id: string;
+  parkId: string;
+  name: string;
+};
+export type PoiType = 'attraction' | 'show' | 'restaurant' | 'shop' | 'service';
+export type Intensity = 'thrill' | 'moderate' | 'gentle' | 'children';
+export type ShowCategory = 'acrobatics' | 'adventure' | 'dance' | 'parade' | 'musical';
+export type ShopCategory = 'sweets' | 'games' | 'photo' | 'souvenirs' | 'fashion' | 'other';
+export type Cuisine =
+  | 'mediterranean'
+  | 'catalan'
+  | 'seafood'
+  | 'grill'
+  | 'italian'
+  | 'mexican'
+  | 'asian'
+  | 'burgers'
+  | 'cafe'
+  | 'desserts';
+export type ServiceType = 'table' | 'buffet' | 'counter' | 'kiosk';
+export type DietaryOption = 'vegetarian' | 'vegan' | 'gluten_free' | 'halal';
+export type ServiceKind =
+  | 'toilets'
+  | 'first_aid'
+  | 'lockers'
+  | 'baby_care'
+  | 'information'
+  | 'lost_children'
+  | 'atm'
+  | 'water_fountain'
+  | 'rental'
+  | 'changing_rooms'
+  | 'parking'
+  | 'entrance';
+export type Poi = {
+  id: string;
+  parkId: string | null;
+  hotelId: string | null;
+  zoneId: string | null;
+  /** The name of the zone or hotel; empty outside both. */
+  zone: string;
+  type: PoiType;
+  name: string;
+  description: string;
+  lat: number;
+  lng: number;
+  photos: string[];
+  /** Null follows the park, or is always open. */
+  openTime: string | null;
+  closeTime: string | null;
+  isHeadline: boolean;
+  isStepFree: boolean;
+  isIndoor: boolean;
+  isGoodWithChildren: boolean;
+  hasFeed: boolean;
+  intensity: Intensity | null;
+  /** The lowest permitted height, with an adult. */
+  minHeightCm: number | null;
+  minHeightAloneCm: number | null;
+  maxHeightCm: number | null;
+  durationMinutes: number | null;
+  typicalWaitMinutes: number | null;
+  showCategory: ShowCategory | null;
+  showTimes: string[];
+  shopCategory: ShopCategory | null;
+  tableService: boolean;
+  cuisine: Cuisine | null;
+  serviceType: ServiceType | null;
+  dietaryOptions: DietaryOption[];
+  serviceKind: ServiceKind | null;
+  updatedAt: string;
+};
+export type Amenity =
+  | 'pool'
+  | 'spa'
+  | 'gym'
+  | 'restaurant'
+  | 'kids_club'
+  | 'shuttle'
+  | 'parking'
+  | 'wifi'
+  | 'beach'
+  | 'water_slides'
+  | 'pets'
+  | 'accessible';
+export type RoomType = {
+  id: string;
+  name: string;
+  description: string;
+  photos: string[];
+  maxAdults: number;
+  maxChildren: number;
+  maxGuests: number;
+  sizeSquareMetres: number;
+};
+export type Hotel = {
+  id: string;
+  name: string;
+  tagline: string;
+  description: string;
+  stars: number;
+  amenities: Amenity[];
+  photos: string[];
+  lat: number;
+  lng: number;
+  walkMinutesToGates: number;
+  roomTypes: RoomType[];
+  /** The cheapest night on sale. */
+  fromPriceCents: number | null;
+};
+export type Allergen =
+  | 'gluten'
+  | 'crustaceans'
+  | 'eggs'
+  | 'fish'
+  | 'peanuts'
+  | 'soy'
+  | 'milk'
+  | 'nuts'
+  | 'celery'
+  | 'mustard'
+  | 'sesame'
+  | 'sulphites'
+  | 'lupin'
+  | 'molluscs';
+export type MenuItem = {
+  name: string;
+  description: string;
+  priceCents: number;
+  allergens: Allergen[];
+};
+export type MenuSection = {
+  title: string;
+  items: MenuItem[];
+};
+export type Menu = {
+  restaurantId: string;
+  sections: MenuSection[];
+};
+export type PromotionTargetType = 'ticket' | 'hotel' | 'restaurant' | 'none';
+export type Promotion = {
+  id: string;
+  title: string;
+  body: string;
+  imageUrl: string;
+  validFrom: string;
+  validTo: string;
+  targetType: PromotionTargetType;
+  targetId: string | null;
+};
+export type Notice = {
+  id: string;
+  parkId: string | null;
+  text: string;
+  expiresAt: string;
+};
+export type Catalogue = {
+  locale: Locale;
+  resort: Resort;
+  parks: Park[];
+  zones: Zone[];
+  pois: Poi[];
+  hotels: Hotel[];
+  menus: Menu[];
+  promotions: Promotion[];
+  notices: Notice[];
+  /** Dominant colour (#rrggbb) by photo path. */
+  photoColors: {
+    [key: string]: string;
+  };
+};
 export type CodeRequest = {
   email: string;
   /** The language of the mail. */
@@ -231,6 +492,9 @@ export type Health = {
   status: 'ok';
 };
 export const {
+  useListPoiLiveQuery,
+  useUpdatePoiLiveMutation,
+  useGetCatalogueQuery,
   useRequestCodeMutation,
   useVerifyCodeMutation,
   useSignOutMutation,
