@@ -410,6 +410,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("poi_id", "starts_at", name=op.f("pk_cancelled_performances")),
     )
     op.create_table(
+        "favourites",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("poi_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("added_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["poi_id"], ["pois.id"], name=op.f("fk_favourites_poi_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_favourites_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "poi_id", name=op.f("pk_favourites")),
+    )
+    op.create_table(
         "menus",
         sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("sort_order", sa.Integer(), nullable=False),
@@ -492,6 +505,7 @@ def downgrade() -> None:
     op.drop_table("poi_readings")
     op.drop_table("poi_overrides")
     op.drop_table("menus")
+    op.drop_table("favourites")
     op.drop_table("cancelled_performances")
     op.drop_table("pois")
     op.drop_table("zones")
