@@ -8,6 +8,7 @@ from marvento.accounts.router import router as accounts_router
 from marvento.auth.router import router as auth_router
 from marvento.catalogue.router import router as catalogue_router
 from marvento.error_handlers import ErrorResponse
+from marvento.favourites.router import router as favourites_router
 from marvento.poi_live.router import router as poi_live_router
 from marvento.resort_map.router import router as map_router
 
@@ -16,6 +17,7 @@ ROUTERS = [
     catalogue_router,
     auth_router,
     accounts_router,
+    favourites_router,
     map_router,
     health.router,
 ]

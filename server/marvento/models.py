@@ -3,6 +3,7 @@
 import marvento.accounts.models
 import marvento.auth.models
 import marvento.catalogue.models
+import marvento.favourites.models
 import marvento.mail.models
 import marvento.poi_live.models
 import marvento.resort_map.models

@@ -23,7 +23,7 @@ async def upsert_user(
             index_elements=[User.email], set_={"locale": locale or col(User.locale)}
         )
     )
-    return (await session.scalars(statement.returning(User))).one()
+    return (await session.exec(statement.returning(User))).scalar_one()
 
 
 async def lock_user(session: AsyncSession, user_id: UUID) -> None:

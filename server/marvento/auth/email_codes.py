@@ -132,4 +132,4 @@ async def _count_attempt(context: AppContext, purpose: CodePurpose, email: str) 
         .returning(EmailCode)
     )
     async with context.database.begin() as session:
-        return (await session.scalars(statement)).one_or_none()
+        return (await session.exec(statement)).scalar_one_or_none()

@@ -54,7 +54,7 @@ async def enforce_rate_limit(context: AppContext, limit: RateLimit, subject: str
         .returning(RateLimitCounter)
     )
     async with context.database.begin() as session:
-        counter = (await session.scalars(statement)).one()
+        counter = (await session.exec(statement)).scalar_one()
     if counter.request_count > limit.max_request_count:
         raise RateLimitedError(
             f"Rate limit {limit.name} allows {limit.max_request_count} requests"

@@ -1,0 +1,85 @@
+import asyncio
+import ssl
+import subprocess
+from base64 import b64encode
+
+import pytest
+
+from marvento.mail.mailer import MailDeliveryError, SmtpMailer
+from marvento.mail.message import Mail
+from tests.mail.smtp_server import run_smtp_server
+
+MAIL = Mail(recipient="ana@example.com", subject="Código", text="Hola", html="<p>Hola</p>")
+
+
+@pytest.fixture(scope="module")
+def certificate_directory(tmp_path_factory):
+    directory = tmp_path_factory.mktemp("certificate")
+    command = (
+        "openssl req -x509 -newkey rsa:2048 -nodes -days 1 -keyout key.pem -out certificate.pem"
+        " -subj /CN=smtp -addext subjectAltName=IP:127.0.0.1"
+    )
+    subprocess.run(command.split(), cwd=directory, check=True, capture_output=True)
+    return directory
+
+
+@pytest.fixture
+def tls_context(certificate_directory):
+    context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
+    context.load_cert_chain(
+        certificate_directory / "certificate.pem", certificate_directory / "key.pem"
+    )
+    return context
+
+
+@pytest.fixture
+def trusted_tls_context(tls_context, certificate_directory, monkeypatch):
+    monkeypatch.setenv("SSL_CERT_FILE", str(certificate_directory / "certificate.pem"))
+    return tls_context
+
+
+def send_mail(server, host="127.0.0.1", **options):
+    mailer = SmtpMailer(host, server.server_address[1], "Marvento <hola@example.com>", **options)
+    asyncio.run(mailer.send_mail(MAIL))
+
+
+@pytest.mark.parametrize("security", ["starttls", "tls", "none"])
+def test_mail_is_delivered(trusted_tls_context, security):
+    with run_smtp_server(security, trusted_tls_context) as server:
+        send_mail(server, security=security)
+
+    [message] = server.messages
+    assert (message["To"], message["Subject"]) == ("ana@example.com", "Código")
+
+
+def test_credentials_are_sent_after_starttls(trusted_tls_context):
+    with run_smtp_server("starttls", trusted_tls_context) as server:
+        send_mail(server, username="user", password="secret")
+
+    credentials = b64encode(b"\0user\0secret").decode()
+    assert server.commands.index("STARTTLS") < server.commands.index(f"AUTH PLAIN {credentials}")
+
+
+@pytest.mark.parametrize("security", ["starttls", "tls"])
+def test_untrusted_certificate_is_refused(tls_context, security):
+    with (
+        run_smtp_server(security, tls_context) as server,
+        pytest.raises(MailDeliveryError, match="SSLCertVerificationError"),
+    ):
+        send_mail(server, security=security)
+
+
+def test_certificate_of_another_host_is_refused(trusted_tls_context):
+    with (
+        run_smtp_server("starttls", trusted_tls_context) as server,
+        pytest.raises(MailDeliveryError, match="SSLCertVerificationError"),
+    ):
+        send_mail(server, host="localhost")
+
+
+def test_default_refuses_a_server_without_starttls():
+    with (
+        run_smtp_server("none", None) as server,
+        pytest.raises(MailDeliveryError, match="SMTPNotSupportedError"),
+    ):
+        send_mail(server)
