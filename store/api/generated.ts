@@ -1,5 +1,13 @@
 import { baseApi as api } from './base-api';
-export const addTagTypes = ['poi-live', 'catalogue', 'auth', 'account', 'map', 'health'] as const;
+export const addTagTypes = [
+  'poi-live',
+  'catalogue',
+  'auth',
+  'account',
+  'favourites',
+  'map',
+  'health',
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -67,6 +75,24 @@ const injectedRtkApi = api
         query: () => ({ url: `/account/deletion-preview` }),
         providesTags: ['account'],
       }),
+      listFavourites: build.query<ListFavouritesApiResponse, ListFavouritesApiArg>({
+        query: () => ({ url: `/favourites` }),
+        providesTags: ['favourites'],
+      }),
+      addFavourite: build.mutation<AddFavouriteApiResponse, AddFavouriteApiArg>({
+        query: (queryArg) => ({
+          url: `/favourites/${encodeURIComponent(String(queryArg.poiId))}`,
+          method: 'PUT',
+        }),
+        invalidatesTags: ['favourites'],
+      }),
+      removeFavourite: build.mutation<RemoveFavouriteApiResponse, RemoveFavouriteApiArg>({
+        query: (queryArg) => ({
+          url: `/favourites/${encodeURIComponent(String(queryArg.poiId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['favourites'],
+      }),
       getMap: build.query<GetMapApiResponse, GetMapApiArg>({
         query: () => ({ url: `/map` }),
         providesTags: ['map'],
@@ -114,6 +140,16 @@ export type UpdateAccountApiArg = {
 export type GetDeletionPreviewApiResponse =
   /** status 200 Successful Response */ DeletionPreviewItem[];
 export type GetDeletionPreviewApiArg = void;
+export type ListFavouritesApiResponse = /** status 200 Successful Response */ FavouriteEntry[];
+export type ListFavouritesApiArg = void;
+export type AddFavouriteApiResponse = unknown;
+export type AddFavouriteApiArg = {
+  poiId: string;
+};
+export type RemoveFavouriteApiResponse = unknown;
+export type RemoveFavouriteApiArg = {
+  poiId: string;
+};
 export type GetMapApiResponse = /** status 200 Successful Response */ ResortMap;
 export type GetMapApiArg = void;
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
@@ -392,6 +428,11 @@ export type DeletionPreviewItem = {
   outcome: 'refunded' | 'cancelled' | 'kept';
   refundCents: number;
 };
+export type FavouriteEntry = {
+  userId: string;
+  poiId: string;
+  addedAt: string;
+};
 export type MapBounds = {
   west: number;
   south: number;
@@ -502,6 +543,9 @@ export const {
   useDeleteAccountMutation,
   useUpdateAccountMutation,
   useGetDeletionPreviewQuery,
+  useListFavouritesQuery,
+  useAddFavouriteMutation,
+  useRemoveFavouriteMutation,
   useGetMapQuery,
   useGetHealthQuery,
 } = injectedRtkApi;
