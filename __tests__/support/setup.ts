@@ -1,0 +1,62 @@
+// Mocks native modules only: the navigator, store, translations and services are the real ones.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+import { installFakeApi } from './fake-api';
+import { installFakeWebSocket } from './fake-web-socket';
+import { resetDevice } from './native-modules/device';
+import { resetLocation } from './native-modules/location';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+}));
+jest.mock('@sentry/react-native', () => ({
+  init: jest.fn(),
+  captureException: jest.fn(),
+  setTag: jest.fn(),
+}));
+jest.mock(
+  '@react-native-community/netinfo',
+  () => jest.requireActual('./native-modules/device').netInfoModule,
+);
+jest.mock(
+  'expo-localization',
+  () => jest.requireActual('./native-modules/device').localizationModule,
+);
+jest.mock('expo-location', () => jest.requireActual('./native-modules/location').locationModule);
+jest.mock(
+  'expo-secure-store',
+  () => jest.requireActual('./native-modules/device').secureStoreModule,
+);
+
+process.env.EXPO_PUBLIC_MAPBOX_TOKEN = 'pk.test';
+
+setUpTests();
+configure({ asyncUtilTimeout: 5_000 });
+
+const NOW = '2027-07-10T11:20:00+02:00';
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date(NOW), doNotFake: ['nextTick', 'queueMicrotask'] });
+  await AsyncStorage.clear();
+  resetDevice();
+  resetLocation();
+  installFakeApi();
+  installFakeWebSocket();
+});
+
+afterEach(() => {
+  jest.clearAllTimers();
+  jest.clearAllMocks();
+});

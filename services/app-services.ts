@@ -1,0 +1,19 @@
+import type { CrashReporter } from './crash-reporter';
+import type { ImageCache } from './image-cache';
+import type { LocationService } from './location';
+import type { MapViewComponent } from './map-view';
+import type { NetworkStatus } from './network-status';
+import type { SecureStorage } from './secure-storage';
+
+/** Everything that touches the device or a vendor. An entry point builds it once. */
+export interface AppServices {
+  /** Base URL of the API, without a trailing slash. */
+  apiUrl: string;
+  crashReporter: CrashReporter;
+  imageCache: ImageCache;
+  location: LocationService;
+  /** Null when the build has no Mapbox token. */
+  MapView: MapViewComponent | null;
+  networkStatus: NetworkStatus;
+  secureStorage: SecureStorage;
+}

@@ -1,0 +1,127 @@
+import Mapbox, {
+  Camera,
+  CircleLayer,
+  FillLayer,
+  LineLayer,
+  MapView,
+  MarkerView,
+  ShapeSource,
+} from '@rnmapbox/maps';
+import { memo, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import type { ComponentRef, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { MAX_ZOOM, MIN_ZOOM, type MapCamera } from '@/domain/map/camera';
+import { toLngLat } from '@/domain/map/geometry';
+
+import type { MapLayer, MapSource, MapViewComponent, MapViewProps } from './map-view';
+
+const ANCHORS = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
+const LOGO_LEFT = 16;
+const ATTRIBUTION_LEFT = 104;
+
+function renderLayer(layer: MapLayer): ReactElement {
+  const filter = ['in', ['get', 'kind'], ['literal', layer.kinds]] as const;
+  switch (layer.type) {
+    case 'fill':
+      return <FillLayer key={layer.id} id={layer.id} filter={filter} style={layer.style} />;
+    case 'line':
+      return <LineLayer key={layer.id} id={layer.id} filter={filter} style={layer.style} />;
+    case 'circle':
+      return <CircleLayer key={layer.id} id={layer.id} filter={filter} style={layer.style} />;
+  }
+}
+
+// ShapeSource serialises its whole shape on each render.
+const Source = memo(function Source({ source }: { source: MapSource }) {
+  return (
+    <ShapeSource id={source.id} shape={source.data}>
+      {source.layers.map(renderLayer)}
+    </ShapeSource>
+  );
+});
+
+/** A style without tiles, sprites or glyphs, which therefore loads without a network. */
+function buildStyleJson(backgroundColor: string): string {
+  const paint = { 'background-color': backgroundColor };
+  return JSON.stringify({
+    version: 8,
+    sources: {},
+    layers: [{ id: 'background', type: 'background', paint }],
+  });
+}
+
+function toCameraStop({ center, zoom }: MapCamera) {
+  return { centerCoordinate: toLngLat(center), zoomLevel: zoom };
+}
+
+function MapboxView({ ref, bounds, initialCamera, ...props }: MapViewProps): ReactElement {
+  const cameraRef = useRef<ComponentRef<typeof Camera>>(null);
+  const [defaultSettings] = useState(() => toCameraStop(initialCamera));
+  const maxBounds = useMemo(
+    () => ({ ne: [bounds.east, bounds.north], sw: [bounds.west, bounds.south] }),
+    [bounds],
+  );
+
+  useImperativeHandle(ref, () => ({
+    moveCamera: (camera, durationMs) =>
+      cameraRef.current?.setCamera({
+        ...toCameraStop(camera),
+        animationMode: durationMs > 0 ? 'easeTo' : 'none',
+        animationDuration: durationMs,
+      }),
+  }));
+
+  return (
+    <MapView
+      accessibilityLabel={props.accessibilityLabel}
+      style={StyleSheet.absoluteFill}
+      styleJSON={buildStyleJson(props.backgroundColor)}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      scaleBarEnabled={false}
+      logoPosition={{ bottom: props.attributionInset, left: LOGO_LEFT }}
+      attributionPosition={{ bottom: props.attributionInset, left: ATTRIBUTION_LEFT }}
+      onPress={props.onPress}
+      onCameraChanged={({ properties: { center, zoom } }) =>
+        props.onCameraChange({ center: { lng: center[0] ?? 0, lat: center[1] ?? 0 }, zoom })
+      }
+    >
+      <Camera
+        ref={cameraRef}
+        defaultSettings={defaultSettings}
+        minZoomLevel={MIN_ZOOM}
+        maxZoomLevel={MAX_ZOOM}
+        maxBounds={maxBounds}
+      />
+      {props.sources.map((source) => (
+        <Source key={source.id} source={source} />
+      ))}
+      {props.markers.map(({ key, coordinates, anchor, role, element }) => (
+        <MarkerView
+          key={key}
+          coordinate={toLngLat(coordinates)}
+          anchor={ANCHORS[anchor]}
+          allowOverlap
+          isSelected={role === 'selected'}
+          pointerEvents={role === 'label' ? 'none' : 'auto'}
+        >
+          {element}
+        </MarkerView>
+      ))}
+    </MapView>
+  );
+}
+
+async function configureMapbox(accessToken: string): Promise<void> {
+  await Mapbox.setAccessToken(accessToken);
+  // Android creates a map view to apply this setting, so the token must be set first.
+  Mapbox.setTelemetryEnabled(false);
+}
+
+/** Returns null without `accessToken`: Android crashes when a map view mounts without one. */
+export function createMapboxView(accessToken: string | undefined): MapViewComponent | null {
+  if (!accessToken) return null;
+  void configureMapbox(accessToken);
+  return MapboxView;
+}

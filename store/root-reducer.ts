@@ -1,0 +1,29 @@
+import { combineReducers } from '@reduxjs/toolkit';
+
+import { baseApi } from './api/base-api';
+import { catalogueSlice } from './catalogue-slice';
+import { clockSlice } from './clock-slice';
+import { connectivitySlice } from './connectivity-slice';
+import { liveSlice } from './live-slice';
+import { locationSlice } from './location-slice';
+import { mapSlice } from './map-slice';
+import { parkingSlice } from './parking-slice';
+import { persistSlice } from './persistence';
+import { sessionSlice } from './session-slice';
+import { settingsSlice } from './settings-slice';
+
+/** A persisted reducer holds its write queue, so each store needs its own. */
+export function createRootReducer() {
+  return combineReducers({
+    [baseApi.reducerPath]: baseApi.reducer,
+    catalogue: persistSlice(catalogueSlice, { keys: ['content'] }),
+    clock: persistSlice(clockSlice, { keys: ['offsetMs'] }),
+    connectivity: connectivitySlice.reducer,
+    live: persistSlice(liveSlice, { keys: ['byPoiId', 'receivedAt'] }),
+    location: locationSlice.reducer,
+    map: persistSlice(mapSlice, { keys: ['content'] }),
+    parking: persistSlice(parkingSlice, { keys: ['spot'], isPrivate: true }),
+    session: persistSlice(sessionSlice, { keys: ['user'] }),
+    settings: persistSlice(settingsSlice, { keys: ['chosenLocale', 'reminders'] }),
+  });
+}

@@ -1,0 +1,13 @@
+import { refreshCatalogue } from './catalogue-slice';
+import { refreshLiveData } from './live-updates';
+import { refreshMap } from './map-slice';
+import type { AppThunk } from './types';
+
+/** Refreshes everything that the app keeps for offline use. */
+export function syncWithServer(): AppThunk {
+  return (dispatch) => {
+    void dispatch(refreshCatalogue());
+    void dispatch(refreshLiveData());
+    void dispatch(refreshMap());
+  };
+}
