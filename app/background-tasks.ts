@@ -1,0 +1,15 @@
+import { useClockTicks } from '@/hooks/use-clock-ticks';
+import { useLiveConnection } from '@/hooks/use-live-updates';
+import { useLocaleSync } from '@/hooks/use-locale-sync';
+import { useThumbnailPrefetch } from '@/hooks/use-photo';
+import { useServerSync } from '@/hooks/use-server-sync';
+
+/** Runs the effects that belong to no screen. It renders nothing, so its updates cost nothing. */
+export function BackgroundTasks(): null {
+  useLocaleSync();
+  useClockTicks();
+  useServerSync();
+  useLiveConnection();
+  useThumbnailPrefetch();
+  return null;
+}

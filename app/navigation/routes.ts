@@ -1,0 +1,53 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Home: undefined;
+  Explore: { parkId?: string; focusSearch?: boolean } | undefined;
+  Map:
+    { poiId?: string; hotelId?: string; showRoute?: boolean; routePoiIds?: string[] } | undefined;
+  Itinerary: { date?: string } | undefined;
+  Bookings: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  PoiDetail: { poiId: string };
+  Menu: { restaurantId: string };
+  Promotions: undefined;
+  Favourites: undefined;
+  Account: undefined;
+  SignIn: undefined;
+  Party: undefined;
+  Tickets: { parkId?: string } | undefined;
+  Order: { orderId: string };
+  Hotels: undefined;
+  HotelDetail: { hotelId: string };
+  HotelBooking: { bookingId: string };
+  Dining: undefined;
+  TableBookingForm: { restaurantId: string };
+  TableBooking: { bookingId: string };
+  Transport: undefined;
+  Ar: { poiId?: string } | undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  StackScreenProps<'Tabs'>
+>;
+
+// Lower layers get typed navigation from these declarations without importing from app/.
+declare global {
+  namespace ReactNavigation {
+    /* eslint-disable @typescript-eslint/no-empty-object-type */
+    interface RootParamList extends StackRoutes {}
+    interface TabParamList extends TabRoutes {}
+    /* eslint-enable @typescript-eslint/no-empty-object-type */
+  }
+}

@@ -1,0 +1,7 @@
+import type { SecureStorage } from '@/services/secure-storage';
+
+export const fakeSecureStorage: SecureStorage = {
+  getItem: async (key) => localStorage.getItem(`secure:${key}`),
+  setItem: async (key, value) => localStorage.setItem(`secure:${key}`, value),
+  removeItem: async (key) => localStorage.removeItem(`secure:${key}`),
+};

@@ -1,0 +1,66 @@
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+
+import type { PoiLive } from './api/generated';
+
+interface LiveState {
+  byPoiId: Record<string, PoiLive>;
+  /** Server time of the latest complete refresh. */
+  receivedAt: number | null;
+  /** The error code of the latest refresh; null after a success. */
+  errorCode: string | null;
+  /** Number of focused screens that show live data. */
+  subscriberCount: number;
+}
+
+const initialState: LiveState = {
+  byPoiId: {},
+  receivedAt: null,
+  errorCode: null,
+  subscriberCount: 0,
+};
+
+function indexByPoiId(entries: PoiLive[]): Record<string, PoiLive> {
+  return Object.fromEntries(entries.map((entry) => [entry.poiId, entry]));
+}
+
+export const liveSlice = createSlice({
+  name: 'live',
+  initialState,
+  reducers: {
+    liveDataReceived(state, action: PayloadAction<{ entries: PoiLive[]; receivedAt: number }>) {
+      const byPoiId = indexByPoiId(action.payload.entries);
+      state.byPoiId = copyWithStructuralSharing(original(state)?.byPoiId, byPoiId);
+      state.receivedAt = action.payload.receivedAt;
+      state.errorCode = null;
+    },
+    liveDataChanged(state, action: PayloadAction<PoiLive[]>) {
+      Object.assign(state.byPoiId, indexByPoiId(action.payload));
+    },
+    liveDataFailed(state, action: PayloadAction<string>) {
+      state.errorCode = action.payload;
+    },
+    liveSubscriberAdded(state) {
+      state.subscriberCount += 1;
+    },
+    liveSubscriberRemoved(state) {
+      state.subscriberCount -= 1;
+    },
+  },
+  selectors: {
+    selectLiveByPoiId: (state) => state.byPoiId,
+    selectPoiLive: (state, poiId: string) => state.byPoiId[poiId],
+    selectLiveReceivedAt: (state) => state.receivedAt,
+    selectLiveErrorCode: (state) => state.errorCode,
+  },
+});
+
+export const {
+  liveDataChanged,
+  liveDataFailed,
+  liveDataReceived,
+  liveSubscriberAdded,
+  liveSubscriberRemoved,
+} = liveSlice.actions;
+export const { selectLiveByPoiId, selectLiveErrorCode, selectLiveReceivedAt, selectPoiLive } =
+  liveSlice.selectors;
