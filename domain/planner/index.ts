@@ -1,0 +1,11 @@
+export { solveItinerary } from './solve';
+export { WAIT_INTERVAL_MINUTES } from './timetable';
+export type {
+  DropReason,
+  PlannerProblem,
+  PlannerSolution,
+  PlannerStop,
+  PlannerVisit,
+  TimeWindow,
+} from './types';
+export { MAX_STOP_COUNT } from './validation';
