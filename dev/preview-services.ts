@@ -6,6 +6,7 @@ import { fakeLocation } from './fakes/location';
 import { fakeMapView } from './fakes/map-view';
 import { fakeNetworkStatus } from './fakes/network-status';
 import { fakeSecureStorage } from './fakes/secure-storage';
+import { FakeTimePicker } from './fakes/time-picker';
 
 export function createPreviewServices(apiUrl: string): AppServices {
   return {
@@ -16,5 +17,6 @@ export function createPreviewServices(apiUrl: string): AppServices {
     MapView: fakeMapView,
     networkStatus: fakeNetworkStatus,
     secureStorage: fakeSecureStorage,
+    TimePicker: FakeTimePicker,
   };
 }

@@ -4,6 +4,7 @@ import type { LocationService } from './location';
 import type { MapViewComponent } from './map-view';
 import type { NetworkStatus } from './network-status';
 import type { SecureStorage } from './secure-storage';
+import type { TimePickerComponent } from './time-picker';
 
 /** Everything that touches the device or a vendor. An entry point builds it once. */
 export interface AppServices {
@@ -16,4 +17,5 @@ export interface AppServices {
   MapView: MapViewComponent | null;
   networkStatus: NetworkStatus;
   secureStorage: SecureStorage;
+  TimePicker: TimePickerComponent;
 }

@@ -7,6 +7,7 @@ import { createLocationService } from './location';
 import { createMapboxView } from './mapbox-view';
 import { createNetworkStatus } from './network-status';
 import { secureStorage } from './secure-storage';
+import { NativeTimePicker } from './time-picker';
 
 export function createDeviceServices(apiUrl: string): AppServices {
   return {
@@ -17,5 +18,6 @@ export function createDeviceServices(apiUrl: string): AppServices {
     MapView: createMapboxView(MAPBOX_TOKEN),
     networkStatus: createNetworkStatus(),
     secureStorage,
+    TimePicker: NativeTimePicker,
   };
 }
