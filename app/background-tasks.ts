@@ -1,14 +1,18 @@
 import { useClockTicks } from '@/hooks/use-clock-ticks';
+import { useFavouritesRetry } from '@/hooks/use-favourites-retry';
 import { useLiveConnection } from '@/hooks/use-live-updates';
 import { useLocaleSync } from '@/hooks/use-locale-sync';
 import { useThumbnailPrefetch } from '@/hooks/use-photo';
 import { useServerSync } from '@/hooks/use-server-sync';
+import { useSessionExpiry } from '@/hooks/use-session-expiry';
 
 /** Runs the effects that belong to no screen. It renders nothing, so its updates cost nothing. */
 export function BackgroundTasks(): null {
   useLocaleSync();
   useClockTicks();
   useServerSync();
+  useSessionExpiry();
+  useFavouritesRetry();
   useLiveConnection();
   useThumbnailPrefetch();
   return null;

@@ -4,6 +4,7 @@ import { baseApi } from './api/base-api';
 import { catalogueSlice } from './catalogue-slice';
 import { clockSlice } from './clock-slice';
 import { connectivitySlice } from './connectivity-slice';
+import { favouritesSlice } from './favourites-slice';
 import { liveSlice } from './live-slice';
 import { locationSlice } from './location-slice';
 import { mapSlice } from './map-slice';
@@ -23,7 +24,11 @@ export function createRootReducer() {
     location: locationSlice.reducer,
     map: persistSlice(mapSlice, { keys: ['content'] }),
     parking: persistSlice(parkingSlice, { keys: ['spot'], isPrivate: true }),
-    session: persistSlice(sessionSlice, { keys: ['user'] }),
+    favourites: persistSlice(favouritesSlice, {
+      keys: ['poiIds', 'pendingChanges'],
+      isPrivate: true,
+    }),
+    session: persistSlice(sessionSlice, { keys: ['user'], isPrivate: true }),
     settings: persistSlice(settingsSlice, { keys: ['chosenLocale', 'reminders'] }),
   });
 }

@@ -1,4 +1,6 @@
+import { refreshProfile } from './account-thunks';
 import { refreshCatalogue } from './catalogue-slice';
+import { syncFavourites } from './favourites-sync';
 import { refreshLiveData } from './live-updates';
 import { refreshMap } from './map-slice';
 import type { AppThunk } from './types';
@@ -8,6 +10,8 @@ export function syncWithServer(): AppThunk {
   return (dispatch) => {
     void dispatch(refreshCatalogue());
     void dispatch(refreshLiveData());
+    void dispatch(refreshProfile());
+    void dispatch(syncFavourites());
     void dispatch(refreshMap());
   };
 }

@@ -6,6 +6,8 @@ export interface ApiError {
   code: string;
   /** The HTTP status; absent when the server did not answer. */
   status?: number;
+  /** The `Retry-After` header of a 429 or 503. */
+  retryAfterSeconds?: number;
   /** The server's error body, with `fieldErrors` and any fields particular to `code`. */
   body?: Record<string, unknown>;
 }

@@ -48,5 +48,7 @@ export const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiError> = async (reque
 
   if (error.status === 401 && token) api.dispatch(sessionExpired());
   const body = (error.data ?? {}) as Record<string, unknown>;
-  return { error: { code: String(body.code ?? 'unknown'), status: error.status, body } };
+  const retryAfterSeconds = Number(meta?.response?.headers.get('Retry-After')) || undefined;
+  const code = String(body.code ?? 'unknown');
+  return { error: { code, status: error.status, retryAfterSeconds, body } };
 };
