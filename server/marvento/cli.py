@@ -1,18 +1,101 @@
 """The `marvento` command."""
 
+import asyncio
 import json
+from collections.abc import Awaitable, Callable, Iterator
+from contextlib import contextmanager
 from pathlib import Path
+from typing import Annotated, TypeVar
 
+import psycopg
 import typer
+import uvicorn
+from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError, ProgrammingError
+from sqlmodel.ext.asyncio.session import AsyncSession
 
 from marvento.api import create_api
+from marvento.clock import SystemClock
+from marvento.config import DatabaseSettings, ProductionSettings
+from marvento.database import Database
+from marvento.importing.runner import ImportFailedError, import_directory
+from marvento.migrations import migrate_database
+from marvento.server import UVICORN_OPTIONS
 
-app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+ResultT = TypeVar("ResultT")
+
+app = typer.Typer(
+    help="Run and administer the Marvento server. Settings come from environment variables.",
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_enable=False,
+)
 
 
-@app.callback()
-def describe_commands() -> None:
-    """Run and administer the Marvento server. Settings come from environment variables."""
+@contextmanager
+def explain_setup_errors() -> Iterator[None]:
+    """Exit with what to do, instead of a traceback, if a setting or the database is wrong."""
+    try:
+        yield
+    except ValidationError as error:
+        problems = (
+            f"{'.'.join(map(str, detail['loc'])).upper()} {detail['msg']}".strip()
+            for detail in error.errors()
+        )
+        raise SystemExit(f"Invalid settings: {'; '.join(problems)}") from None
+    except (OperationalError, psycopg.OperationalError) as error:
+        reason = str(getattr(error, "orig", error)).splitlines()[0]
+        raise SystemExit(
+            f"Cannot use PostgreSQL: start it, or set DATABASE_URL as the README shows ({reason})."
+        ) from None
+    except ProgrammingError as error:
+        if isinstance(error.orig, psycopg.errors.UndefinedTable):
+            raise SystemExit("The database has no tables; run `marvento migrate`.") from None
+        raise
+
+
+def run_in_transaction(function: Callable[[AsyncSession], Awaitable[ResultT]]) -> ResultT:
+    async def run() -> ResultT:
+        database = Database(DatabaseSettings())
+        try:
+            async with database.begin() as session:
+                return await function(session)
+        finally:
+            await database.close()
+
+    with explain_setup_errors():
+        return asyncio.run(run())
+
+
+@app.command()
+def serve(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
+    """Run the API and the staff console. Refuses to start with a missing or weak secret."""
+    with explain_setup_errors():
+        ProductionSettings.model_validate({})
+    factory = "marvento.app:create_production_app"
+    uvicorn.run(factory, factory=True, host=host, port=port, workers=workers, **UVICORN_OPTIONS)
+
+
+@app.command()
+def migrate() -> None:
+    """Bring the database at DATABASE_URL to the latest schema."""
+    with explain_setup_errors():
+        migrate_database(DatabaseSettings().database_url)
+    typer.echo("The database schema is up to date.")
+
+
+@app.command()
+def import_catalogue(
+    directory: Annotated[Path, typer.Argument(exists=True, file_okay=False)],
+) -> None:
+    """Validate and load a catalogue directory. Nothing changes unless all of it is valid."""
+    now = SystemClock().now()
+    try:
+        source = run_in_transaction(lambda session: import_directory(session, directory, now))
+    except ImportFailedError as error:
+        raise SystemExit(f"{error}\nNothing was imported. Errors: {len(error.issues)}.") from None
+    counts = (f"{table}: {len(ids)}" for table, ids in source.declared_ids.items() if ids)
+    typer.echo(f"Imported {', '.join(counts)}.")
 
 
 @app.command()

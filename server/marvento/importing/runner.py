@@ -1,0 +1,34 @@
+"""Runs every import step in one transaction."""
+
+from collections.abc import Awaitable, Callable
+from datetime import datetime
+from pathlib import Path
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from marvento.catalogue.importer import import_calendar, import_records
+from marvento.importing.source import ImportIssue, ImportSource
+
+# A step reports its problems to `source`, and writes only while `source.issues` is empty.
+ImportStep = Callable[[AsyncSession, ImportSource, datetime], Awaitable[None]]
+
+IMPORT_STEPS: list[ImportStep] = [
+    import_records,
+    import_calendar,
+]
+
+
+class ImportFailedError(Exception):
+    def __init__(self, issues: list[ImportIssue]) -> None:
+        super().__init__("\n".join(map(str, issues)))
+        self.issues = issues
+
+
+async def import_directory(session: AsyncSession, directory: Path, now: datetime) -> ImportSource:
+    """Raise `ImportFailedError` with every problem found, which rolls the transaction back."""
+    source = ImportSource(directory)
+    for step in IMPORT_STEPS:
+        await step(session, source, now)
+    if source.issues:
+        raise ImportFailedError(source.issues)
+    return source
