@@ -23,7 +23,7 @@ export function createRootReducer() {
     live: persistSlice(liveSlice, { keys: ['byPoiId', 'receivedAt'] }),
     location: locationSlice.reducer,
     map: persistSlice(mapSlice, { keys: ['content'] }),
-    parking: persistSlice(parkingSlice, { keys: ['spot'], isPrivate: true }),
+    parking: persistSlice(parkingSlice, { keys: ['spot'] }),
     favourites: persistSlice(favouritesSlice, {
       keys: ['poiIds', 'pendingChanges'],
       isPrivate: true,

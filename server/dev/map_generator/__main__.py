@@ -1,15 +1,15 @@
 """Writes the sample resort's GeoJSON from layout.toml: `python -m dev.map_generator`."""
 
-import itertools
 import json
 import math
 import random
 import tomllib
+from collections import defaultdict
 from pathlib import Path
 from typing import Any
 
 import shapely
-from shapely import LineString, MultiLineString, MultiPoint, Point, Polygon, union_all
+from shapely import LineString, MultiLineString, Point, Polygon, union_all
 from shapely.geometry import mapping
 from shapely.geometry.base import BaseGeometry
 
@@ -19,10 +19,10 @@ from dev.map_generator.sites import Part
 SOURCE_DIRECTORY = Path(__file__).parent
 OUTPUT_DIRECTORY = SOURCE_DIRECTORY.parent / "sample_resort" / "map"
 LAYOUT = tomllib.loads((SOURCE_DIRECTORY / "layout.toml").read_text())
-STRUCTURES = tomllib.loads((SOURCE_DIRECTORY / "structures.toml").read_text())
 METRES_PER_DEGREE = 111_195
 WALKWAY_CLEARANCE_METRES = 6.5
-GROVE_COUNT = 1500
+GROVE_COUNT = 1200
+FOLIAGE_TONES = ["jade"] * 9 + ["lime"] * 9 + ["pink", "yellow"]
 
 
 def select_geometry(parts: list[Part], *kinds: str) -> BaseGeometry:
@@ -42,58 +42,46 @@ def build_area_polygon(area: dict[str, Any], parks: dict[str, Polygon]) -> Polyg
     return polygon
 
 
-def build_sites(
-    area: dict[str, Any], polygon: Polygon, walkways: list[LineString], obstacles: BaseGeometry
-) -> dict[str, tuple[Point, list[Part]]]:
-    """Position the sites of `area`, largest first: near their anchor, or far from the others."""
-    tones = itertools.cycle(area["tones"])
-    structures: dict[str, list[Part]] = {}
-    for site_id, name in area["sites"].items():
-        tone = next(tones)
-        structures[site_id] = [p for d in STRUCTURES[name] for p in sites.build_parts(d, tone)]
-    frontages = sites.list_frontages(walkways, polygon)
-    free_land = polygon.difference(obstacles)
-    positioned: dict[str, tuple[Point, list[Part]]] = {}
-    for site_id in sorted(structures, key=lambda key: -sites.get_footprint(structures[key]).area):
-        if site_id in LAYOUT["anchors"]:
-            anchor = Point(LAYOUT["anchors"][site_id])
-            frontages.sort(key=lambda frontage: frontage.origin.distance(anchor))
-        else:
-            taken = union_all([polygon.exterior, *(door for door, _ in positioned.values())])
-            frontages.sort(key=lambda frontage: -frontage.origin.distance(taken))
-        shapely.prepare(free_land)
-        door, parts = sites.position_structure(site_id, structures[site_id], frontages, free_land)
-        positioned[site_id] = (door, parts)
-        free_land = free_land.difference(sites.get_footprint(parts).buffer(4))
-    return positioned
-
-
 def build_trees(free_land: BaseGeometry) -> list[Part]:
     """Scatter groves over `free_land`, with a fixed seed."""
     generator = random.Random(7)
     shapely.prepare(free_land)
     west, south, east, north = free_land.bounds
-    trees: dict[tuple[str, str], list[Point]] = {}
+    trees = []
     for _ in range(GROVE_COUNT):
         x, y = generator.uniform(west, east), generator.uniform(south, north)
         for _ in range(generator.randint(2, 9)):
-            point = Point(generator.gauss(x, 11), generator.gauss(y, 11))
-            style = (generator.choice(["tree", "shrub"]), generator.choice(["jade", "lime"]))
+            point = Point(generator.gauss(x, 9), generator.gauss(y, 9))
+            kind, tone = generator.choice(["tree", "shrub"]), generator.choice(FOLIAGE_TONES)
             if free_land.contains(point):
-                trees.setdefault(style, []).append(point)
-    return [Part(kind, MultiPoint(points), tone) for (kind, tone), points in sorted(trees.items())]
+                trees.append(Part(kind, point, tone))
+    return trees
+
+
+def merge_parts(parts: list[Part]) -> list[Part]:
+    """Return one multi-geometry for each kind and tone, which keeps the file small."""
+    groups = defaultdict(list)
+    for part in parts:
+        groups[part.kind, part.tone].extend(shapely.get_parts(part.geometry))
+    collectors = (shapely.multipoints, shapely.multilinestrings, shapely.multipolygons)
+    return [
+        Part(kind, collectors[shapely.get_dimensions(geometries[0])](geometries), tone)
+        for (kind, tone), geometries in groups.items()
+    ]
 
 
 def build_parking_bays(car_park: BaseGeometry) -> Part:
     west, south, east, north = (int(bound) for bound in car_park.bounds)
-    columns, rows = range(west + 8, east - 4, 6), range(south + 8, north - 12, 22)
+    columns, rows = range(west + 8, east - 4, 8), range(south + 8, north - 12, 22)
     return Part("marking", MultiLineString([[(x, y), (x, y + 11)] for x in columns for y in rows]))
 
 
 def build_feature(geometry: BaseGeometry, **properties: str | None) -> dict[str, Any]:
     lng, lat = LAYOUT["origin"]
     scale = (METRES_PER_DEGREE * math.cos(math.radians(lat)), METRES_PER_DEGREE)
-    projected = shapely.transform(geometry, lambda xy: (xy / scale + (lng, lat)).round(6))
+    projected = shapely.transform(
+        geometry.simplify(0.25), lambda xy: (xy / scale + (lng, lat)).round(6)
+    )
     present = {name: value for name, value in properties.items() if value is not None}
     return {"type": "Feature", "properties": present, "geometry": mapping(projected)}
 
@@ -117,7 +105,6 @@ def generate_map() -> None:
     for park_id, park in LAYOUT["parks"].items():
         parks[park_id] = polygon = shapes.build_smooth_polygon(park["outline"])
         ground.append(build_feature(polygon, kind="park", id=park_id))
-        ground.append(build_feature(polygon.centroid, kind="park_label", id=park_id))
         locations.append(build_feature(polygon.centroid, kind="park_center", id=park_id))
         locations.append(build_feature(Point(park["entrance"]), kind="park_entrance", id=park_id))
 
@@ -128,26 +115,30 @@ def generate_map() -> None:
             ground.append(build_feature(polygon, kind=area["kind"], id=area_id, tone=area["tone"]))
         if "label" in area:
             ground.append(build_feature(Point(area["label"]), kind="zone_label", id=area_id))
-        for site_id, (door, site_parts) in build_sites(area, polygon, walkways, obstacles).items():
+        plot = sites.Plot(polygon, walkways, obstacles, area["tones"])
+        for site_id, door in plot.add_sites(area["sites"], LAYOUT["anchors"]).items():
             kind = "hotel" if site_id == area_id else "poi"
             locations.append(build_feature(door, kind=kind, id=site_id))
-            footprints.append(sites.get_footprint(site_parts))
-            parts += site_parts
+        plot.add_ornaments(area.get("ornaments", {}))
+        footprints += plot.footprints
+        parts += plot.parts
 
     bridges = union_all(walkways).intersection(water.buffer(7))
-    parts += [Part("walkway", walkway.simplify(0.1)) for walkway in walkways]
+    parts += [Part("walkway", walkway) for walkway in walkways]
     parts.append(Part("bridge", shapely.line_merge(bridges)))
     parts += [build_parking_bays(part.geometry) for part in parts if part.kind == "car_park"]
     occupied = union_all([obstacles, select_geometry(parts, "sand", "car_park"), *footprints])
     woodland = shapes.build_smooth_polygon(LAYOUT["woodland"])
     parts += build_trees(woodland.difference(occupied.buffer(3)))
-    ground += [build_feature(part.geometry, kind=part.kind, tone=part.tone) for part in parts]
+    ground += [
+        build_feature(part.geometry, kind=part.kind, tone=part.tone) for part in merge_parts(parts)
+    ]
 
     write_features("ground.geojson", ground)
     write_features("locations.geojson", locations)
     # The union adds a shared vertex wherever two walkways cross.
     segments = shapely.get_parts(shapely.line_merge(union_all(walkways, grid_size=0.25)))
-    write_features("walkways.geojson", [build_feature(line.simplify(0.3)) for line in segments])
+    write_features("walkways.geojson", [build_feature(line) for line in segments])
 
 
 if __name__ == "__main__":

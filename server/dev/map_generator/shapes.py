@@ -10,7 +10,6 @@ from shapely.geometry.base import BaseGeometry
 ControlPoints = Sequence[Sequence[float]]
 
 SPLINE_STEP_METRES = 7
-CANOPY_SEGMENT_COUNT = 12
 
 
 def build_spline(control_points: ControlPoints) -> LineString:
@@ -40,6 +39,14 @@ def build_circle(x: float, y: float, radius: float) -> Polygon:
     return Point(x, y).buffer(radius, quad_segs=6)
 
 
+def count_canopy_segments(radius: float) -> int:
+    return 8 if radius < 7 else 16
+
+
+def build_canopy(x: float, y: float, radius: float) -> Polygon:
+    return Point(x, y).buffer(radius, quad_segs=count_canopy_segments(radius) // 4)
+
+
 def build_roof_slope(x: float, y: float, width: float, depth: float) -> Polygon:
     """Return the shaded half of a gabled roof whose ridge follows the longer side."""
     if width >= depth:
@@ -49,10 +56,10 @@ def build_roof_slope(x: float, y: float, width: float, depth: float) -> Polygon:
 
 def build_canopy_stripes(x: float, y: float, radius: float) -> MultiPolygon:
     """Return every second segment of a round canopy."""
-    angle = 360 / CANOPY_SEGMENT_COUNT
-    rim = [affinity.rotate(Point(x + radius, y), angle * part / 2, (x, y)) for part in range(3)]
-    stripe = Polygon([Point(x, y), *rim])
-    indexes = range(0, CANOPY_SEGMENT_COUNT, 2)
+    angle = 360 / count_canopy_segments(radius)
+    rim = Point(x + radius, y)
+    stripe = Polygon([Point(x, y), rim, affinity.rotate(rim, angle, (x, y))])
+    indexes = range(0, count_canopy_segments(radius), 2)
     return MultiPolygon([affinity.rotate(stripe, angle * index, (x, y)) for index in indexes])
 
 

@@ -8,6 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from marvento.catalogue.importer import import_calendar, import_records
 from marvento.importing.source import ImportIssue, ImportSource
+from marvento.resort_map.importer import import_map
 
 # A step reports its problems to `source`, and writes only while `source.issues` is empty.
 ImportStep = Callable[[AsyncSession, ImportSource, datetime], Awaitable[None]]
@@ -15,6 +16,7 @@ ImportStep = Callable[[AsyncSession, ImportSource, datetime], Awaitable[None]]
 IMPORT_STEPS: list[ImportStep] = [
     import_records,
     import_calendar,
+    import_map,
 ]
 
 
