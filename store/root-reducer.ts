@@ -5,6 +5,7 @@ import { catalogueSlice } from './catalogue-slice';
 import { clockSlice } from './clock-slice';
 import { connectivitySlice } from './connectivity-slice';
 import { favouritesSlice } from './favourites-slice';
+import { filtersSlice } from './filters-slice';
 import { liveSlice } from './live-slice';
 import { locationSlice } from './location-slice';
 import { mapSlice } from './map-slice';
@@ -20,6 +21,7 @@ export function createRootReducer() {
     catalogue: persistSlice(catalogueSlice, { keys: ['content'] }),
     clock: persistSlice(clockSlice, { keys: ['offsetMs'] }),
     connectivity: connectivitySlice.reducer,
+    filters: persistSlice(filtersSlice, { keys: ['excludedAllergens'] }),
     live: persistSlice(liveSlice, { keys: ['byPoiId', 'receivedAt'] }),
     location: locationSlice.reducer,
     map: persistSlice(mapSlice, { keys: ['content'] }),

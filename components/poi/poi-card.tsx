@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Touchable } from '@/components/ui/touchable';
+import { radius, spacing } from '@/constants/theme';
+import type { Poi } from '@/store/api/generated';
+
+import { PoiPhoto } from './poi-photo';
+import { StatusPill } from './status-pill';
+
+export const PoiCard = memo(function PoiCard({ poi }: { poi: Poi }): ReactElement {
+  const navigation = useNavigation();
+
+  return (
+    <View testID={`poi-card-${poi.id}`} style={styles.card}>
+      <Touchable
+        onPress={() => navigation.navigate('PoiDetail', { poiId: poi.id })}
+        style={styles.content}
+      >
+        <PoiPhoto poi={poi} hasScrim style={StyleSheet.absoluteFill} />
+        <AppText variant="label" weight="bold" color="white" numberOfLines={3} style={styles.name}>
+          {poi.name}
+        </AppText>
+        <StatusPill poi={poi} isOnPhoto />
+      </Touchable>
+      <View style={styles.corner}></View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { width: 148, borderRadius: radius.image, overflow: 'hidden' },
+  // Reversed, so that a screen reader announces the name before the status above it.
+  content: {
+    flexGrow: 1,
+    minHeight: 188,
+    flexDirection: 'column-reverse',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    padding: spacing.sm,
+  },
+  name: { margin: spacing.xs, marginRight: spacing.xxl },
+  corner: { position: 'absolute', right: 0, bottom: 0 },
+});

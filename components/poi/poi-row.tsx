@@ -1,0 +1,117 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Touchable } from '@/components/ui/touchable';
+import { useAppSelector } from '@/hooks/use-store';
+import { createThemedStyles, useTheme } from '@/hooks/use-theme';
+import type { Poi } from '@/store/api/generated';
+import { selectPark } from '@/store/catalogue-slice';
+
+import { getPoiCategoryLabel, getPoiSymbol, joinDetails } from './poi-appearance';
+import { PoiPhoto } from './poi-photo';
+import { StatusPill } from './status-pill';
+
+export const POI_ROW_HEIGHT = 104;
+
+interface PoiRowProps extends Pick<
+  AccessibilityProps,
+  'accessibilityActions' | 'onAccessibilityAction'
+> {
+  poi: Poi;
+  /** For lists that span several parks. */
+  isParkShown?: boolean;
+  /** Defaults to opening the detail screen. */
+  onPress?: () => void;
+  /** Rendered inside the card, below the row. */
+  footer?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+export const PoiRow = memo(function PoiRow({
+  poi,
+  isParkShown = false,
+  onPress,
+  footer,
+  style,
+  ...accessibilityProps
+}: PoiRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { accents } = useTheme();
+  const navigation = useNavigation();
+  const parkName = useAppSelector((state) => selectPark(state, poi.parkId ?? '')?.name);
+  const symbol = getPoiSymbol(poi);
+  const location = joinDetails([isParkShown && parkName, poi.zone]);
+  const category = joinDetails([
+    getPoiCategoryLabel(poi, t),
+    poi.minHeightCm ? t('poi.centimetres', { height: poi.minHeightCm }) : null,
+  ]);
+
+  return (
+    <Card isPadded={false} testID={`poi-row-${poi.id}`} style={style}>
+      <Touchable
+        {...accessibilityProps}
+        onPress={onPress ?? (() => navigation.navigate('PoiDetail', { poiId: poi.id }))}
+        style={styles.row}
+      >
+        <PoiPhoto poi={poi} style={styles.photo} />
+        <View style={styles.body}>
+          <View>
+            <AppText variant="label" weight="bold" numberOfLines={2} style={styles.name}>
+              {poi.name}
+            </AppText>
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={2}
+              style={styles.location}
+            >
+              {location}
+            </AppText>
+          </View>
+          <View style={styles.details}>
+            <StatusPill poi={poi} />
+            <View style={styles.category}>
+              <Icon name={symbol.icon} variant="bold" size={14} color={accents[symbol.accent]} />
+              <AppText variant="caption" color="textSecondary" style={styles.categoryLabel}>
+                {category}
+              </AppText>
+            </View>
+          </View>
+        </View>
+      </Touchable>
+      <View style={styles.corner}></View>
+      {footer}
+    </Card>
+  );
+});
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  row: { minHeight: POI_ROW_HEIGHT, flexDirection: 'row' },
+  photo: { width: '30%' },
+  body: { flex: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.md },
+  name: { marginRight: spacing.xxl },
+  location: { marginRight: spacing.lg },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    rowGap: spacing.xxs,
+  },
+  category: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: 3,
+  },
+  categoryLabel: { flexShrink: 1 },
+  corner: { position: 'absolute', top: spacing.xxs, right: spacing.xxs },
+}));

@@ -1,0 +1,73 @@
+import type { Menu, Poi } from '@/store/api/generated';
+
+export type PoiType = Poi['type'];
+export type Intensity = NonNullable<Poi['intensity']>;
+export type ShowCategory = NonNullable<Poi['showCategory']>;
+export type ShopCategory = NonNullable<Poi['shopCategory']>;
+export type Cuisine = NonNullable<Poi['cuisine']>;
+export type ServiceType = NonNullable<Poi['serviceType']>;
+export type ServiceKind = NonNullable<Poi['serviceKind']>;
+export type DietaryOption = Poi['dietaryOptions'][number];
+export type MenuSection = Menu['sections'][number];
+export type MenuItem = MenuSection['items'][number];
+export type Allergen = MenuItem['allergens'][number];
+
+// Each list is in display order.
+export const POI_TYPES: readonly PoiType[] = [
+  'attraction',
+  'show',
+  'restaurant',
+  'shop',
+  'service',
+];
+export const INTENSITIES: readonly Intensity[] = ['thrill', 'moderate', 'gentle', 'children'];
+export const SHOW_CATEGORIES: readonly ShowCategory[] = [
+  'acrobatics',
+  'adventure',
+  'dance',
+  'parade',
+  'musical',
+];
+export const SHOP_CATEGORIES: readonly ShopCategory[] = [
+  'sweets',
+  'games',
+  'photo',
+  'souvenirs',
+  'fashion',
+  'other',
+];
+export const CUISINES: readonly Cuisine[] = [
+  'mediterranean',
+  'catalan',
+  'seafood',
+  'grill',
+  'italian',
+  'mexican',
+  'asian',
+  'burgers',
+  'cafe',
+  'desserts',
+];
+export const SERVICE_TYPES: readonly ServiceType[] = ['table', 'buffet', 'counter', 'kiosk'];
+export const DIETARY_OPTIONS: readonly DietaryOption[] = [
+  'vegetarian',
+  'vegan',
+  'gluten_free',
+  'halal',
+];
+export const ALLERGENS: readonly Allergen[] = [
+  'gluten',
+  'crustaceans',
+  'eggs',
+  'fish',
+  'peanuts',
+  'soy',
+  'milk',
+  'nuts',
+  'celery',
+  'mustard',
+  'sesame',
+  'sulphites',
+  'lupin',
+  'molluscs',
+];

@@ -1,0 +1,122 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+
+import { filterPois, type LiveByPoiId, type PoiFilters } from '@/domain/poi/filters';
+import { getLiveStatus, type LiveStatus } from '@/domain/poi/live-status';
+import { groupPoisByType, sortPois, sortPoisByKey, sortPoisByName } from '@/domain/poi/sorting';
+
+import type { Park, Poi } from './api/generated';
+import {
+  selectNotices,
+  selectPark,
+  selectParks,
+  selectPois,
+  selectPromotions,
+} from './catalogue-slice';
+import { selectNow, selectToday } from './clock-slice';
+import { selectIsOffline } from './connectivity-slice';
+import { selectFilters, selectSortOrder } from './filters-slice';
+import { selectLiveByPoiId, selectPoiLive } from './live-slice';
+import type { RootState } from './types';
+
+/** Replaces the live data in selectors that ignore it, so that a wait change recomputes nothing. */
+const NO_LIVE_DATA: LiveByPoiId = {};
+
+/** Keeps the previous array while a recomputation yields the same elements. */
+const STABLE_ARRAY_OPTIONS = {
+  memoize: lruMemoize,
+  memoizeOptions: { resultEqualityCheck: shallowEqual },
+};
+
+/** The chosen park, or the first one until the visitor chooses. */
+export function selectCurrentPark(state: RootState): Park | undefined {
+  return selectPark(state, state.filters.parkId ?? '') ?? selectParks(state)[0];
+}
+
+export function selectLiveStatus(state: RootState, poi: Poi): LiveStatus | null {
+  const live = selectPoiLive(state, poi.id);
+  return live ? getLiveStatus(poi, live, selectNow(state), selectIsOffline(state)) : null;
+}
+
+const selectPoisByName = createSelector(selectPois, sortPoisByName);
+
+const selectPoisMatching = createSelector(
+  [
+    selectPoisByName,
+    (_state: RootState, filters: PoiFilters) => filters,
+    (state: RootState, filters: PoiFilters) =>
+      filters.isOpenNow ? selectLiveByPoiId(state) : NO_LIVE_DATA,
+  ],
+  filterPois,
+  STABLE_ARRAY_OPTIONS,
+);
+
+/** The POIs of the whole resort that match the filters, by name. */
+export function selectFilteredPois(state: RootState): Poi[] {
+  return selectPoisMatching(state, selectFilters(state));
+}
+
+export function selectMatchCount(
+  state: RootState,
+  filters: PoiFilters,
+  parkId: string | undefined,
+): number {
+  return selectPoisMatching(state, filters).filter(
+    (poi) => parkId === undefined || poi.parkId === parkId,
+  ).length;
+}
+
+export const selectFilteredParkPois = createSelector(
+  [selectFilteredPois, selectCurrentPark],
+  (pois, park) => pois.filter((poi) => poi.parkId === park?.id),
+  STABLE_ARRAY_OPTIONS,
+);
+
+const selectSortedParkPois = createSelector(
+  [
+    selectFilteredParkPois,
+    selectSortOrder,
+    (state: RootState) =>
+      selectSortOrder(state) === 'wait' ? selectLiveByPoiId(state) : NO_LIVE_DATA,
+  ],
+  sortPois,
+  STABLE_ARRAY_OPTIONS,
+);
+
+export const selectExploreItems = createSelector(selectSortedParkPois, groupPoisByType);
+
+/** Every POI, in the order that breaks ties between search results: the current park first. */
+export const selectSearchCandidates = createSelector(
+  [selectPoisByName, selectCurrentPark],
+  (pois, park) => sortPoisByKey(pois, (poi) => (poi.parkId === park?.id ? 0 : 1)),
+);
+
+export const selectHeadlineRides = createSelector(selectPois, (pois) =>
+  pois.filter((poi) => poi.type === 'attraction' && poi.isHeadline),
+);
+
+export const selectShows = createSelector(selectPoisByName, (pois) =>
+  pois.filter((poi) => poi.type === 'show'),
+);
+
+/** Shows with a performance still to come, soonest first. */
+export const selectUpcomingShows = createSelector(
+  [selectShows, selectLiveByPoiId],
+  (shows, liveByPoiId) => {
+    const getNextTime = (show: Poi): string => liveByPoiId[show.id]?.nextShowTimes[0] ?? '';
+    return sortPoisByKey(shows.filter(getNextTime), getNextTime);
+  },
+  STABLE_ARRAY_OPTIONS,
+);
+
+// A cached catalogue can outlive its promotions and notices.
+export const selectActivePromotions = createSelector(
+  [selectPromotions, selectToday],
+  (promotions, today) => promotions.filter((promotion) => promotion.validTo >= today),
+);
+
+export const selectActiveNotices = createSelector(
+  [selectNotices, selectNow],
+  (notices, now) => notices.filter((notice) => Date.parse(notice.expiresAt) > now),
+  STABLE_ARRAY_OPTIONS,
+);
