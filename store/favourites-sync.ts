@@ -13,6 +13,9 @@ import type { AppThunk } from './types';
 
 const { actions } = favouritesSlice;
 
+// The slice holds the list. A delayed tag invalidation would evict its reply before it is read.
+api.enhanceEndpoints({ endpoints: { listFavourites: { providesTags: [] } } });
+
 /** The POI no longer exists, so a retry cannot succeed. */
 const PERMANENT_FAILURE_STATUSES = [404, 422];
 

@@ -29,6 +29,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       Promotions: 'promotions',
       Favourites: 'favourites',
       Account: 'account',
+      Help: 'help',
       SignIn: 'sign-in',
       Party: 'party',
       Tickets: 'tickets',

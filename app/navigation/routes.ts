@@ -18,6 +18,11 @@ export type StackRoutes = {
   Promotions: undefined;
   Favourites: undefined;
   Account: undefined;
+  Profile: undefined;
+  NotificationSettings: undefined;
+  Help: undefined;
+  Document: { documentId: 'terms' | 'privacy' | 'credits' };
+  DeleteAccount: undefined;
   SignIn: undefined;
   Party: undefined;
   Tickets: { parkId?: string } | undefined;

@@ -2,6 +2,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { AccountScreen } from '@/app/account/account-screen';
+import { DeleteAccountScreen } from '@/app/account/delete-account-screen';
+import { DocumentScreen } from '@/app/account/document-screen';
+import { HelpScreen } from '@/app/account/help-screen';
+import { NotificationSettingsScreen } from '@/app/account/notification-settings-screen';
+import { ProfileScreen } from '@/app/account/profile-screen';
 import { ArScreen } from '@/app/ar/ar-screen';
 import { SignInScreen } from '@/app/auth/sign-in-screen';
 import { DiningScreen } from '@/app/dining/dining-screen';
@@ -33,6 +38,11 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="Promotions" component={PromotionsScreen} />
       <Stack.Screen name="Favourites" component={FavouritesScreen} />
       <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+      <Stack.Screen name="Help" component={HelpScreen} />
+      <Stack.Screen name="Document" component={DocumentScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="Party" component={PartyScreen} />
       <Stack.Screen name="Tickets" component={TicketsScreen} />

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/app-text';
+import { ListGroup, SwitchRow } from '@/components/ui/list-row';
+import { Screen } from '@/components/ui/screen';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { remindersChanged, selectReminderSettings } from '@/store/settings-slice';
+
+export function NotificationSettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const reminders = useAppSelector(selectReminderSettings);
+
+  return (
+    <Screen title={t('account.notifications.title')}>
+      <ListGroup>
+        <SwitchRow
+          icon="show"
+          accent="violet"
+          title={t('account.notifications.shows')}
+          subtitle={t('account.notifications.showsHint')}
+          value={reminders.shows}
+          onValueChange={(shows) => dispatch(remindersChanged({ shows }))}
+        />
+        <SwitchRow
+          icon="dining"
+          accent="green"
+          title={t('account.notifications.tables')}
+          subtitle={t('account.notifications.tablesHint')}
+          value={reminders.tables}
+          onValueChange={(tables) => dispatch(remindersChanged({ tables }))}
+        />
+      </ListGroup>
+      <AppText variant="caption" color="textSecondary">
+        {t('account.notifications.intro')}
+      </AppText>
+    </Screen>
+  );
+}
