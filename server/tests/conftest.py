@@ -7,10 +7,12 @@ from dev.databases import create_temporary_database
 from marvento.app import create_app
 from marvento.config import DatabaseSettings, Settings
 from marvento.database import create_sqlalchemy_url
+from marvento.importing.runner import ImportFailedError, import_directory
 from marvento.migrations import migrate_database
 from marvento.models import metadata
 from marvento.services import ServerServices
 from tests.factories.accounts import create_auth_headers, create_user
+from tests.factories.import_directory import create_import_directory
 from tests.fake_clock import FakeClock
 from tests.fakes.mailer import FakeMailer
 
@@ -123,6 +125,25 @@ def call_service(run_async, context):
     return lambda function, *args, **kwargs: run_async(
         call_in_transaction, function, *args, **kwargs
     )
+
+
+@pytest.fixture
+def import_files(tmp_path):
+    return create_import_directory(tmp_path)
+
+
+@pytest.fixture
+def run_import(call_service, import_files, clock):
+    """Import `import_files`, and return its errors as the lines that the command prints."""
+
+    def run():
+        try:
+            call_service(import_directory, import_files.path, clock.now())
+        except ImportFailedError as error:
+            return [str(issue) for issue in error.issues]
+        return []
+
+    return run
 
 
 @pytest.fixture
