@@ -2,6 +2,7 @@ import { baseApi as api } from './base-api';
 export const addTagTypes = [
   'poi-live',
   'catalogue',
+  'forecasts',
   'auth',
   'account',
   'favourites',
@@ -34,6 +35,16 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ['catalogue'],
+      }),
+      getWaitForecast: build.query<GetWaitForecastApiResponse, GetWaitForecastApiArg>({
+        query: (queryArg) => ({
+          url: `/wait-forecasts`,
+          params: {
+            parkId: queryArg.parkId,
+            date: queryArg.date,
+          },
+        }),
+        providesTags: ['forecasts'],
       }),
       requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
         query: (queryArg) => ({
@@ -118,6 +129,11 @@ export type UpdatePoiLiveApiArg = {
 export type GetCatalogueApiResponse = /** status 200 Successful Response */ Catalogue;
 export type GetCatalogueApiArg = {
   locale?: Locale;
+};
+export type GetWaitForecastApiResponse = /** status 200 Successful Response */ WaitForecast;
+export type GetWaitForecastApiArg = {
+  parkId: string;
+  date: string;
 };
 export type RequestCodeApiResponse = unknown;
 export type RequestCodeApiArg = {
@@ -391,6 +407,19 @@ export type Catalogue = {
     [key: string]: string;
   };
 };
+export type AttractionForecast = {
+  poiId: string;
+  /** Start of the first 15-minute interval, in minutes from midnight of `date`. */
+  startMinute: number;
+  /** The expected wait of each 15-minute interval until the attraction closes. */
+  waitMinutes: number[];
+};
+export type WaitForecast = {
+  parkId: string;
+  date: string;
+  /** Empty when the park is closed on `date`. */
+  attractions: AttractionForecast[];
+};
 export type CodeRequest = {
   email: string;
   /** The language of the mail. */
@@ -536,6 +565,7 @@ export const {
   useListPoiLiveQuery,
   useUpdatePoiLiveMutation,
   useGetCatalogueQuery,
+  useGetWaitForecastQuery,
   useRequestCodeMutation,
   useVerifyCodeMutation,
   useSignOutMutation,
