@@ -6,10 +6,12 @@ import { clockSlice } from './clock-slice';
 import { connectivitySlice } from './connectivity-slice';
 import { favouritesSlice } from './favourites-slice';
 import { filtersSlice } from './filters-slice';
+import { forecastSlice } from './forecast-slice';
 import { liveSlice } from './live-slice';
 import { locationSlice } from './location-slice';
 import { mapSlice } from './map-slice';
 import { parkingSlice } from './parking-slice';
+import { partySlice } from './party-slice';
 import { persistSlice } from './persistence';
 import { sessionSlice } from './session-slice';
 import { settingsSlice } from './settings-slice';
@@ -23,6 +25,8 @@ export function createRootReducer() {
     connectivity: connectivitySlice.reducer,
     filters: persistSlice(filtersSlice, { keys: ['excludedAllergens'] }),
     live: persistSlice(liveSlice, { keys: ['byPoiId', 'receivedAt'] }),
+    forecast: persistSlice(forecastSlice, { keys: ['forecasts'] }),
+    party: persistSlice(partySlice, { keys: ['members'] }),
     location: locationSlice.reducer,
     map: persistSlice(mapSlice, { keys: ['content'] }),
     parking: persistSlice(parkingSlice, { keys: ['spot'] }),

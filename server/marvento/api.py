@@ -9,12 +9,14 @@ from marvento.auth.router import router as auth_router
 from marvento.catalogue.router import router as catalogue_router
 from marvento.error_handlers import ErrorResponse
 from marvento.favourites.router import router as favourites_router
+from marvento.forecasts.router import router as forecasts_router
 from marvento.poi_live.router import router as poi_live_router
 from marvento.resort_map.router import router as map_router
 
 ROUTERS = [
     poi_live_router,
     catalogue_router,
+    forecasts_router,
     auth_router,
     accounts_router,
     favourites_router,

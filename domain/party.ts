@@ -1,0 +1,36 @@
+import {
+  canRide,
+  getRideEligibility,
+  type HeightLimits,
+  type RideEligibility,
+} from './poi/heights';
+
+export interface PartyMember {
+  id: string;
+  name: string;
+  heightCm: number;
+}
+
+export const MAX_PARTY_SIZE = 12;
+export const MAX_NAME_LENGTH = 30;
+export const MIN_HEIGHT_CM = 50;
+export const MAX_HEIGHT_CM = 230;
+
+/** Riding with an adult counts. An empty `party` can ride everything. */
+export function canEveryoneRide(limits: HeightLimits, party: readonly PartyMember[]): boolean {
+  return party.every((member) => canRide(limits, member.heightCm));
+}
+
+export function groupByEligibility(
+  limits: HeightLimits,
+  party: readonly PartyMember[],
+): Record<RideEligibility, PartyMember[]> {
+  const filterMembers = (eligibility: RideEligibility) =>
+    party.filter((member) => getRideEligibility(limits, member.heightCm) === eligibility);
+  return {
+    alone: filterMembers('alone'),
+    accompanied: filterMembers('accompanied'),
+    too_short: filterMembers('too_short'),
+    too_tall: filterMembers('too_tall'),
+  };
+}
