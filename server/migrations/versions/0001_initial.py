@@ -112,6 +112,32 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_rate_limit_counters")),
     )
     op.create_table(
+        "transport_connections",
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column(
+            "mode",
+            sa.Enum(
+                "car", "train", "bus", "plane", name="transportmode", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("hub_name", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("distance_km", sa.Integer(), nullable=False),
+        sa.Column("duration_minutes", sa.Integer(), nullable=False),
+        sa.Column("fare_cents", sa.Integer(), nullable=False),
+        sa.Column("catchment_km", sa.Integer(), nullable=False),
+        sa.Column("countries", sa.ARRAY(sa.String()), nullable=False),
+        sa.Column("notes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("parking_notes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_transport_connections")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("auth_subject", sa.Uuid(), nullable=False),
@@ -521,6 +547,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_mail_outbox_user_id"), table_name="mail_outbox")
     op.drop_table("mail_outbox")
     op.drop_table("users")
+    op.drop_table("transport_connections")
     op.drop_table("rate_limit_counters")
     op.drop_table("photos")
     op.drop_table("parks")
