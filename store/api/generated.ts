@@ -7,6 +7,7 @@ export const addTagTypes = [
   'account',
   'favourites',
   'map',
+  'transport',
   'health',
 ] as const;
 const injectedRtkApi = api
@@ -108,6 +109,30 @@ const injectedRtkApi = api
         query: () => ({ url: `/map` }),
         providesTags: ['map'],
       }),
+      searchOrigins: build.query<SearchOriginsApiResponse, SearchOriginsApiArg>({
+        query: (queryArg) => ({
+          url: `/origins`,
+          params: {
+            query: queryArg.query,
+            locale: queryArg.locale,
+          },
+        }),
+        providesTags: ['transport'],
+      }),
+      listTransportOptions: build.query<
+        ListTransportOptionsApiResponse,
+        ListTransportOptionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/transport-options`,
+          method: 'POST',
+          body: queryArg.transportQuery,
+          params: {
+            locale: queryArg.locale,
+          },
+        }),
+        providesTags: ['transport'],
+      }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: ['health'],
@@ -168,6 +193,17 @@ export type RemoveFavouriteApiArg = {
 };
 export type GetMapApiResponse = /** status 200 Successful Response */ ResortMap;
 export type GetMapApiArg = void;
+export type SearchOriginsApiResponse = /** status 200 Successful Response */ Origin[];
+export type SearchOriginsApiArg = {
+  query: string;
+  locale?: Locale;
+};
+export type ListTransportOptionsApiResponse =
+  /** status 200 Successful Response */ TransportOption[];
+export type ListTransportOptionsApiArg = {
+  locale?: Locale;
+  transportQuery: TransportQuery;
+};
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
 export type PoiStatus = 'open' | 'closed' | 'temp_closed' | 'weather_closed';
@@ -558,6 +594,33 @@ export type ResortMap = {
   ground: Ground;
   walkways: Walkways;
 };
+export type Origin = {
+  name: string;
+  /** The country's name in the requested locale. */
+  country: string;
+  lat: number;
+  lng: number;
+};
+export type TransportMode = 'car' | 'train' | 'bus' | 'plane';
+export type RecommendationReason = 'only_option' | 'fastest' | 'best_value' | 'best_without_car';
+export type TransportOption = {
+  mode: TransportMode;
+  hubName: string;
+  distanceKm: number;
+  /** An estimate, door to door. */
+  durationMin: number;
+  notes: string;
+  parkingNotes: string | null;
+  recommended: boolean;
+  /** Set on the recommended option. */
+  reason: RecommendationReason | null;
+};
+export type TransportQuery = {
+  lat: number;
+  lng: number;
+  partySize?: number;
+  hasCar?: boolean;
+};
 export type Health = {
   status: 'ok';
 };
@@ -577,5 +640,7 @@ export const {
   useAddFavouriteMutation,
   useRemoveFavouriteMutation,
   useGetMapQuery,
+  useSearchOriginsQuery,
+  useListTransportOptionsQuery,
   useGetHealthQuery,
 } = injectedRtkApi;
