@@ -13,9 +13,6 @@ import type { AppThunk } from './types';
 
 const { actions } = favouritesSlice;
 
-// The slice holds the list. A delayed tag invalidation would evict its reply before it is read.
-api.enhanceEndpoints({ endpoints: { listFavourites: { providesTags: [] } } });
-
 /** The POI no longer exists, so a retry cannot succeed. */
 const PERMANENT_FAILURE_STATUSES = [404, 422];
 
@@ -54,8 +51,10 @@ export function syncFavourites(): AppThunk<Promise<void>> {
 
 function sendPendingChanges(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    while (selectPendingChangeCount(getState()) > 0) {
-      const [[poiId, isFavourite]] = Object.entries(selectPendingChanges(getState()));
+    for (const poiId of Object.keys(selectPendingChanges(getState()))) {
+      // Read per request, because the intent can change while an earlier request runs.
+      const isFavourite = selectPendingChanges(getState())[poiId];
+      if (isFavourite === undefined) continue;
       const endpoint = isFavourite ? api.endpoints.addFavourite : api.endpoints.removeFavourite;
       try {
         await dispatch(endpoint.initiate({ poiId }, { track: false })).unwrap();

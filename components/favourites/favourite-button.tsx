@@ -9,19 +9,30 @@ import { selectIsFavourite } from '@/store/favourites-slice';
 import { changeFavourite } from '@/store/favourites-sync';
 import { selectUser } from '@/store/session-slice';
 
+const VARIANTS = {
+  plain: { buttonVariant: 'plain', restingColor: 'textSecondary', activeColor: 'heart' },
+  floating: { buttonVariant: 'floating', restingColor: 'text', activeColor: 'heart' },
+  onScrim: { buttonVariant: 'plain', restingColor: 'white', activeColor: 'white' },
+} as const;
+
 interface FavouriteButtonProps {
   poi: Pick<Poi, 'id' | 'name'>;
-  /** `floating` has its own background, for use on a photo. */
-  variant?: 'plain' | 'floating';
+  variant?: keyof typeof VARIANTS;
+  /** Replaces the default removal. */
+  onRemove?: () => void;
 }
 
-export function FavouriteButton({ poi, variant = 'plain' }: FavouriteButtonProps): ReactElement {
+export function FavouriteButton({
+  poi,
+  variant = 'plain',
+  onRemove,
+}: FavouriteButtonProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const requireSignIn = useRequireSignIn();
   const isFavourite = useAppSelector((state) => selectIsFavourite(state, poi.id));
   const hasAccount = useAppSelector((state) => selectUser(state) !== null);
-  const restingColor = variant === 'plain' ? 'textSecondary' : 'text';
+  const { buttonVariant, restingColor, activeColor } = VARIANTS[variant];
 
   function handlePress(): void {
     const toggle = () => dispatch(changeFavourite({ poiId: poi.id, isFavourite: !isFavourite }));
@@ -34,11 +45,11 @@ export function FavouriteButton({ poi, variant = 'plain' }: FavouriteButtonProps
     <IconButton
       icon="heart"
       iconVariant={isFavourite ? 'bold' : 'linear'}
-      color={isFavourite ? 'heart' : restingColor}
-      variant={variant}
+      color={isFavourite ? activeColor : restingColor}
+      variant={buttonVariant}
       label={t(isFavourite ? 'favourites.remove' : 'favourites.add', { name: poi.name })}
       haptic="selection"
-      onPress={handlePress}
+      onPress={isFavourite && onRemove ? onRemove : handlePress}
     />
   );
 }

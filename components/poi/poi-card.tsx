@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FavouriteButton } from '@/components/favourites/favourite-button';
 import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
 import { radius, spacing } from '@/constants/theme';
@@ -25,7 +26,9 @@ export const PoiCard = memo(function PoiCard({ poi }: { poi: Poi }): ReactElemen
         </AppText>
         <StatusPill poi={poi} isOnPhoto />
       </Touchable>
-      <View style={styles.corner}></View>
+      <View style={styles.corner}>
+        <FavouriteButton poi={poi} variant="onScrim" />
+      </View>
     </View>
   );
 });

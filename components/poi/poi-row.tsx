@@ -3,6 +3,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
 
+import { FavouriteButton } from '@/components/favourites/favourite-button';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -27,6 +28,8 @@ interface PoiRowProps extends Pick<
   isParkShown?: boolean;
   /** Defaults to opening the detail screen. */
   onPress?: () => void;
+  /** Replaces the heart's default removal. */
+  onRemoveFavourite?: () => void;
   /** Rendered inside the card, below the row. */
   footer?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -36,6 +39,7 @@ export const PoiRow = memo(function PoiRow({
   poi,
   isParkShown = false,
   onPress,
+  onRemoveFavourite,
   footer,
   style,
   ...accessibilityProps
@@ -85,7 +89,9 @@ export const PoiRow = memo(function PoiRow({
           </View>
         </View>
       </Touchable>
-      <View style={styles.corner}></View>
+      <View style={styles.corner}>
+        <FavouriteButton poi={poi} onRemove={onRemoveFavourite} />
+      </View>
       {footer}
     </Card>
   );
