@@ -112,6 +112,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_rate_limit_counters")),
     )
     op.create_table(
+        "ticket_prices",
+        sa.Column("combination_key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("adult_cents", sa.Integer(), nullable=False),
+        sa.Column("child_cents", sa.Integer(), nullable=False),
+        sa.Column("senior_cents", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "LEAST(adult_cents, child_cents, senior_cents) > 0",
+            name=op.f("ck_ticket_prices_positive"),
+        ),
+        sa.PrimaryKeyConstraint("combination_key", "date", name=op.f("pk_ticket_prices")),
+    )
+    op.create_table(
         "transport_connections",
         sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("sort_order", sa.Integer(), nullable=False),
@@ -179,6 +192,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notices")),
     )
     op.create_table(
+        "park_capacities",
+        sa.Column("park_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("capacity", sa.Integer(), nullable=False),
+        sa.Column("reserved_count", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "reserved_count BETWEEN 0 AND capacity",
+            name=op.f("ck_park_capacities_reserved_within_capacity"),
+        ),
+        sa.ForeignKeyConstraint(["park_id"], ["parks.id"], name=op.f("fk_park_capacities_park_id")),
+        sa.PrimaryKeyConstraint("park_id", "date", name=op.f("pk_park_capacities")),
+    )
+    op.create_table(
         "park_days",
         sa.Column("park_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
@@ -217,6 +243,74 @@ def upgrade() -> None:
         sa.CheckConstraint("valid_from <= valid_to", name=op.f("ck_promotions_date_order")),
         sa.ForeignKeyConstraint(["photo_id"], ["photos.id"], name=op.f("fk_promotions_photo_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_promotions")),
+    )
+    op.create_table(
+        "purchases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("tickets", "hotel", name="purchasekind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("reference", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("idempotency_key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("request_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "paid",
+                "used",
+                "failed",
+                "cancelled",
+                "refunded",
+                name="purchasestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "failure_reason",
+            sa.Enum(
+                "declined",
+                "expired",
+                "wrong_amount",
+                "cancelled",
+                "cancelled_by_resort",
+                "sold_out",
+                "date_unavailable",
+                "account_deleted",
+                name="failurereason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("total_cents", sa.Integer(), nullable=False),
+        sa.Column("refunded_cents", sa.Integer(), nullable=False),
+        sa.Column("payment_ref", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("payment_deadline", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("cancellable_until", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("paid_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.CheckConstraint("total_cents > 0", name=op.f("ck_purchases_positive_total")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_purchases_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_purchases")),
+        sa.UniqueConstraint("reference", name=op.f("uq_purchases_reference")),
+        sa.UniqueConstraint(
+            "user_id", "idempotency_key", name=op.f("uq_purchases_user_id_idempotency_key")
+        ),
+    )
+    op.create_index(
+        "ix_purchases_paid_at",
+        "purchases",
+        ["paid_at"],
+        unique=False,
+        postgresql_where=sa.text("paid_at IS NOT NULL"),
     )
     op.create_table(
         "room_types",
@@ -262,6 +356,67 @@ def upgrade() -> None:
         sa.Column("name", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.ForeignKeyConstraint(["park_id"], ["parks.id"], name=op.f("fk_zones_park_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_zones")),
+    )
+    op.create_table(
+        "hotel_bookings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("hotel_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("room_type_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("check_in", sa.Date(), nullable=False),
+        sa.Column("check_out", sa.Date(), nullable=False),
+        sa.Column("adults", sa.Integer(), nullable=False),
+        sa.Column("children", sa.Integer(), nullable=False),
+        sa.Column("guest_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("nightly_cents", sa.ARRAY(sa.Integer()), nullable=False),
+        sa.CheckConstraint("check_out > check_in", name=op.f("ck_hotel_bookings_date_order")),
+        sa.ForeignKeyConstraint(
+            ["hotel_id"], ["hotels.id"], name=op.f("fk_hotel_bookings_hotel_id")
+        ),
+        sa.ForeignKeyConstraint(["id"], ["purchases.id"], name=op.f("fk_hotel_bookings_id")),
+        sa.ForeignKeyConstraint(
+            ["room_type_id"], ["room_types.id"], name=op.f("fk_hotel_bookings_room_type_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_hotel_bookings")),
+    )
+    op.create_index(
+        op.f("ix_hotel_bookings_check_in"), "hotel_bookings", ["check_in"], unique=False
+    )
+    op.create_index(
+        op.f("ix_hotel_bookings_check_out"), "hotel_bookings", ["check_out"], unique=False
+    )
+    op.create_table(
+        "payment_attempts",
+        sa.Column("reference", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("purchase_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "declined",
+                "charged",
+                "refunded",
+                name="attemptstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("next_check_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["purchase_id"], ["purchases.id"], name=op.f("fk_payment_attempts_purchase_id")
+        ),
+        sa.PrimaryKeyConstraint("reference", name=op.f("pk_payment_attempts")),
+    )
+    op.create_index(
+        "ix_payment_attempts_next_check_at",
+        "payment_attempts",
+        ["next_check_at"],
+        unique=False,
+        postgresql_where=sa.text("next_check_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_payment_attempts_purchase_id"), "payment_attempts", ["purchase_id"], unique=False
     )
     op.create_table(
         "pois",
@@ -427,6 +582,59 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_pois")),
     )
     op.create_table(
+        "refunds",
+        sa.Column("payment_ref", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("purchase_id", sa.Uuid(), nullable=True),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("retry_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("last_error", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("completed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["purchase_id"], ["purchases.id"], name=op.f("fk_refunds_purchase_id")
+        ),
+        sa.PrimaryKeyConstraint("payment_ref", name=op.f("pk_refunds")),
+    )
+    op.create_index(op.f("ix_refunds_created_at"), "refunds", ["created_at"], unique=False)
+    op.create_index(op.f("ix_refunds_purchase_id"), "refunds", ["purchase_id"], unique=False)
+    op.create_index(
+        "ix_refunds_retry_at",
+        "refunds",
+        ["retry_at"],
+        unique=False,
+        postgresql_where=sa.text("completed_at IS NULL"),
+    )
+    op.create_table(
+        "room_nights",
+        sa.Column("room_type_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column("room_count", sa.Integer(), nullable=False),
+        sa.Column("reserved_count", sa.Integer(), nullable=False),
+        sa.CheckConstraint("price_cents > 0", name=op.f("ck_room_nights_positive_price")),
+        sa.CheckConstraint(
+            "reserved_count BETWEEN 0 AND room_count",
+            name=op.f("ck_room_nights_reserved_within_rooms"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["room_type_id"], ["room_types.id"], name=op.f("fk_room_nights_room_type_id")
+        ),
+        sa.PrimaryKeyConstraint("room_type_id", "date", name=op.f("pk_room_nights")),
+    )
+    op.create_table(
+        "ticket_orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("visit_date", sa.Date(), nullable=False),
+        sa.Column("park_ids", sa.ARRAY(sa.String()), nullable=False),
+        sa.Column("lines", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(["id"], ["purchases.id"], name=op.f("fk_ticket_orders_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ticket_orders")),
+    )
+    op.create_index(
+        op.f("ix_ticket_orders_visit_date"), "ticket_orders", ["visit_date"], unique=False
+    )
+    op.create_table(
         "cancelled_performances",
         sa.Column("poi_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("starts_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
@@ -524,30 +732,91 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_resorts")),
     )
+    op.create_table(
+        "tickets",
+        sa.Column("code", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column(
+            "holder_type",
+            sa.Enum("adult", "child", "senior", name="tickettype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("park_ids", sa.ARRAY(sa.String()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["ticket_orders.id"], name=op.f("fk_tickets_order_id")
+        ),
+        sa.PrimaryKeyConstraint("code", name=op.f("pk_tickets")),
+        sa.UniqueConstraint("order_id", "position", name=op.f("uq_tickets_order_id_position")),
+    )
+    op.create_table(
+        "admissions",
+        sa.Column("ticket_code", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("park_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("admitted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["park_id"], ["parks.id"], name=op.f("fk_admissions_park_id")),
+        sa.ForeignKeyConstraint(
+            ["ticket_code"], ["tickets.code"], name=op.f("fk_admissions_ticket_code")
+        ),
+        sa.PrimaryKeyConstraint("ticket_code", "park_id", name=op.f("pk_admissions")),
+    )
+    op.create_index(op.f("ix_admissions_admitted_at"), "admissions", ["admitted_at"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_admissions_admitted_at"), table_name="admissions")
+    op.drop_table("admissions")
+    op.drop_table("tickets")
     op.drop_table("resorts")
     op.drop_table("poi_readings")
     op.drop_table("poi_overrides")
     op.drop_table("menus")
     op.drop_table("favourites")
     op.drop_table("cancelled_performances")
+    op.drop_index(op.f("ix_ticket_orders_visit_date"), table_name="ticket_orders")
+    op.drop_table("ticket_orders")
+    op.drop_table("room_nights")
+    op.drop_index(
+        "ix_refunds_retry_at",
+        table_name="refunds",
+        postgresql_where=sa.text("completed_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_refunds_purchase_id"), table_name="refunds")
+    op.drop_index(op.f("ix_refunds_created_at"), table_name="refunds")
+    op.drop_table("refunds")
     op.drop_table("pois")
+    op.drop_index(op.f("ix_payment_attempts_purchase_id"), table_name="payment_attempts")
+    op.drop_index(
+        "ix_payment_attempts_next_check_at",
+        table_name="payment_attempts",
+        postgresql_where=sa.text("next_check_at IS NOT NULL"),
+    )
+    op.drop_table("payment_attempts")
+    op.drop_index(op.f("ix_hotel_bookings_check_out"), table_name="hotel_bookings")
+    op.drop_index(op.f("ix_hotel_bookings_check_in"), table_name="hotel_bookings")
+    op.drop_table("hotel_bookings")
     op.drop_table("zones")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_index(op.f("ix_user_sessions_expires_at"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_index(op.f("ix_room_types_hotel_id"), table_name="room_types")
     op.drop_table("room_types")
+    op.drop_index(
+        "ix_purchases_paid_at",
+        table_name="purchases",
+        postgresql_where=sa.text("paid_at IS NOT NULL"),
+    )
+    op.drop_table("purchases")
     op.drop_table("promotions")
     op.drop_index(op.f("ix_park_days_date"), table_name="park_days")
     op.drop_table("park_days")
+    op.drop_table("park_capacities")
     op.drop_table("notices")
     op.drop_index(op.f("ix_mail_outbox_user_id"), table_name="mail_outbox")
     op.drop_table("mail_outbox")
     op.drop_table("users")
     op.drop_table("transport_connections")
+    op.drop_table("ticket_prices")
     op.drop_table("rate_limit_counters")
     op.drop_table("photos")
     op.drop_table("parks")
