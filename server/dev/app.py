@@ -8,6 +8,7 @@ from starlette.middleware.cors import CORSMiddleware
 from dev.code_printer import CodePrintingMailer
 from dev.config import DevOptions
 from dev.payment_gateway.app import GatewayState, create_gateway_app
+from dev.payment_gateway.client import SameHostPaymentGateway
 from marvento.app import create_app
 from marvento.clock import Clock
 from marvento.config import Settings
@@ -26,6 +27,8 @@ def create_dev_settings(options: DevOptions, database_url: str) -> Settings:
             "smtp_host": "127.0.0.1",
             "smtp_port": options.smtp_port,
             "smtp_security": "none",
+            "payment_gateway_url": options.gateway_url,
+            "payment_gateway_secret": GATEWAY_SECRET,
         }
     )
 
@@ -36,6 +39,7 @@ def create_dev_services(options: DevOptions, settings: Settings, clock: Clock) -
         services,
         clock=clock,
         mailer=CodePrintingMailer(services.mailer),
+        payment_gateway=SameHostPaymentGateway(options.gateway_url, GATEWAY_SECRET),
     )
 
 

@@ -10,17 +10,26 @@ from marvento.catalogue.router import router as catalogue_router
 from marvento.error_handlers import ErrorResponse
 from marvento.favourites.router import router as favourites_router
 from marvento.forecasts.router import router as forecasts_router
+from marvento.hotels.router import router as hotels_router
+from marvento.payments.router import router as payments_router
 from marvento.poi_live.router import router as poi_live_router
 from marvento.resort_map.router import router as map_router
+from marvento.static_files import RevalidatedStaticFiles
+from marvento.tickets.router import router as tickets_router
+from marvento.transport.router import router as transport_router
 
 ROUTERS = [
     poi_live_router,
     catalogue_router,
     forecasts_router,
+    tickets_router,
+    hotels_router,
+    payments_router,
     auth_router,
     accounts_router,
     favourites_router,
     map_router,
+    transport_router,
     health.router,
 ]
 
@@ -41,4 +50,5 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     )
     for router in ROUTERS:
         api.include_router(router)
+    api.mount("/static", RevalidatedStaticFiles(), name="static")
     return api

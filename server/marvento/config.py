@@ -34,6 +34,9 @@ class Settings(DatabaseSettings):
     feed_token: SecretStr
     jobs_enabled: bool = True
 
+    payment_gateway_url: str = Field(pattern=r"^https?://[^/\s]+")
+    payment_gateway_secret: SecretStr
+
     smtp_host: str = "localhost"
     smtp_port: int = 587
     smtp_security: SmtpSecurity = "starttls"

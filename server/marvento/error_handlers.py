@@ -32,10 +32,15 @@ class ErrorResponse(BaseModel):
         serialization_alias="fieldErrors",
         description="Error code by field path, such as `lines.0.qty`.",
     )
+    total_cents: int | None = Field(
+        default=None,
+        serialization_alias="totalCents",
+        description="The current total, with the code `price_changed`.",
+    )
 
 
 def create_error_response(error: ApiError) -> JSONResponse:
-    body = ErrorResponse(code=error.code, message=error.message, field_errors=error.field_errors)
+    body = ErrorResponse.model_validate(error, from_attributes=True)
     response = JSONResponse(body.model_dump(by_alias=True, exclude_none=True), error.status_code)
     if error.retry_after_seconds is not None:
         response.headers["Retry-After"] = str(error.retry_after_seconds)

@@ -9,6 +9,7 @@ class ApiError(Exception):
 
     status_code = 400
     code = "bad_request"
+    total_cents: int | None = None
 
     def __init__(
         self,

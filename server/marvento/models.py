@@ -4,10 +4,14 @@ import marvento.accounts.models
 import marvento.auth.models
 import marvento.catalogue.models
 import marvento.favourites.models
+import marvento.hotels.models
 import marvento.mail.models
+import marvento.payments.models
 import marvento.poi_live.models
 import marvento.resort_map.models
 import marvento.scheduler  # noqa: F401
+import marvento.tickets.models
+import marvento.transport.models
 from marvento.tables import TableModel
 
 metadata = TableModel.metadata

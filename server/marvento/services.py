@@ -3,6 +3,7 @@ from dataclasses import dataclass
 from marvento.clock import Clock, SystemClock
 from marvento.config import Settings
 from marvento.mail.mailer import Mailer, SmtpMailer
+from marvento.payments.gateway import HttpPaymentGateway, PaymentGateway
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -11,6 +12,7 @@ class ServerServices:
 
     clock: Clock
     mailer: Mailer
+    payment_gateway: PaymentGateway
 
 
 def create_services(settings: Settings) -> ServerServices:
@@ -24,5 +26,8 @@ def create_services(settings: Settings) -> ServerServices:
             security=settings.smtp_security,
             username=settings.smtp_username,
             password=settings.smtp_password,
+        ),
+        payment_gateway=HttpPaymentGateway(
+            settings.payment_gateway_url, settings.payment_gateway_secret.get_secret_value()
         ),
     )

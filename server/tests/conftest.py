@@ -1,15 +1,18 @@
 import pytest
 from fastapi.testclient import TestClient
+from httpx import ASGITransport
 from sqlalchemy import create_engine, event, text
 from sqlmodel import Session
 
 from dev.databases import create_temporary_database
+from dev.payment_gateway.app import GatewayState, create_gateway_app
 from marvento.app import create_app
 from marvento.config import DatabaseSettings, Settings
 from marvento.database import create_sqlalchemy_url
 from marvento.importing.runner import ImportFailedError, import_directory
 from marvento.migrations import migrate_database
 from marvento.models import metadata
+from marvento.payments.gateway import HttpPaymentGateway
 from marvento.services import ServerServices
 from tests.factories.accounts import create_auth_headers, create_user
 from tests.factories.import_directory import create_import_directory
@@ -59,6 +62,8 @@ def settings(database_url):
         secret_key="test-secret-key-0123456789abcdefghij",
         feed_token="test-feed-token",
         jobs_enabled=False,
+        payment_gateway_url="http://gateway.test",
+        payment_gateway_secret="test-gateway-secret",
     )
 
 
@@ -78,10 +83,21 @@ def auth_headers(db, settings, user):
 
 
 @pytest.fixture
-def services(mailer, clock):
+def gateway(settings):
+    """The state of the test gateway, which the real client reaches in process."""
+    secret = settings.payment_gateway_secret.get_secret_value()
+    return GatewayState(secret, "http://testserver/payments/webhook", webhook_delay_seconds=0)
+
+
+@pytest.fixture
+def services(settings, mailer, clock, gateway):
+    gateway_transport = ASGITransport(create_gateway_app(gateway))
     return ServerServices(
         clock=clock,
         mailer=mailer,
+        payment_gateway=HttpPaymentGateway(
+            settings.payment_gateway_url, gateway.secret, gateway_transport
+        ),
     )
 
 

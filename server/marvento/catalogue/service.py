@@ -13,6 +13,7 @@ from marvento.catalogue.photos import get_photo_path, list_photo_paths
 from marvento.catalogue.queries import list_active, list_park_days, list_visible_pois
 from marvento.clock import get_local_date, get_service_date
 from marvento.errors import ServiceUnavailableError
+from marvento.hotels.offers import load_from_prices
 from marvento.i18n import Locale, translate_text
 from marvento.schemas import ApiModel
 from marvento.snapshots import SnapshotSource
@@ -81,11 +82,13 @@ async def load_zones(
 
 async def load_hotels(session: AsyncSession, now: datetime, locale: Locale) -> list[schemas.Hotel]:
     room_types = await list_active(session, models.RoomType)
+    from_prices = await load_from_prices(session, now)
     return [
         localize_record(
             schemas.Hotel,
             hotel,
             locale,
+            from_price_cents=from_prices.get(hotel.id),
             room_types=[
                 localize_record(schemas.RoomType, room_type, locale)
                 for room_type in room_types

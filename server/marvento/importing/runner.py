@@ -7,8 +7,11 @@ from pathlib import Path
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from marvento.catalogue.importer import import_calendar, import_records
+from marvento.hotels.importer import import_room_rates
 from marvento.importing.source import ImportIssue, ImportSource
 from marvento.resort_map.importer import import_map
+from marvento.tickets.importer import import_park_capacity, import_ticket_prices
+from marvento.transport.importer import import_transport
 
 # A step reports its problems to `source`, and writes only while `source.issues` is empty.
 ImportStep = Callable[[AsyncSession, ImportSource, datetime], Awaitable[None]]
@@ -16,7 +19,11 @@ ImportStep = Callable[[AsyncSession, ImportSource, datetime], Awaitable[None]]
 IMPORT_STEPS: list[ImportStep] = [
     import_records,
     import_calendar,
+    import_ticket_prices,
+    import_park_capacity,
+    import_room_rates,
     import_map,
+    import_transport,
 ]
 
 

@@ -1,0 +1,154 @@
+"""What a visitor does with a purchase: start it, retry it or cancel it."""
+
+import secrets
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement
+from sqlmodel import and_, col, func, or_, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from marvento.accounts.service import lock_user
+from marvento.errors import ConflictError
+from marvento.payments.errors import PriceChangedError
+from marvento.payments.idempotency import IdempotencyKeyReusedError, hash_request
+from marvento.payments.locks import lock_purchase
+from marvento.payments.models import (
+    FailureReason,
+    PaymentAttempt,
+    Purchase,
+    PurchaseKind,
+    PurchaseStatus,
+)
+from marvento.payments.references import generate_reference
+from marvento.payments.registry import HANDLERS
+from marvento.payments.schemas import PurchaseRequest
+from marvento.payments.transitions import cancel_purchases, expire_if_overdue
+
+PAYMENT_TIMEOUT = timedelta(minutes=30)
+MAX_PENDING_COUNT = 3
+
+
+@dataclass(frozen=True)
+class Checkout:
+    """One request of a user to create a purchase."""
+
+    user_id: UUID
+    kind: PurchaseKind
+    idempotency_key: str
+    request: PurchaseRequest
+    now: datetime
+
+
+async def begin_checkout(session: AsyncSession, checkout: Checkout) -> UUID | None:
+    """Lock the user and enforce the pending limit. For a repeat, return the first purchase's id."""
+    await lock_user(session, checkout.user_id)
+    has_same_key = col(Purchase.idempotency_key) == checkout.idempotency_key
+    statement = select(Purchase.id, Purchase.idempotency_key, Purchase.request_hash).where(
+        Purchase.user_id == checkout.user_id, or_(has_same_key, _match_payable(checkout.now))
+    )
+    rows = (await session.exec(statement)).all()
+    for purchase_id, idempotency_key, request_hash in rows:
+        if idempotency_key == checkout.idempotency_key:
+            if request_hash != hash_request(checkout.request):
+                raise IdempotencyKeyReusedError
+            return purchase_id
+    _enforce_pending_limit(len(rows))
+    return None
+
+
+def build_purchase(checkout: Checkout, total_cents: int, cancellable_until: datetime) -> Purchase:
+    """Return a pending purchase. Add it with its order or booking, then call `start_payment`."""
+    _enforce_expected_total(checkout.request, total_cents)
+    return Purchase(
+        kind=checkout.kind,
+        reference=generate_reference(),
+        user_id=checkout.user_id,
+        idempotency_key=checkout.idempotency_key,
+        request_hash=hash_request(checkout.request),
+        status=PurchaseStatus.PENDING,
+        total_cents=total_cents,
+        payment_ref=_generate_payment_ref(),
+        payment_deadline=checkout.now + PAYMENT_TIMEOUT,
+        cancellable_until=cancellable_until,
+        created_at=checkout.now,
+    )
+
+
+async def start_payment(session: AsyncSession, purchase: Purchase) -> None:
+    """Open the attempt of `purchase.payment_ref` and reserve the inventory."""
+    attempt = PaymentAttempt(
+        reference=purchase.payment_ref,
+        purchase_id=purchase.id,
+        expires_at=purchase.payment_deadline,
+        next_check_at=purchase.payment_deadline,
+    )
+    session.add(attempt)
+    # All buyers of a date wait for the same inventory row, so it is the last write.
+    await session.flush()
+    await HANDLERS[purchase.kind].reserve_inventory(session, purchase.id)
+
+
+async def retry_purchase(
+    session: AsyncSession,
+    user_id: UUID,
+    purchase_id: UUID,
+    request: PurchaseRequest,
+    now: datetime,
+) -> None:
+    """Reserve a failed purchase again. A live reservation keeps its attempt and deadline."""
+    await lock_user(session, user_id)
+    purchase = await lock_purchase(session, purchase_id, col(Purchase.user_id) == user_id)
+    if purchase.is_payable(now):
+        return
+    await expire_if_overdue(session, purchase, now)
+    if purchase.status != PurchaseStatus.FAILED:
+        raise ConflictError(f"Purchase {purchase_id} is {purchase.status}.", code="not_retryable")
+
+    statement = select(func.count()).where(Purchase.user_id == user_id, _match_payable(now))
+    _enforce_pending_limit((await session.exec(statement)).one())
+    total_cents = await HANDLERS[purchase.kind].update_prices(session, purchase.id, now)
+    _enforce_expected_total(request, total_cents)
+
+    purchase.status = PurchaseStatus.PENDING
+    purchase.failure_reason = None
+    purchase.total_cents = total_cents
+    purchase.payment_ref = _generate_payment_ref()
+    purchase.payment_deadline = now + PAYMENT_TIMEOUT
+    await start_payment(session, purchase)
+
+
+async def cancel_own_purchase(
+    session: AsyncSession, user_id: UUID, purchase_id: UUID, now: datetime
+) -> None:
+    """Cancel the purchase, with a refund if it is paid. A repeat changes nothing."""
+    purchase = await lock_purchase(session, purchase_id, col(Purchase.user_id) == user_id)
+    if purchase.is_confirmed and not purchase.is_refundable(now):
+        raise ConflictError(
+            f"Purchase {purchase_id} is {purchase.status} and was cancellable until"
+            f" {purchase.cancellable_until.isoformat()}.",
+            code="not_cancellable",
+        )
+    await cancel_purchases(session, [purchase], FailureReason.CANCELLED, now)
+
+
+def _match_payable(now: datetime) -> ColumnElement[bool]:
+    return and_(Purchase.status == PurchaseStatus.PENDING, Purchase.payment_deadline > now)
+
+
+def _enforce_pending_limit(pending_count: int) -> None:
+    if pending_count >= MAX_PENDING_COUNT:
+        raise ConflictError(
+            f"The user already has {MAX_PENDING_COUNT} pending purchases.",
+            code="too_many_pending_purchases",
+        )
+
+
+def _enforce_expected_total(request: PurchaseRequest, total_cents: int) -> None:
+    if request.expected_total_cents is not None and request.expected_total_cents != total_cents:
+        raise PriceChangedError(request.expected_total_cents, total_cents)
+
+
+def _generate_payment_ref() -> str:
+    return secrets.token_hex(16)
