@@ -3,6 +3,8 @@ export const addTagTypes = [
   'poi-live',
   'catalogue',
   'forecasts',
+  'tickets',
+  'hotels',
   'auth',
   'account',
   'favourites',
@@ -46,6 +48,122 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ['forecasts'],
+      }),
+      createOrder: build.mutation<CreateOrderApiResponse, CreateOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders`,
+          method: 'POST',
+          body: queryArg.orderRequest,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['tickets'],
+      }),
+      listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
+        query: () => ({ url: `/orders` }),
+        providesTags: ['tickets'],
+      }),
+      getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['tickets'],
+      }),
+      retryOrderPayment: build.mutation<RetryOrderPaymentApiResponse, RetryOrderPaymentApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}/payment-attempts`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['tickets'],
+      }),
+      cancelOrder: build.mutation<CancelOrderApiResponse, CancelOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.id))}/cancel`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['tickets'],
+      }),
+      listTicketAvailability: build.query<
+        ListTicketAvailabilityApiResponse,
+        ListTicketAvailabilityApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/ticket-availability`,
+          params: {
+            parkIds: queryArg.parkIds,
+          },
+        }),
+        providesTags: ['tickets'],
+      }),
+      listRoomOffers: build.query<ListRoomOffersApiResponse, ListRoomOffersApiArg>({
+        query: (queryArg) => ({
+          url: `/room-offers`,
+          params: {
+            checkIn: queryArg.checkIn,
+            checkOut: queryArg.checkOut,
+            adults: queryArg.adults,
+            children: queryArg.children,
+            hotelId: queryArg.hotelId,
+          },
+        }),
+        providesTags: ['hotels'],
+      }),
+      listAlternativeRoomOffers: build.query<
+        ListAlternativeRoomOffersApiResponse,
+        ListAlternativeRoomOffersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/room-offers/alternatives`,
+          params: {
+            checkIn: queryArg.checkIn,
+            checkOut: queryArg.checkOut,
+            adults: queryArg.adults,
+            children: queryArg.children,
+            hotelId: queryArg.hotelId,
+          },
+        }),
+        providesTags: ['hotels'],
+      }),
+      createHotelBooking: build.mutation<CreateHotelBookingApiResponse, CreateHotelBookingApiArg>({
+        query: (queryArg) => ({
+          url: `/hotel-bookings`,
+          method: 'POST',
+          body: queryArg.hotelBookingRequest,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['hotels'],
+      }),
+      listHotelBookings: build.query<ListHotelBookingsApiResponse, ListHotelBookingsApiArg>({
+        query: () => ({ url: `/hotel-bookings` }),
+        providesTags: ['hotels'],
+      }),
+      getHotelBooking: build.query<GetHotelBookingApiResponse, GetHotelBookingApiArg>({
+        query: (queryArg) => ({
+          url: `/hotel-bookings/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['hotels'],
+      }),
+      retryHotelBookingPayment: build.mutation<
+        RetryHotelBookingPaymentApiResponse,
+        RetryHotelBookingPaymentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/hotel-bookings/${encodeURIComponent(String(queryArg.id))}/payment-attempts`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['hotels'],
+      }),
+      cancelHotelBooking: build.mutation<CancelHotelBookingApiResponse, CancelHotelBookingApiArg>({
+        query: (queryArg) => ({
+          url: `/hotel-bookings/${encodeURIComponent(String(queryArg.id))}/cancel`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['hotels'],
       }),
       requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
         query: (queryArg) => ({
@@ -160,6 +278,69 @@ export type GetWaitForecastApiArg = {
   parkId: string;
   date: string;
 };
+export type CreateOrderApiResponse = /** status 201 Successful Response */ TicketOrder;
+export type CreateOrderApiArg = {
+  'Idempotency-Key': string;
+  orderRequest: OrderRequest;
+};
+export type ListOrdersApiResponse = /** status 200 Successful Response */ TicketOrder[];
+export type ListOrdersApiArg = void;
+export type GetOrderApiResponse = /** status 200 Successful Response */ TicketOrder;
+export type GetOrderApiArg = {
+  id: string;
+};
+export type RetryOrderPaymentApiResponse = /** status 200 Successful Response */ TicketOrder;
+export type RetryOrderPaymentApiArg = {
+  id: string;
+  body: PurchaseRequest | null;
+};
+export type CancelOrderApiResponse = /** status 200 Successful Response */ TicketOrder;
+export type CancelOrderApiArg = {
+  id: string;
+};
+export type ListTicketAvailabilityApiResponse = /** status 200 Successful Response */ TicketDay[];
+export type ListTicketAvailabilityApiArg = {
+  /** Repeated or comma-separated. */
+  parkIds: string[];
+};
+export type ListRoomOffersApiResponse = /** status 200 Successful Response */ RoomOffer[];
+export type ListRoomOffersApiArg = {
+  checkIn: string;
+  checkOut: string;
+  adults: number;
+  children?: number;
+  hotelId: string;
+};
+export type ListAlternativeRoomOffersApiResponse =
+  /** status 200 Successful Response */ RoomOffer[];
+export type ListAlternativeRoomOffersApiArg = {
+  checkIn: string;
+  checkOut: string;
+  adults: number;
+  children?: number;
+  hotelId: string;
+};
+export type CreateHotelBookingApiResponse = /** status 201 Successful Response */ HotelBooking;
+export type CreateHotelBookingApiArg = {
+  'Idempotency-Key': string;
+  hotelBookingRequest: HotelBookingRequest;
+};
+export type ListHotelBookingsApiResponse = /** status 200 Successful Response */ HotelBooking[];
+export type ListHotelBookingsApiArg = void;
+export type GetHotelBookingApiResponse = /** status 200 Successful Response */ HotelBooking;
+export type GetHotelBookingApiArg = {
+  id: string;
+};
+export type RetryHotelBookingPaymentApiResponse =
+  /** status 200 Successful Response */ HotelBooking;
+export type RetryHotelBookingPaymentApiArg = {
+  id: string;
+  body: PurchaseRequest | null;
+};
+export type CancelHotelBookingApiResponse = /** status 200 Successful Response */ HotelBooking;
+export type CancelHotelBookingApiArg = {
+  id: string;
+};
 export type RequestCodeApiResponse = unknown;
 export type RequestCodeApiArg = {
   codeRequest: CodeRequest;
@@ -226,6 +407,8 @@ export type ErrorResponse = {
   fieldErrors?: {
     [key: string]: string;
   } | null;
+  /** The current total, with the code `price_changed`. */
+  totalCents?: number | null;
 };
 export type RejectionCode = 'invalid_reading' | 'unknown_poi' | 'poi_has_no_feed';
 export type RejectedReading = {
@@ -456,6 +639,145 @@ export type WaitForecast = {
   /** Empty when the park is closed on `date`. */
   attractions: AttractionForecast[];
 };
+export type FailureReason =
+  | 'declined'
+  | 'expired'
+  | 'wrong_amount'
+  | 'cancelled'
+  | 'cancelled_by_resort'
+  | 'sold_out'
+  | 'date_unavailable'
+  | 'account_deleted';
+export type OrderStatus = 'pending' | 'paid' | 'failed' | 'refunded' | 'used';
+export type TicketType = 'adult' | 'child' | 'senior';
+export type OrderLine = {
+  parkIds: string[];
+  ticketType: TicketType;
+  qty: number;
+  unitCents: number;
+};
+export type Ticket = {
+  /** The content of the QR code. */
+  code: string;
+  holderType: TicketType;
+  parkIds: string[];
+  admittedParkIds: string[];
+};
+export type TicketOrder = {
+  id: string;
+  userId: string;
+  reference: string;
+  totalCents: number;
+  currency: 'EUR';
+  /** All refunds, including those of duplicate charges. */
+  refundedCents: number;
+  paymentRef: string;
+  /** The payment page, while pending. */
+  paymentUrl: string | null;
+  /** When a pending reservation ends. */
+  paymentDeadline: string | null;
+  failureReason: FailureReason | null;
+  /** Whether it failed in a way that allows a new attempt. */
+  canRetry: boolean;
+  /** The last instant to cancel for a refund, while pending or paid and unused. */
+  cancellableUntil: string | null;
+  createdAt: string;
+  status: OrderStatus;
+  visitDate: string;
+  lines: OrderLine[];
+  /** Empty unless the order is paid or used. */
+  tickets: Ticket[];
+};
+export type OrderLineRequest = {
+  parkIds: string[];
+  ticketType: TicketType;
+  qty: number;
+};
+export type OrderRequest = {
+  /** The total that the visitor saw. A different total answers 409 `price_changed` with `totalCents`, and reserves nothing. */
+  expectedTotalCents?: number | null;
+  visitDate: string;
+  lines: OrderLineRequest[];
+};
+export type PurchaseRequest = {
+  /** The total that the visitor saw. A different total answers 409 `price_changed` with `totalCents`, and reserves nothing. */
+  expectedTotalCents?: number | null;
+};
+export type TicketDayStatus = 'available' | 'sold_out' | 'closed' | 'sales_ended' | 'not_on_sale';
+export type TicketPrices = {
+  adultCents: number;
+  childCents: number;
+  seniorCents: number;
+};
+export type TicketDay = {
+  date: string;
+  status: TicketDayStatus;
+  /** If available or sold out. */
+  prices: TicketPrices | null;
+  /** The tickets left, capped at the limit of one order. */
+  maxTicketCount: number;
+};
+export type NightPrice = {
+  date: string;
+  priceCents: number;
+};
+export type RoomOffer = {
+  hotelId: string;
+  /** The id of a room type in the catalogue. */
+  roomType: string;
+  totalCents: number;
+  nights: NightPrice[];
+  /** The rooms free on every night, capped at 10. */
+  remainingCount: number;
+  /** The end of free cancellation; null if that has passed. */
+  cancellableUntil: string | null;
+};
+export type HotelBookingStatus = 'pending' | 'confirmed' | 'failed' | 'cancelled';
+export type HotelBooking = {
+  id: string;
+  userId: string;
+  reference: string;
+  totalCents: number;
+  currency: 'EUR';
+  /** All refunds, including those of duplicate charges. */
+  refundedCents: number;
+  paymentRef: string;
+  /** The payment page, while pending. */
+  paymentUrl: string | null;
+  /** When a pending reservation ends. */
+  paymentDeadline: string | null;
+  failureReason: FailureReason | null;
+  /** Whether it failed in a way that allows a new attempt. */
+  canRetry: boolean;
+  /** The last instant to cancel for a refund, while pending or paid and unused. */
+  cancellableUntil: string | null;
+  createdAt: string;
+  status: HotelBookingStatus;
+  hotelId: string;
+  /** In the user's locale; outlives the catalogue entry. */
+  hotelName: string;
+  roomType: string;
+  roomName: string;
+  checkIn: string;
+  checkOut: string;
+  checkInAt: string;
+  checkOutAt: string;
+  adults: number;
+  children: number;
+  guestName: string;
+  nights: NightPrice[];
+};
+export type HotelBookingRequest = {
+  /** The total that the visitor saw. A different total answers 409 `price_changed` with `totalCents`, and reserves nothing. */
+  expectedTotalCents?: number | null;
+  checkIn: string;
+  checkOut: string;
+  adults: number;
+  children?: number;
+  hotelId: string;
+  roomType: string;
+  guestName: string;
+};
 export type CodeRequest = {
   email: string;
   /** The language of the mail. */
@@ -629,6 +951,19 @@ export const {
   useUpdatePoiLiveMutation,
   useGetCatalogueQuery,
   useGetWaitForecastQuery,
+  useCreateOrderMutation,
+  useListOrdersQuery,
+  useGetOrderQuery,
+  useRetryOrderPaymentMutation,
+  useCancelOrderMutation,
+  useListTicketAvailabilityQuery,
+  useListRoomOffersQuery,
+  useListAlternativeRoomOffersQuery,
+  useCreateHotelBookingMutation,
+  useListHotelBookingsQuery,
+  useGetHotelBookingQuery,
+  useRetryHotelBookingPaymentMutation,
+  useCancelHotelBookingMutation,
   useRequestCodeMutation,
   useVerifyCodeMutation,
   useSignOutMutation,
