@@ -3,7 +3,13 @@ import { shallowEqual } from 'react-redux';
 
 import { filterPois, type LiveByPoiId, type PoiFilters } from '@/domain/poi/filters';
 import { getLiveStatus, type LiveStatus } from '@/domain/poi/live-status';
-import { groupPoisByType, sortPois, sortPoisByKey, sortPoisByName } from '@/domain/poi/sorting';
+import {
+  groupPoisByType,
+  sortPois,
+  sortPoisByDistance,
+  sortPoisByKey,
+  sortPoisByName,
+} from '@/domain/poi/sorting';
 
 import type { Park, Poi } from './api/generated';
 import {
@@ -17,6 +23,7 @@ import { selectNow, selectToday } from './clock-slice';
 import { selectIsOffline } from './connectivity-slice';
 import { selectFilters, selectSortOrder } from './filters-slice';
 import { selectLiveByPoiId, selectPoiLive } from './live-slice';
+import { selectWalkMetresByPoiId } from './map-selectors';
 import type { RootState } from './types';
 
 /** Replaces the live data in selectors that ignore it, so that a wait change recomputes nothing. */
@@ -36,6 +43,10 @@ export function selectCurrentPark(state: RootState): Park | undefined {
 export function selectLiveStatus(state: RootState, poi: Poi): LiveStatus | null {
   const live = selectPoiLive(state, poi.id);
   return live ? getLiveStatus(poi, live, selectNow(state), selectIsOffline(state)) : null;
+}
+
+export function selectRemainingShowTimes(state: RootState, poiId: string): string[] | undefined {
+  return selectPoiLive(state, poiId)?.nextShowTimes;
 }
 
 const selectPoisByName = createSelector(selectPois, sortPoisByName);
@@ -85,10 +96,14 @@ const selectSortedParkPois = createSelector(
 
 export const selectExploreItems = createSelector(selectSortedParkPois, groupPoisByType);
 
-/** Every POI, in the order that breaks ties between search results: the current park first. */
+/** Every POI in the order that breaks ties between search results: nearest, else the current park's. */
 export const selectSearchCandidates = createSelector(
-  [selectPoisByName, selectCurrentPark],
-  (pois, park) => sortPoisByKey(pois, (poi) => (poi.parkId === park?.id ? 0 : 1)),
+  [selectPoisByName, selectCurrentPark, selectWalkMetresByPoiId],
+  (pois, park, walkMetresByPoiId) =>
+    walkMetresByPoiId
+      ? sortPoisByDistance(pois, walkMetresByPoiId)
+      : sortPoisByKey(pois, (poi) => (poi.parkId === park?.id ? 0 : 1)),
+  STABLE_ARRAY_OPTIONS,
 );
 
 export const selectHeadlineRides = createSelector(selectPois, (pois) =>

@@ -1,4 +1,74 @@
-// PLACEHOLDER: the area's owner replaces this file.
-export function ExploreScreen(): null {
-  return null;
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+
+import type { TabScreenProps } from '@/app/navigation/routes';
+import { FilterButton } from '@/components/explore/filter-button';
+import { ParkPois } from '@/components/explore/park-pois';
+import { SearchResults } from '@/components/explore/search-results';
+import { CatalogueGate } from '@/components/poi/catalogue-gate';
+import { ConnectionBanner } from '@/components/poi/connection-banner';
+import { PoiListSkeleton } from '@/components/poi/poi-list-skeleton';
+import { Screen } from '@/components/ui/screen';
+import { SearchField } from '@/components/ui/search-field';
+import { spacing } from '@/constants/theme';
+import { useLiveUpdates } from '@/hooks/use-live-updates';
+import { useAppDispatch } from '@/hooks/use-store';
+import { useLocationTracking } from '@/hooks/use-user-location';
+import { parkSelected } from '@/store/filters-slice';
+
+export function ExploreScreen({ route: { params } }: TabScreenProps<'Explore'>): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const searchRef = useRef<TextInput>(null);
+  // A query belongs to the params it was typed under, so a link from another screen clears it.
+  const [search, setSearch] = useState({ params, text: '' });
+  const searchText = search.params === params ? search.text : '';
+  const query = searchText.trim();
+  useLiveUpdates();
+  useLocationTracking();
+
+  useEffect(() => {
+    if (params?.parkId) dispatch(parkSelected(params.parkId));
+    if (params?.focusSearch) searchRef.current?.focus();
+  }, [dispatch, params]);
+
+  return (
+    <Screen isScrollable={false}>
+      <View style={styles.header}>
+        <SearchField
+          ref={searchRef}
+          label={t('explore.search.label')}
+          placeholder={t('explore.search.placeholder')}
+          value={searchText}
+          onChangeText={(text) => setSearch({ params, text })}
+          style={styles.search}
+        />
+        {query === '' && <FilterButton />}
+      </View>
+      <ConnectionBanner />
+      <CatalogueGate
+        skeleton={
+          <View style={styles.skeleton}>
+            <PoiListSkeleton />
+          </View>
+        }
+      >
+        {query === '' ? <ParkPois /> : <SearchResults query={query} />}
+      </CatalogueGate>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: 10,
+  },
+  search: { flex: 1 },
+  skeleton: { paddingHorizontal: spacing.gutter },
+});

@@ -1,4 +1,36 @@
-// PLACEHOLDER: the area's owner replaces this file.
-export function HomeScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { HighlightRails } from '@/components/home/highlight-rails';
+import { HomeHeader } from '@/components/home/home-header';
+import { HomeSkeleton } from '@/components/home/home-skeleton';
+import { ParkHours } from '@/components/home/park-hours';
+import { ParkNotices } from '@/components/home/park-notices';
+import { PromotionCarousel } from '@/components/home/promotion-carousel';
+import { Shortcuts } from '@/components/home/shortcuts';
+import { CatalogueGate } from '@/components/poi/catalogue-gate';
+import { ConnectionBanner } from '@/components/poi/connection-banner';
+import { Screen } from '@/components/ui/screen';
+import { useLiveUpdates } from '@/hooks/use-live-updates';
+
+export function HomeScreen(): ReactElement {
+  useLiveUpdates();
+
+  return (
+    <Screen
+      banner={
+        <>
+          <HomeHeader />
+          <ConnectionBanner />
+        </>
+      }
+    >
+      <CatalogueGate skeleton={<HomeSkeleton />}>
+        <ParkNotices />
+        <PromotionCarousel />
+        <Shortcuts />
+        <ParkHours />
+        <HighlightRails />
+      </CatalogueGate>
+    </Screen>
+  );
 }

@@ -15,7 +15,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   PoiDetail: { poiId: string };
   Menu: { restaurantId: string };
-  Promotions: undefined;
+  Promotions: { promotionId?: string } | undefined;
   Favourites: undefined;
   Account: undefined;
   Profile: undefined;

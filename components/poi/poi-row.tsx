@@ -10,6 +10,7 @@ import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { useAppSelector } from '@/hooks/use-store';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
+import { useWalkMinutes } from '@/hooks/use-walk-minutes';
 import type { Poi } from '@/store/api/generated';
 import { selectPark } from '@/store/catalogue-slice';
 
@@ -50,7 +51,12 @@ export const PoiRow = memo(function PoiRow({
   const navigation = useNavigation();
   const parkName = useAppSelector((state) => selectPark(state, poi.parkId ?? '')?.name);
   const symbol = getPoiSymbol(poi);
-  const location = joinDetails([isParkShown && parkName, poi.zone]);
+  const walkMinutes = useWalkMinutes(poi.id);
+  const location = joinDetails([
+    isParkShown && parkName,
+    poi.zone,
+    walkMinutes !== null && t('map.walk', { minutes: walkMinutes }),
+  ]);
   const category = joinDetails([
     getPoiCategoryLabel(poi, t),
     poi.minHeightCm ? t('poi.centimetres', { height: poi.minHeightCm }) : null,

@@ -1,16 +1,26 @@
-import type { Menu, Poi } from '@/store/api/generated';
+import type {
+  Allergen,
+  Cuisine,
+  DietaryOption,
+  Intensity,
+  PoiType,
+  ServiceType,
+  ShopCategory,
+  ShowCategory,
+} from '@/store/api/generated';
 
-export type PoiType = Poi['type'];
-export type Intensity = NonNullable<Poi['intensity']>;
-export type ShowCategory = NonNullable<Poi['showCategory']>;
-export type ShopCategory = NonNullable<Poi['shopCategory']>;
-export type Cuisine = NonNullable<Poi['cuisine']>;
-export type ServiceType = NonNullable<Poi['serviceType']>;
-export type ServiceKind = NonNullable<Poi['serviceKind']>;
-export type DietaryOption = Poi['dietaryOptions'][number];
-export type MenuSection = Menu['sections'][number];
-export type MenuItem = MenuSection['items'][number];
-export type Allergen = MenuItem['allergens'][number];
+export type {
+  Allergen,
+  Cuisine,
+  DietaryOption,
+  Intensity,
+  MenuSection,
+  PoiType,
+  ServiceKind,
+  ServiceType,
+  ShopCategory,
+  ShowCategory,
+} from '@/store/api/generated';
 
 // Each list is in display order.
 export const POI_TYPES: readonly PoiType[] = [

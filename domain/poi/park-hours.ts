@@ -1,14 +1,25 @@
-import { addDaysToDate, getResortDate, getResortTime } from '@/domain/resort-time';
-import type { Park } from '@/store/api/generated';
+import {
+  addDaysToDate,
+  formatMinute,
+  getResortDate,
+  getResortTime,
+  MINUTES_PER_DAY,
+  parseTime,
+} from '@/domain/resort-time';
+import type { Park, ParkHours, Poi } from '@/store/api/generated';
 
-type DailyHours = Park['hours'][number];
+type OpeningHours = Pick<ParkHours, 'openTime' | 'closeTime'>;
 
 export type ParkSchedule =
-  | { phase: 'open' | 'before_opening' | 'after_closing'; hours: DailyHours }
+  | { phase: 'open' | 'before_opening' | 'after_closing'; hours: ParkHours }
   | { phase: 'closed_all_day'; hours: null };
 
-function endsAfterMidnight(hours: DailyHours): boolean {
+function endsAfterMidnight(hours: OpeningHours): boolean {
   return hours.closeTime <= hours.openTime;
+}
+
+function getCloseMinute(hours: OpeningHours): number {
+  return parseTime(hours.closeTime) + (endsAfterMidnight(hours) ? MINUTES_PER_DAY : 0);
 }
 
 /** Returns the service day in effect at `now`, which after midnight can be the previous date's. */
@@ -29,4 +40,24 @@ export function getParkSchedule(park: Pick<Park, 'hours'>, now: number): ParkSch
     phase: endsAfterMidnight(hours) || time < hours.closeTime ? 'open' : 'after_closing',
     hours,
   };
+}
+
+/** The hours of `poi` on the current service day; null when its park is closed or it has none. */
+export function getPoiHours(
+  poi: Pick<Poi, 'openTime' | 'closeTime'>,
+  park: Pick<Park, 'hours'> | undefined,
+  now: number,
+): OpeningHours | null {
+  const ownHours =
+    poi.openTime && poi.closeTime ? { openTime: poi.openTime, closeTime: poi.closeTime } : null;
+  if (!park) return ownHours;
+
+  const parkHours = getParkSchedule(park, now).hours;
+  if (!parkHours || !ownHours) return parkHours;
+
+  const openMinute = Math.max(parseTime(parkHours.openTime), parseTime(ownHours.openTime));
+  const closeMinute = Math.min(getCloseMinute(parkHours), getCloseMinute(ownHours));
+  return openMinute < closeMinute
+    ? { openTime: formatMinute(openMinute), closeTime: formatMinute(closeMinute) }
+    : null;
 }

@@ -4,9 +4,11 @@ import { POI_TYPES, type PoiType } from './attributes';
 import type { LiveByPoiId } from './filters';
 import { normalizeText } from './search';
 
-export const SORT_ORDERS = ['featured', 'name', 'wait'] as const;
+export const SORT_ORDERS = ['featured', 'name', 'wait', 'distance'] as const;
 
 export type SortOrder = (typeof SORT_ORDERS)[number];
+
+export type WalkMetresByPoiId = ReadonlyMap<string, number>;
 
 export interface PoiGroup {
   type: PoiType;
@@ -30,6 +32,14 @@ export function sortPoisByName(pois: readonly Poi[]): Poi[] {
   return sortPoisByKey(pois, (poi) => normalizeText(poi.name));
 }
 
+/** Keeps the order of `pois` while the visitor's position is unknown. */
+export function sortPoisByDistance(
+  pois: readonly Poi[],
+  walkMetresByPoiId: WalkMetresByPoiId | null,
+): Poi[] {
+  return sortPoisByKey(pois, (poi) => walkMetresByPoiId?.get(poi.id) ?? Infinity);
+}
+
 /** Shortest wait first, then open POIs without a wait, then those that are not open. */
 function getWaitSortKey(poi: Poi, liveByPoiId: LiveByPoiId): number {
   const live = liveByPoiId[poi.id];
@@ -37,7 +47,12 @@ function getWaitSortKey(poi: Poi, liveByPoiId: LiveByPoiId): number {
 }
 
 /** `poisByName` must be sorted by name, which breaks ties in every order. */
-export function sortPois(poisByName: Poi[], sortOrder: SortOrder, liveByPoiId: LiveByPoiId): Poi[] {
+export function sortPois(
+  poisByName: Poi[],
+  sortOrder: SortOrder,
+  liveByPoiId: LiveByPoiId,
+  walkMetresByPoiId: WalkMetresByPoiId | null,
+): Poi[] {
   switch (sortOrder) {
     case 'name':
       return poisByName;
@@ -45,6 +60,8 @@ export function sortPois(poisByName: Poi[], sortOrder: SortOrder, liveByPoiId: L
       return sortPoisByKey(poisByName, (poi) => (poi.isHeadline ? 0 : 1));
     case 'wait':
       return sortPoisByKey(poisByName, (poi) => getWaitSortKey(poi, liveByPoiId));
+    case 'distance':
+      return sortPoisByDistance(poisByName, walkMetresByPoiId);
   }
 }
 

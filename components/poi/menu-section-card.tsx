@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { ListGroup } from '@/components/ui/list-row';
+import { Pill } from '@/components/ui/pill';
+import { SectionHeader } from '@/components/ui/section-header';
+import { spacing } from '@/constants/theme';
+import { useFormat } from '@/hooks/use-format';
+import type { MenuItem, MenuSection } from '@/store/api/generated';
+
+function Dish({ dish }: { dish: MenuItem }): ReactElement {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormat();
+  const allergenNames = dish.allergens.map((allergen) => t(`poi.allergen.${allergen}`)).join(', ');
+
+  return (
+    <View style={styles.dish}>
+      <View accessible style={styles.titleRow}>
+        <AppText variant="label" style={styles.name}>
+          {dish.name}
+        </AppText>
+        <AppText variant="label" color="link">
+          {formatPrice(dish.priceCents)}
+        </AppText>
+      </View>
+      {dish.description !== '' && (
+        <AppText variant="caption" color="textSecondary">
+          {dish.description}
+        </AppText>
+      )}
+      {dish.allergens.length > 0 && (
+        <View
+          accessible
+          role="group"
+          aria-label={t('poi.menu.contains', { allergens: allergenNames })}
+          style={styles.allergens}
+        >
+          {dish.allergens.map((allergen) => (
+            <Pill key={allergen} icon={allergen} label={t(`poi.allergen.${allergen}`)} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function MenuSectionCard({ section }: { section: MenuSection }): ReactElement {
+  return (
+    <View style={styles.section}>
+      <SectionHeader title={section.title} />
+      <ListGroup>
+        {section.items.map((dish, index) => (
+          <Dish key={index} dish={dish} />
+        ))}
+      </ListGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  dish: { gap: spacing.xxs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  titleRow: { flexDirection: 'row', gap: spacing.md },
+  name: { flex: 1 },
+  allergens: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: 6 },
+});

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, type ButtonProps } from '@/components/ui/button';
+import { spacing } from '@/constants/theme';
+import { useOpenTab } from '@/hooks/use-open-tab';
+import type { Poi } from '@/store/api/generated';
+
+import { useOnlineAction } from './use-online-action';
+
+export function BookTableButton({
+  restaurantId,
+  style,
+}: { restaurantId: string } & Pick<ButtonProps, 'style'>): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const runOnline = useOnlineAction();
+
+  return (
+    <Button
+      label={t('poi.bookTable')}
+      onPress={() => runOnline(() => navigate('TableBookingForm', { restaurantId }))}
+      style={style}
+    />
+  );
+}
+
+/** The pinned footer of the detail screen. */
+export function PoiActions({ poi }: { poi: Poi }): ReactElement {
+  const { t } = useTranslation();
+  const openTab = useOpenTab();
+  const hasMainAction = poi.tableService;
+
+  return (
+    <View style={styles.actions}>
+      <Button
+        icon="pin"
+        label={t('common.showOnMap')}
+        variant={hasMainAction ? 'secondary' : 'primary'}
+        onPress={() => openTab('Map', { poiId: poi.id })}
+        style={hasMainAction ? styles.secondary : styles.main}
+      />
+      {poi.tableService && <BookTableButton restaurantId={poi.id} style={styles.main} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  secondary: { maxWidth: '50%' },
+  main: { flex: 1 },
+});
