@@ -15,6 +15,7 @@ import { partySlice } from './party-slice';
 import { persistSlice } from './persistence';
 import { sessionSlice } from './session-slice';
 import { settingsSlice } from './settings-slice';
+import { transportSlice } from './transport-slice';
 
 /** A persisted reducer holds its write queue, so each store needs its own. */
 export function createRootReducer() {
@@ -36,5 +37,6 @@ export function createRootReducer() {
     }),
     session: persistSlice(sessionSlice, { keys: ['user'], isPrivate: true }),
     settings: persistSlice(settingsSlice, { keys: ['chosenLocale', 'reminders'] }),
+    transport: persistSlice(transportSlice, { keys: ['origin', 'partySize', 'hasCar', 'options'] }),
   });
 }
