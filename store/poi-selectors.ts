@@ -89,6 +89,8 @@ const selectSortedParkPois = createSelector(
     selectSortOrder,
     (state: RootState) =>
       selectSortOrder(state) === 'wait' ? selectLiveByPoiId(state) : NO_LIVE_DATA,
+    (state: RootState) =>
+      selectSortOrder(state) === 'distance' ? selectWalkMetresByPoiId(state) : null,
   ],
   sortPois,
   STABLE_ARRAY_OPTIONS,

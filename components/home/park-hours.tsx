@@ -22,7 +22,7 @@ const PHASE_COLORS: Record<ParkSchedule['phase'], ColorName> = {
   closed_all_day: 'textSecondary',
 };
 
-function getPhaseLabel(phase: ParkSchedule['phase'], t: TFunction): string {
+function getPhaseLabel(phase: Exclude<ParkSchedule['phase'], 'open'>, t: TFunction): string {
   return phase === 'closed_all_day' ? t('poi.closedToday') : t(`home.parkPhase.${phase}`);
 }
 
