@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { FavouritesRail } from '@/components/favourites/favourites-rail';
 import { HighlightRails } from '@/components/home/highlight-rails';
 import { HomeHeader } from '@/components/home/home-header';
 import { HomeSkeleton } from '@/components/home/home-skeleton';
@@ -29,6 +30,7 @@ export function HomeScreen(): ReactElement {
         <PromotionCarousel />
         <Shortcuts />
         <ParkHours />
+        <FavouritesRail />
         <HighlightRails />
       </CatalogueGate>
     </Screen>

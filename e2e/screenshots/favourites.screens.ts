@@ -1,0 +1,61 @@
+import { startSignedIn } from '../support/auth';
+import { captureScreen } from '../support/capture-screen';
+import { API_URL } from '../support/environment';
+import { expect, setOffline, test } from '../support/phone';
+import { stubError } from '../support/stub-api';
+import { dragLeft } from '../support/swipe';
+
+const POI_IDS = [
+  'tramontana',
+  'mina-de-plata',
+  'circo-del-viento',
+  'trattoria-del-podio',
+  'la-lonja',
+];
+
+test('without favourites', async ({ page }) => {
+  await page.goto('/favourites');
+  await expect(page.getByText('Sign in to save favourites')).toBeVisible();
+  await captureScreen(page, 'favourites-signed-out');
+
+  await startSignedIn(page);
+  await page.route(`${API_URL}/favourites`, () => {});
+  await page.reload();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'favourites-loading');
+
+  await stubError(page, '/favourites', 500, 'internal_error');
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'favourites-error');
+
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByText('No favourites yet')).toBeVisible();
+  await captureScreen(page, 'favourites-empty');
+});
+
+test('with favourites', async ({ page }) => {
+  const { headers } = await startSignedIn(page);
+  for (const poiId of POI_IDS) {
+    await page.request.put(`${API_URL}/favourites/${poiId}`, { headers });
+  }
+  await page.goto('/');
+  await page.getByTestId('poi-card-tramontana').first().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'favourites-home');
+
+  await page.getByRole('button', { name: 'Favourites', exact: true }).click();
+  await captureScreen(page, 'favourites-list');
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await captureScreen(page, 'favourites-list-dark');
+  await page.emulateMedia({ colorScheme: 'light' });
+
+  await setOffline(page, true);
+  await dragLeft(page, page.getByTestId('poi-row-mina-de-plata'));
+  await captureScreen(page, 'favourites-swipe');
+
+  await page.mouse.up();
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+  await captureScreen(page, 'favourites-offline-undo');
+});
