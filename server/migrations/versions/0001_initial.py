@@ -168,6 +168,15 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "forecast_weights",
+        sa.Column("park_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("weights", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["park_id"], ["parks.id"], name=op.f("fk_forecast_weights_park_id")
+        ),
+        sa.PrimaryKeyConstraint("park_id", name=op.f("pk_forecast_weights")),
+    )
+    op.create_table(
         "mail_outbox",
         sa.Column("id", sa.Integer(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -750,6 +759,23 @@ def upgrade() -> None:
         sa.UniqueConstraint("order_id", "position", name=op.f("uq_tickets_order_id_position")),
     )
     op.create_table(
+        "wait_histories",
+        sa.Column("poi_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("wait_minutes", sa.ARRAY(sa.SmallInteger()), nullable=False),
+        sa.ForeignKeyConstraint(["poi_id"], ["pois.id"], name=op.f("fk_wait_histories_poi_id")),
+        sa.PrimaryKeyConstraint("poi_id", "date", name=op.f("pk_wait_histories")),
+    )
+    op.create_index(op.f("ix_wait_histories_date"), "wait_histories", ["date"], unique=False)
+    op.create_table(
+        "wait_profiles",
+        sa.Column("poi_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("weekday", sa.Integer(), nullable=False),
+        sa.Column("wait_minutes", sa.ARRAY(sa.REAL()), nullable=False),
+        sa.ForeignKeyConstraint(["poi_id"], ["pois.id"], name=op.f("fk_wait_profiles_poi_id")),
+        sa.PrimaryKeyConstraint("poi_id", "weekday", name=op.f("pk_wait_profiles")),
+    )
+    op.create_table(
         "admissions",
         sa.Column("ticket_code", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("park_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -766,6 +792,9 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_admissions_admitted_at"), table_name="admissions")
     op.drop_table("admissions")
+    op.drop_table("wait_profiles")
+    op.drop_index(op.f("ix_wait_histories_date"), table_name="wait_histories")
+    op.drop_table("wait_histories")
     op.drop_table("tickets")
     op.drop_table("resorts")
     op.drop_table("poi_readings")
@@ -814,6 +843,7 @@ def downgrade() -> None:
     op.drop_table("notices")
     op.drop_index(op.f("ix_mail_outbox_user_id"), table_name="mail_outbox")
     op.drop_table("mail_outbox")
+    op.drop_table("forecast_weights")
     op.drop_table("users")
     op.drop_table("transport_connections")
     op.drop_table("ticket_prices")
