@@ -32,11 +32,14 @@ def compute_crowd_factor(day: date) -> float:
     return weekday_factor * (0.85 + 0.3 * draw_uniform("crowd", day.toordinal()))
 
 
-def compute_daily_factor(poi_id: str, instant: datetime, hours: Period) -> float:
-    """A bell curve over the opening hours, with its peak at a different time for each ride."""
+def compute_daily_factor(
+    poi_id: str, typical_wait_minutes: int, instant: datetime, hours: Period
+) -> float:
+    """A bell curve that peaks at a different time for each ride, and higher for popular ones."""
     progress = (instant - hours.start) / (hours.end - hours.start)
     peak = 0.3 + 0.35 * draw_uniform("peak", poi_id)
-    return 0.35 + 0.95 * math.exp(-(((progress - peak) / 0.38) ** 2))
+    amplitude = 0.75 + min(typical_wait_minutes, 35) / 70
+    return 0.35 + amplitude * math.exp(-(((progress - peak) / 0.38) ** 2))
 
 
 def simulate_wait(poi_id: str, typical_wait_minutes: int, instant: datetime, hours: Period) -> int:
@@ -45,7 +48,7 @@ def simulate_wait(poi_id: str, typical_wait_minutes: int, instant: datetime, hou
     wait_minutes = (
         typical_wait_minutes
         * compute_crowd_factor(get_local_date(hours.start))
-        * compute_daily_factor(poi_id, instant, hours)
+        * compute_daily_factor(poi_id, typical_wait_minutes, instant, hours)
         * (1 + noise)
     )
     return WAIT_STEP_MINUTES * round(wait_minutes / WAIT_STEP_MINUTES)

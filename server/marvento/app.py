@@ -1,11 +1,12 @@
 import asyncio
 from collections.abc import AsyncIterator, Coroutine
-from contextlib import AsyncExitStack, asynccontextmanager
+from contextlib import AsyncExitStack, asynccontextmanager, suppress
 from typing import Any
 
 from fastapi import FastAPI
 
 from marvento.api import create_api
+from marvento.change_listener import ChangeListener
 from marvento.config import ProductionSettings, Settings
 from marvento.context import AppContext, create_context
 from marvento.error_handlers import register_error_handlers
@@ -35,8 +36,13 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
     async with AsyncExitStack() as stack:
         stack.push_async_callback(context.database.close)
-        listener = context.snapshots.listen_for_changes(context.settings.database_url)
-        await stack.enter_async_context(run_in_background(listener))
+        listener = ChangeListener(
+            context.settings.database_url,
+            context.database.instance_id,
+            context.snapshots.invalidate,
+        )
+        await stack.enter_async_context(run_in_background(listener.run()))
+        await listener.first_attempt_finished.wait()
         await stack.enter_async_context(run_in_background(context.broadcaster.run()))
         if context.settings.jobs_enabled:
             scheduler = create_scheduler(JOBS, context)
@@ -53,4 +59,5 @@ async def run_in_background(coroutine: Coroutine[Any, Any, None]) -> AsyncIterat
         yield
     finally:
         task.cancel()
-        await asyncio.wait([task])
+        with suppress(asyncio.CancelledError):
+            await task

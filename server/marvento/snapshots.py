@@ -8,26 +8,25 @@ import asyncio
 import gzip
 import hashlib
 import logging
+import re
 from collections.abc import Awaitable, Callable, Hashable
 from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Any, Generic, TypeVar
 
-import psycopg
 from fastapi import Request, Response
 from pydantic_core import to_json
 from sqlalchemy.exc import OperationalError
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from marvento.clock import Clock, truncate_to_minute
-from marvento.database import CHANGE_CHANNEL, CONNECT_TIMEOUT_SECONDS, Database
+from marvento.database import Database
 from marvento.errors import ServiceUnavailableError
 
 logger = logging.getLogger(__name__)
 
-MAX_ENTRY_COUNT = 256
-LISTENER_RETRY_SECONDS = 1
-LISTENER_PING_SECONDS = 30
+MAX_ENTRIES_PER_SOURCE = 256
+GZIP_ACCEPTED_PATTERN = re.compile(r"gzip(?!\s*;\s*q=0(\.0*)?\s*(,|$))", re.IGNORECASE)
 
 KeyT = TypeVar("KeyT", bound=Hashable)
 ValueT = TypeVar("ValueT")
@@ -85,7 +84,7 @@ class SnapshotCache:
         headers = {"etag": snapshot.etag, "cache-control": "no-cache", "vary": "Accept-Encoding"}
         if snapshot.etag.removeprefix("W/") in request.headers.get("if-none-match", ""):
             return Response(status_code=304, headers=headers)
-        if "gzip" in request.headers.get("accept-encoding", ""):
+        if GZIP_ACCEPTED_PATTERN.search(request.headers.get("accept-encoding", "")):
             headers["content-encoding"] = "gzip"
             return Response(snapshot.gzip_body, headers=headers, media_type="application/json")
         return Response(snapshot.body, headers=headers, media_type="application/json")
@@ -108,33 +107,10 @@ class SnapshotCache:
         for callback in self.invalidation_callbacks:
             callback(topic)
 
-    async def listen_for_changes(self, database_url: str) -> None:
-        """Invalidate on notifications from other processes, reconnecting until cancelled."""
-        while True:
-            try:
-                await self._receive_notifications(database_url)
-            except psycopg.OperationalError as error:
-                logger.warning("Change listener lost its connection: %s", error)
-                await asyncio.sleep(LISTENER_RETRY_SECONDS)
-
-    async def _receive_notifications(self, database_url: str) -> None:
-        async with await psycopg.AsyncConnection.connect(
-            database_url, autocommit=True, connect_timeout=CONNECT_TIMEOUT_SECONDS
-        ) as connection:
-            await connection.execute(f"LISTEN {CHANGE_CHANNEL}")
-            # Notifications sent while disconnected are lost.
-            self.invalidate()
-            while True:
-                async for notification in connection.notifies(timeout=LISTENER_PING_SECONDS):
-                    topic, _, sender_id = notification.payload.partition(" ")
-                    if sender_id != self._database.instance_id:
-                        self.invalidate(topic)
-                await connection.execute("SELECT 1")
-
     def _add_entry(self, source: SnapshotSource[KeyT, Any], key: KeyT) -> CacheEntry:
         # Keys come from clients, so each source evicts its own oldest entry.
         source_keys = [entry_key for entry_key in self._entries if entry_key[0] is source]
-        if len(source_keys) >= MAX_ENTRY_COUNT:
+        if len(source_keys) >= MAX_ENTRIES_PER_SOURCE:
             del self._entries[source_keys[0]]
         return self._entries.setdefault((source, key), CacheEntry())
 

@@ -144,6 +144,16 @@ def call_service(run_async, context):
 
 
 @pytest.fixture
+def feed_headers(settings):
+    return {"Authorization": f"Bearer {settings.feed_token.get_secret_value()}"}
+
+
+@pytest.fixture
+def put_readings(client, feed_headers):
+    return lambda *readings: client.put("/poi-live", json=readings, headers=feed_headers)
+
+
+@pytest.fixture
 def import_files(tmp_path):
     return create_import_directory(tmp_path)
 

@@ -1,9 +1,10 @@
 """Converts an uploaded image into the WebP renditions that the app downloads."""
 
+from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO
 
-from PIL import Image, ImageOps, UnidentifiedImageError
+from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
 
 from marvento.errors import InvalidInputError
 
@@ -53,7 +54,7 @@ def decode_image(data: bytes) -> Image.Image:
         if image.width * image.height > MAX_UPLOAD_PIXELS:
             raise Image.DecompressionBombError
         ImageOps.exif_transpose(image, in_place=True)
-        return remove_transparency(image)
+        return convert_to_srgb(image)
     except Image.DecompressionBombError:
         raise InvalidPhotoError(
             f"The image has more than {MAX_UPLOAD_PIXELS // 10**6} megapixels.",
@@ -69,7 +70,16 @@ def decode_image(data: bytes) -> Image.Image:
         ) from error
 
 
-def remove_transparency(image: Image.Image) -> Image.Image:
+def convert_to_srgb(image: Image.Image) -> Image.Image:
+    """Return opaque 8-bit sRGB, since the output carries no colour profile."""
+    if image.mode == "I;16":
+        image = image.point(lambda value: value / 256)
+    if (profile := image.info.get("icc_profile")) and image.mode in ("RGB", "CMYK"):
+        with suppress(ImageCms.PyCMSError):  # An unreadable profile is treated as sRGB.
+            srgb = ImageCms.createProfile("sRGB")
+            image = (
+                ImageCms.profileToProfile(image, BytesIO(profile), srgb, outputMode="RGB") or image
+            )
     if image.has_transparency_data:
         background = Image.new("RGBA", image.size, "white")
         image = Image.alpha_composite(background, image.convert("RGBA"))

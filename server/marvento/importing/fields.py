@@ -33,7 +33,7 @@ def require_default_locale(text: dict[Locale, str]) -> dict[Locale, str]:
 
 def parse_time_of_day(value: object) -> time:
     text = value.isoformat() if isinstance(value, time) else str(value).strip()
-    match = re.fullmatch(r"([01]?[0-9]|2[0-4]):([0-5][0-9])(:00)?", text)
+    match = re.fullmatch(r"([01]?[0-9]|2[0-3]|24(?=:00)):([0-5][0-9])(:00)?", text)
     if match is None:
         raise ValueError(f"expected a time as HH:MM, not {text!r}")
     return time(int(match[1]) % 24, int(match[2]))

@@ -2,12 +2,19 @@ from datetime import datetime
 from enum import StrEnum, auto
 from typing import Annotated, Literal
 
-from pydantic import Field
+from pydantic import BeforeValidator, Field
 
 from marvento.poi_live.models import MAX_WAIT_MINUTES, PoiStatus
 from marvento.schemas import ApiModel, LocalTime, Slug
 
-WaitMinutes = Annotated[int, Field(ge=0, le=MAX_WAIT_MINUTES)]
+
+def reject_boolean(value: object) -> object:
+    if isinstance(value, bool):
+        raise ValueError("expected a number, not a boolean")
+    return value
+
+
+WaitMinutes = Annotated[int, Field(ge=0, le=MAX_WAIT_MINUTES), BeforeValidator(reject_boolean)]
 
 
 class PoiLive(ApiModel):
@@ -21,7 +28,7 @@ class PoiLive(ApiModel):
 class FeedReading(ApiModel):
     poi_id: Slug
     status: PoiStatus
-    wait_minutes: Annotated[WaitMinutes, Field(strict=True)] | None = None
+    wait_minutes: WaitMinutes | None = None
 
 
 class RejectionCode(StrEnum):

@@ -9,7 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from marvento.catalogue.hours import get_opening_period, list_performance_starts
 from marvento.catalogue.models import CATALOGUE_TOPIC, ParkDay, Poi
 from marvento.catalogue.queries import list_park_days, list_visible_pois
-from marvento.clock import Period, get_local_date, to_local, truncate_to_minute
+from marvento.clock import Period, get_local_date, get_service_date, to_local, truncate_to_minute
 from marvento.poi_live.models import (
     LIVE_TOPIC,
     CancelledPerformance,
@@ -86,10 +86,12 @@ def create_entry(
     cancelled: Collection[tuple[str, datetime]],
     now: datetime,
 ) -> PoiLive:
+    is_from_today = get_service_date(state.confirmed_at) >= get_service_date(now)
+    has_wait = state.status is PoiStatus.OPEN and is_from_today
     return PoiLive(
         poi_id=state.poi_id,
         status=state.status,
-        wait_minutes=state.wait_minutes if state.status is PoiStatus.OPEN else None,
+        wait_minutes=state.wait_minutes if has_wait else None,
         next_show_times=[
             to_local(start).time()
             for start in performance_starts
