@@ -9,9 +9,18 @@ const config: ExpoConfig = {
   version: '1.0.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
-  android: { package: APPLICATION_ID, allowBackup: false },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: '#0A5BF0',
+    },
+  },
   plugins: [
     '@react-native-community/datetimepicker',
     '@rnmapbox/maps',
@@ -22,7 +31,15 @@ const config: ExpoConfig = {
     'expo-web-browser',
     ['expo-localization', { supportedLocales: ['es', 'en', 'ca', 'fr'] }],
     ['expo-secure-store', { faceIDPermission: false }],
-    'expo-splash-screen',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 240,
+        backgroundColor: '#FFFFFF',
+        dark: { backgroundColor: '#0B1120' },
+      },
+    ],
   ],
 };
 
