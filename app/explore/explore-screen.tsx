@@ -5,6 +5,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import type { TabScreenProps } from '@/app/navigation/routes';
 import { FilterButton } from '@/components/explore/filter-button';
 import { ParkPois } from '@/components/explore/park-pois';
+import { selectSearchIndex } from '@/components/explore/search-index';
 import { SearchResults } from '@/components/explore/search-results';
 import { CatalogueGate } from '@/components/poi/catalogue-gate';
 import { ConnectionBanner } from '@/components/poi/connection-banner';
@@ -13,13 +14,14 @@ import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { spacing } from '@/constants/theme';
 import { useLiveUpdates } from '@/hooks/use-live-updates';
-import { useAppDispatch } from '@/hooks/use-store';
+import { useAppDispatch, useAppStore } from '@/hooks/use-store';
 import { useLocationTracking } from '@/hooks/use-user-location';
 import { parkSelected } from '@/store/filters-slice';
 
 export function ExploreScreen({ route: { params } }: TabScreenProps<'Explore'>): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const searchRef = useRef<TextInput>(null);
   // A query belongs to the params it was typed under, so a link from another screen clears it.
   const [search, setSearch] = useState({ params, text: '' });
@@ -41,6 +43,8 @@ export function ExploreScreen({ route: { params } }: TabScreenProps<'Explore'>):
           label={t('explore.search.label')}
           placeholder={t('explore.search.placeholder')}
           value={searchText}
+          // Builds the index while the keyboard opens, ahead of the first keystroke.
+          onFocus={() => selectSearchIndex(store.getState())}
           onChangeText={(text) => setSearch({ params, text })}
           style={styles.search}
         />

@@ -1,18 +1,26 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { SectionHeader } from '@/components/ui/section-header';
 import { spacing } from '@/constants/theme';
+import { searchPois } from '@/domain/poi/search';
+import { useAppSelector } from '@/hooks/use-store';
+import { selectSearchCandidates } from '@/store/poi-selectors';
 
 import { PoiList } from './poi-list';
-import { usePoiSearch } from './use-poi-search';
+import { selectSearchIndex } from './search-index';
 
 export function SearchResults({ query }: { query: string }): ReactElement {
   const { t } = useTranslation();
   const deferredQuery = useDeferredValue(query);
-  const results = usePoiSearch(deferredQuery);
+  const index = useAppSelector(selectSearchIndex);
+  const candidates = useAppSelector(selectSearchCandidates);
+  const results = useMemo(
+    () => searchPois(index, candidates, deferredQuery),
+    [candidates, deferredQuery, index],
+  );
 
   return (
     <PoiList

@@ -81,7 +81,7 @@ function isFuzzyPrefix(
   );
 }
 
-/** Tolerates a typo only when nothing matches without it. */
+/** Tolerates a typo only when nothing matches without it, and a second only after a correct first letter. */
 function findEntries(index: SearchIndex, term: string): SearchIndex {
   const exactEntries = index.filter(({ word }) => word.startsWith(term));
   if (exactEntries.length > 0 || term.length < MIN_LENGTH_FOR_ONE_TYPO) return exactEntries;
@@ -91,7 +91,7 @@ function findEntries(index: SearchIndex, term: string): SearchIndex {
   );
   if (oneTypoEntries.length > 0 || term.length < MIN_LENGTH_FOR_TWO_TYPOS) return oneTypoEntries;
 
-  return index.filter(({ word }) => word.length >= term.length - 2 && isFuzzyPrefix(term, word, 2));
+  return index.filter(({ word }) => word[0] === term[0] && isFuzzyPrefix(term, word, 2));
 }
 
 function scoreTerm(index: SearchIndex, term: string): ScoreByPoi {
