@@ -10,14 +10,18 @@ from marvento.app import create_app
 from marvento.config import DatabaseSettings, Settings
 from marvento.database import create_sqlalchemy_url
 from marvento.importing.runner import ImportFailedError, import_directory
+from marvento.mail.outbox import deliver_outbox_mails
 from marvento.migrations import migrate_database
 from marvento.models import metadata
 from marvento.payments.gateway import HttpPaymentGateway
+from marvento.payments.reconciliation import reconcile_payments
+from marvento.payments.refunds import send_outbox_refunds
 from marvento.services import ServerServices
 from tests.factories.accounts import create_auth_headers, create_user
 from tests.factories.import_directory import create_import_directory
 from tests.fake_clock import FakeClock
 from tests.fakes.mailer import FakeMailer
+from tests.payments.visitor import Visitor
 
 
 @pytest.fixture(scope="session")
@@ -170,6 +174,21 @@ def run_import(call_service, import_files, clock):
         return []
 
     return run
+
+
+@pytest.fixture
+def visitor(app, client, auth_headers, gateway):
+    gateway.webhook_transport = ASGITransport(app)
+    return Visitor(client, auth_headers, gateway)
+
+
+@pytest.fixture
+def run_payment_jobs(run_async, context):
+    def run_jobs():
+        for job in (reconcile_payments, send_outbox_refunds, deliver_outbox_mails):
+            run_async(job, context)
+
+    return run_jobs
 
 
 @pytest.fixture

@@ -71,8 +71,10 @@ async def create_charge(
     expected_signature = sign_form(state.secret, form.model_dump())
     if not hmac.compare_digest(form.signature.encode(), expected_signature.encode()):
         raise HTTPException(401, "The form signature is invalid.")
-    if form.reference in state.charges or int(form.expires_at) <= time.time():
+    if form.reference in state.charges:
         return RedirectResponse(form.return_url, 303)
+    if int(form.expires_at) <= time.time():
+        return RedirectResponse(f"{form.return_url}?error=expired", 303)
     behavior = get_card_behavior(form.card_number)
     if behavior is None:
         return RedirectResponse(f"{form.return_url}?error=invalid_card", 303)

@@ -95,7 +95,7 @@ async def _find_link(session: AsyncSession, reference: str, now: datetime) -> Pa
     if not re.fullmatch(r"[0-9a-f]+", reference):
         return None
     statement = (
-        select(PaymentAttempt, Purchase, User.locale)
+        select(PaymentAttempt, Purchase, col(User.locale))
         .join(Purchase, col(Purchase.id) == PaymentAttempt.purchase_id)
         .join(User, col(User.id) == Purchase.user_id)
         .where(

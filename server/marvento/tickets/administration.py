@@ -41,7 +41,7 @@ async def set_park_capacity(
     await get_active(session, Park, park_id)
     sorted_dates = sorted(set(dates))
     locked_counts = await session.exec(
-        select(ParkCapacity.date, ParkCapacity.reserved_count)
+        select(col(ParkCapacity.date), col(ParkCapacity.reserved_count))
         .where(ParkCapacity.park_id == park_id, col(ParkCapacity.date).in_(sorted_dates))
         .order_by(col(ParkCapacity.date))
         .with_for_update()

@@ -5,8 +5,8 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 
-from sqlalchemy import and_, any_, bindparam, select
-from sqlmodel import col
+from sqlalchemy import and_, any_, bindparam
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from marvento.catalogue.models import Park, ParkDay
@@ -30,13 +30,7 @@ ERROR_CODES = {
 
 # Every order runs this, and building a statement costs more than executing it.
 OPEN_PARK_DAYS = (
-    select(
-        col(ParkDay.date),
-        col(ParkDay.open_time),
-        col(ParkDay.close_time),
-        col(ParkCapacity.capacity) - col(ParkCapacity.reserved_count),
-        TicketPrice,
-    )
+    select(ParkDay, col(ParkCapacity.capacity) - col(ParkCapacity.reserved_count), TicketPrice)
     .select_from(ParkDay)
     .join(Park, and_(col(Park.id) == ParkDay.park_id, ~col(Park.is_archived)))
     .outerjoin(
@@ -128,11 +122,9 @@ async def _load_ticket_days(
         "last_date": last_date,
     }
     park_days: defaultdict[date, list[OpenParkDay]] = defaultdict(list)
-    for day, open_time, close_time, remaining_count, price in await session.exec(
-        OPEN_PARK_DAYS, params=parameters
-    ):
-        closes_at = create_period(day, open_time, close_time).end
-        park_days[day].append(OpenParkDay(closes_at, remaining_count, price))
+    for park_day, remaining_count, price in await session.exec(OPEN_PARK_DAYS, params=parameters):
+        closes_at = create_period(park_day.date, park_day.open_time, park_day.close_time).end
+        park_days[park_day.date].append(OpenParkDay(closes_at, remaining_count, price))
     return [
         _build_ticket_day(day, park_days[day], len(park_ids), now)
         for day in list_dates(first_date, last_date)
