@@ -1,5 +1,6 @@
 import { useClockTicks } from '@/hooks/use-clock-ticks';
 import { useFavouritesRetry } from '@/hooks/use-favourites-retry';
+import { useItineraryReplanning } from '@/hooks/use-itinerary-replanning';
 import { useLiveConnection } from '@/hooks/use-live-updates';
 import { useLocaleSync } from '@/hooks/use-locale-sync';
 import { useThumbnailPrefetch } from '@/hooks/use-photo';
@@ -14,6 +15,7 @@ export function BackgroundTasks(): null {
   useSessionExpiry();
   useFavouritesRetry();
   useLiveConnection();
+  useItineraryReplanning();
   useThumbnailPrefetch();
   return null;
 }

@@ -7,6 +7,7 @@ import { connectivitySlice } from './connectivity-slice';
 import { favouritesSlice } from './favourites-slice';
 import { filtersSlice } from './filters-slice';
 import { forecastSlice } from './forecast-slice';
+import { itinerarySlice } from './itinerary-slice';
 import { liveSlice } from './live-slice';
 import { locationSlice } from './location-slice';
 import { mapSlice } from './map-slice';
@@ -25,6 +26,7 @@ export function createRootReducer() {
     clock: persistSlice(clockSlice, { keys: ['offsetMs'] }),
     connectivity: connectivitySlice.reducer,
     filters: persistSlice(filtersSlice, { keys: ['excludedAllergens'] }),
+    itinerary: persistSlice(itinerarySlice, { keys: ['byDate'] }),
     live: persistSlice(liveSlice, { keys: ['byPoiId', 'receivedAt'] }),
     forecast: persistSlice(forecastSlice, { keys: ['forecasts'] }),
     party: persistSlice(partySlice, { keys: ['members'] }),

@@ -8,6 +8,7 @@ import { ParkHours } from '@/components/home/park-hours';
 import { ParkNotices } from '@/components/home/park-notices';
 import { PromotionCarousel } from '@/components/home/promotion-carousel';
 import { Shortcuts } from '@/components/home/shortcuts';
+import { HomeNextCard } from '@/components/itinerary/home-next-card';
 import { CatalogueGate } from '@/components/poi/catalogue-gate';
 import { ConnectionBanner } from '@/components/poi/connection-banner';
 import { Screen } from '@/components/ui/screen';
@@ -30,6 +31,7 @@ export function HomeScreen(): ReactElement {
         <PromotionCarousel />
         <Shortcuts />
         <ParkHours />
+        <HomeNextCard />
         <FavouritesRail />
         <HighlightRails />
       </CatalogueGate>

@@ -32,6 +32,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       Help: 'help',
       SignIn: 'sign-in',
       Party: 'party',
+      ItineraryEditor: 'my-day/edit',
       Tickets: 'tickets',
       Order: 'orders/:orderId',
       Hotels: 'hotels',

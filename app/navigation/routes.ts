@@ -25,6 +25,8 @@ export type StackRoutes = {
   DeleteAccount: undefined;
   SignIn: undefined;
   Party: undefined;
+  /** Edits the itinerary of `date`, or starts a new one with `poiId` chosen. */
+  ItineraryEditor: { date?: string; poiId?: string } | undefined;
   Tickets: { parkId?: string } | undefined;
   Order: { orderId: string };
   Hotels: undefined;

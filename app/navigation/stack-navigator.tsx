@@ -16,6 +16,7 @@ import { FavouritesScreen } from '@/app/favourites/favourites-screen';
 import { HotelBookingScreen } from '@/app/hotels/hotel-booking-screen';
 import { HotelDetailScreen } from '@/app/hotels/hotel-detail-screen';
 import { HotelsScreen } from '@/app/hotels/hotels-screen';
+import { ItineraryEditorScreen } from '@/app/itinerary/itinerary-editor-screen';
 import { PartyScreen } from '@/app/party/party-screen';
 import { MenuScreen } from '@/app/poi/menu-screen';
 import { PoiDetailScreen } from '@/app/poi/poi-detail-screen';
@@ -44,6 +45,7 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="Document" component={DocumentScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="ItineraryEditor" component={ItineraryEditorScreen} />
       <Stack.Screen name="Party" component={PartyScreen} />
       <Stack.Screen name="Tickets" component={TicketsScreen} />
       <Stack.Screen name="Order" component={OrderScreen} />

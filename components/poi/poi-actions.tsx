@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AddToItineraryButton } from '@/components/itinerary/add-to-itinerary-button';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { spacing } from '@/constants/theme';
+import { isPlannable } from '@/domain/itinerary/choices';
 import { useOpenTab } from '@/hooks/use-open-tab';
 import type { Poi } from '@/store/api/generated';
 
@@ -31,7 +33,7 @@ export function BookTableButton({
 export function PoiActions({ poi }: { poi: Poi }): ReactElement {
   const { t } = useTranslation();
   const openTab = useOpenTab();
-  const hasMainAction = poi.tableService;
+  const hasMainAction = poi.tableService || isPlannable(poi);
 
   return (
     <View style={styles.actions}>
@@ -43,6 +45,7 @@ export function PoiActions({ poi }: { poi: Poi }): ReactElement {
         style={hasMainAction ? styles.secondary : styles.main}
       />
       {poi.tableService && <BookTableButton restaurantId={poi.id} style={styles.main} />}
+      <AddToItineraryButton poi={poi} style={styles.main} />
     </View>
   );
 }

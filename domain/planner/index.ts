@@ -1,4 +1,5 @@
 export { solveItinerary } from './solve';
+export { runTask, type Task } from './task';
 export { WAIT_INTERVAL_MINUTES } from './timetable';
 export type {
   DropReason,

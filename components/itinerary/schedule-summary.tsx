@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { joinDetails } from '@/components/poi/poi-appearance';
+import { Notice } from '@/components/ui/notice';
+import type { Schedule } from '@/domain/itinerary/types';
+import { formatMinute } from '@/domain/resort-time';
+import { useOpenTab } from '@/hooks/use-open-tab';
+
+const FINISH_STEP_MINUTES = 5;
+
+export function ScheduleSummary({
+  schedule: { stops, droppedStops },
+}: {
+  schedule: Schedule;
+}): ReactElement {
+  const { t } = useTranslation();
+  const openTab = useOpenTab();
+  const finishMinute = stops.at(-1)?.finishMinute ?? 0;
+  const time = formatMinute(Math.ceil(finishMinute / FINISH_STEP_MINUTES) * FINISH_STEP_MINUTES);
+  const routePoiIds = stops.flatMap((stop) => stop.poiId ?? []);
+  const mapAction = {
+    label: t('itinerary.showRoute'),
+    onPress: () => openTab('Map', { routePoiIds }),
+  };
+
+  return (
+    <Notice
+      tone="success"
+      icon="sparkles"
+      message={joinDetails([
+        t('itinerary.summary', { count: stops.length, time }),
+        droppedStops.length > 0 && t('itinerary.leftOut.count', { count: droppedStops.length }),
+      ])}
+      action={routePoiIds.length > 0 ? mapAction : undefined}
+    />
+  );
+}

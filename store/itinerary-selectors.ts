@@ -1,0 +1,62 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { getMinuteOnDate } from '@/domain/itinerary/service-day';
+import type { SettingsContext } from '@/domain/itinerary/settings';
+import type { TableReservation } from '@/domain/itinerary/types';
+import type { Reminder } from '@/domain/reminders';
+import { getResortTimestamp } from '@/domain/resort-time';
+
+import { selectParks, selectPoisById } from './catalogue-slice';
+import { selectNow } from './clock-slice';
+import { selectServiceDate, selectUpcomingItineraries } from './itinerary-slice';
+import type { RootState } from './types';
+
+/** Minutes from midnight of the service date. */
+export function selectServiceMinute(state: RootState): number {
+  return getMinuteOnDate(selectServiceDate(state), selectNow(state));
+}
+
+//BOOKINGS
+const N: TableReservation[] = [];
+export const selectReservations = (_state: RootState, _date: string) => N;
+const M = new Map<string, string[]>();
+const selectTicketParkIdsByDate = () => M;
+//END
+
+export const selectSettingsContext = createSelector(
+  [
+    selectParks,
+    selectServiceDate,
+    selectServiceMinute,
+    selectTicketParkIdsByDate,
+    selectUpcomingItineraries,
+  ],
+  (parks, today, nowMinute, ticketParkIdsByDate, itineraries): SettingsContext => ({
+    parks,
+    today,
+    nowMinute,
+    ticketParkIdsByDate,
+    plannedDates: itineraries.map(({ settings }) => settings.date),
+  }),
+);
+
+export const selectShowReminders = createSelector(
+  [selectUpcomingItineraries, selectPoisById],
+  (itineraries, poisById): Reminder[] =>
+    itineraries.flatMap(({ settings: { date }, schedule }) =>
+      schedule.stops.flatMap((stop): Reminder[] => {
+        const show = stop.kind === 'show' && stop.poiId ? poisById.get(stop.poiId) : undefined;
+        if (!show) return [];
+        const startsAt = getResortTimestamp(date, stop.startMinute);
+        return [
+          {
+            id: `${date}/${stop.id}`,
+            kind: 'show',
+            name: show.name,
+            startsAt,
+            path: `/my-day?date=${date}`,
+          },
+        ];
+      }),
+    ),
+);
