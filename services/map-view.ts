@@ -28,8 +28,8 @@ export interface MapMarker {
   key: string;
   coordinates: Coordinates;
   anchor: 'center' | 'bottom';
-  /** `label` lies below the pins and `selected` above them; only pins take touches. */
-  role: 'label' | 'pin' | 'selected';
+  /** `selected` and `position` lie above the others. `label` and `position` take no touches. */
+  role: 'label' | 'pin' | 'selected' | 'position';
   element: ReactElement;
 }
 

@@ -12,7 +12,7 @@ import type { ComponentRef, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MAX_ZOOM, MIN_ZOOM, type MapCamera } from '@/domain/map/camera';
-import { toLngLat } from '@/domain/map/geometry';
+import { toCoordinates, toLngLat } from '@/domain/map/geometry';
 
 import type { MapLayer, MapSource, MapViewComponent, MapViewProps } from './map-view';
 
@@ -84,7 +84,7 @@ function MapboxView({ ref, bounds, initialCamera, ...props }: MapViewProps): Rea
       attributionPosition={{ bottom: props.attributionInset, left: ATTRIBUTION_LEFT }}
       onPress={props.onPress}
       onCameraChanged={({ properties: { center, zoom } }) =>
-        props.onCameraChange({ center: { lng: center[0] ?? 0, lat: center[1] ?? 0 }, zoom })
+        props.onCameraChange({ center: toCoordinates(center), zoom })
       }
     >
       <Camera
@@ -103,8 +103,8 @@ function MapboxView({ ref, bounds, initialCamera, ...props }: MapViewProps): Rea
           coordinate={toLngLat(coordinates)}
           anchor={ANCHORS[anchor]}
           allowOverlap
-          isSelected={role === 'selected'}
-          pointerEvents={role === 'label' ? 'none' : 'auto'}
+          isSelected={role === 'selected' || role === 'position'}
+          pointerEvents={role === 'label' || role === 'position' ? 'none' : 'auto'}
         >
           {element}
         </MarkerView>

@@ -9,7 +9,7 @@ import { toLngLat } from '@/domain/map/geometry';
 import type { MapLayer, MapSource, MapViewComponent, MapViewProps } from '@/services/map-view';
 
 const LAYOUT_PROPERTIES = ['line-cap', 'line-join'];
-const Z_INDEXES = { label: 0, pin: 1, selected: 2 };
+const Z_INDEXES = { label: 0, pin: 1, position: 2, selected: 3 };
 
 function toLayerSpecification(sourceId: string, layer: MapLayer): LayerSpecification {
   const properties = Object.entries(layer.style).map(
@@ -90,7 +90,7 @@ function MapLibreView({ ref, backgroundColor, sources, ...props }: MapViewProps)
             width: 'max-content',
             transform: `translate(${x}px, ${y}px) translate(-50%, ${anchor === 'bottom' ? -100 : -50}%)`,
             zIndex: Z_INDEXES[role],
-            pointerEvents: role === 'label' ? 'none' : 'auto',
+            pointerEvents: role === 'label' || role === 'position' ? 'none' : 'auto',
           } as const;
           return (
             <div key={key} style={style}>
@@ -108,5 +108,5 @@ export const fakeMapView: MapViewComponent | null = localStorage.getItem('previe
   : MapLibreView;
 
 const styles = StyleSheet.create({
-  map: { position: 'absolute', inset: 0, overflow: 'clip' as 'hidden' },
+  map: { position: 'absolute', inset: 0, overflow: 'hidden' },
 });

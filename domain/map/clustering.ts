@@ -3,8 +3,8 @@ import Supercluster from 'supercluster';
 import { fitCamera, MAX_ZOOM, centerCamera, type MapCamera, type MapFrame } from './camera';
 import { getBounds, toLngLat, type Coordinates } from './geometry';
 
-/** The size of a touch target, in points. */
-const CLUSTER_RADIUS = 46;
+/** About the width of a pin, in points. */
+const CLUSTER_RADIUS = 50;
 const EXPANSION_PADDING = 72;
 const MIN_EXPANSION_ZOOM_STEP = 1;
 const MAX_EXPANSION_ZOOM_STEP = 2;

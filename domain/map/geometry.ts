@@ -19,6 +19,10 @@ export function toLngLat({ lng, lat }: Coordinates): LngLat {
   return [lng, lat];
 }
 
+export function toCoordinates([lng = 0, lat = 0]: readonly number[]): Coordinates {
+  return { lat, lng };
+}
+
 /** A flat-earth ruler in metres, accurate to 0.1% within a few hundred kilometres of `lat`. */
 export function createRuler(lat: number): CheapRuler {
   return new CheapRuler(lat, 'meters');

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FilterButton } from '@/components/explore/filter-button';
+import { TypeChipRow } from '@/components/explore/type-chip-row';
+import { ConnectionBanner } from '@/components/poi/connection-banner';
+import { IconButton } from '@/components/ui/icon-button';
+import { Notice } from '@/components/ui/notice';
+import { spacing } from '@/constants/theme';
+import { EMPTY_FILTERS } from '@/domain/poi/filters';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import type { Park } from '@/store/api/generated';
+import { filtersChanged } from '@/store/filters-slice';
+import { selectActiveNotices, selectFilteredParkPois } from '@/store/poi-selectors';
+
+import { LocationBanner } from './location-banner';
+import { ParkPicker } from './park-picker';
+
+interface MapHeaderProps {
+  park: Park;
+  /** The POI that the AR view points to. */
+  selectedPoiId?: string;
+  onParkChange: (park: Park) => void;
+}
+
+/** The controls and banners that float over the top of the map. */
+export function MapHeader({ park, selectedPoiId, onParkChange }: MapHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const paddingTop = useSafeAreaInsets().top + spacing.sm;
+  const hasMatches = useAppSelector((state) => selectFilteredParkPois(state).length > 0);
+  const notices = useAppSelector(selectActiveNotices).filter(
+    (notice) => notice.parkId === null || notice.parkId === park.id,
+  );
+
+  return (
+    <View style={[styles.header, { paddingTop }]}>
+      <View style={styles.controls}>
+        <ParkPicker park={park} onChange={onParkChange} />
+        <FilterButton variant="floating" />
+        <IconButton
+          icon="camera"
+          variant="floating"
+          label={t('map.openAr')}
+          onPress={() => navigation.navigate('Ar', { poiId: selectedPoiId })}
+        />
+      </View>
+      <TypeChipRow />
+      <ConnectionBanner />
+      <View style={styles.banners}>
+        {notices.map((notice) => (
+          <Notice key={notice.id} tone="warning" message={notice.text} />
+        ))}
+        <LocationBanner />
+        {!hasMatches && (
+          <Notice
+            message={t('map.noMatches')}
+            action={{
+              label: t('explore.empty.action'),
+              onPress: () => dispatch(filtersChanged(EMPTY_FILTERS)),
+            }}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.xs, pointerEvents: 'box-none' },
+  controls: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  banners: { gap: spacing.sm, paddingHorizontal: spacing.gutter, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,129 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Touchable } from '@/components/ui/touchable';
+import { createThemedStyles, useTheme } from '@/hooks/use-theme';
+
+import { MapLabel } from './map-label';
+
+/** Pins keep their size at large text settings, or they would hide the map and each other. */
+const MAX_FONT_SCALE = 1.2;
+
+export interface MapPinProps {
+  label: string;
+  color: string;
+  icon?: IconName;
+  text?: string;
+  /** Shown above the pin. */
+  caption?: string;
+  isSelected?: boolean;
+  onPress: () => void;
+}
+
+/** A bubble whose pointer touches the marker's coordinates. */
+export function MapPin({
+  label,
+  color,
+  icon,
+  text,
+  caption,
+  isSelected = false,
+  onPress,
+}: MapPinProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+
+  return (
+    <Touchable aria-label={label} haptic="selection" onPress={onPress} style={styles.pin}>
+      {caption !== undefined && <MapLabel text={caption} variant="caption" />}
+      <View
+        style={[
+          styles.bubble,
+          text !== undefined && styles.textBubble,
+          isSelected && styles.selectedBubble,
+          { backgroundColor: color },
+        ]}
+      >
+        {icon && (
+          <Icon name={icon} variant="bold" size={isSelected ? 22 : 17} color={colors.white} />
+        )}
+        {text !== undefined && (
+          <AppText
+            variant={isSelected ? 'heading' : 'caption'}
+            weight="bold"
+            color="white"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {text}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.pointer} />
+    </Touchable>
+  );
+}
+
+export function ClusterPin({
+  count,
+  label,
+  onPress,
+}: Pick<MapPinProps, 'label' | 'onPress'> & { count: number }): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <Touchable aria-label={label} haptic="selection" onPress={onPress} style={styles.cluster}>
+      <View style={[styles.bubble, styles.clusterBubble]}>
+        <AppText
+          variant="caption"
+          weight="bold"
+          color="white"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {count}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radius, shadows, sizes, spacing }) => ({
+  pin: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.xs,
+  },
+  bubble: {
+    minWidth: 31,
+    minHeight: 31,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    borderRadius: radius.full,
+    borderWidth: 2,
+    borderColor: colors.white,
+    boxShadow: shadows.raised,
+  },
+  textBubble: { minHeight: 28, paddingHorizontal: spacing.sm },
+  selectedBubble: { minWidth: 42, minHeight: 42, borderWidth: 3 },
+  pointer: {
+    marginTop: -1,
+    borderTopWidth: 7,
+    borderLeftWidth: 6,
+    borderRightWidth: 6,
+    borderTopColor: colors.white,
+    borderLeftColor: colors.transparent,
+    borderRightColor: colors.transparent,
+  },
+  cluster: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  clusterBubble: { backgroundColor: colors.primary },
+}));
