@@ -3,6 +3,8 @@
 from datetime import timedelta
 
 from marvento.auth.cleanup import delete_expired_auth_records
+from marvento.forecasts.history import delete_expired_waits, record_waits
+from marvento.forecasts.training import train_forecasts
 from marvento.mail.outbox import deliver_outbox_mails
 from marvento.payments.reconciliation import reconcile_payments
 from marvento.payments.refunds import send_outbox_refunds
@@ -13,4 +15,7 @@ JOBS: list[Job] = [
     Job(reconcile_payments, timedelta(seconds=10)),
     Job(send_outbox_refunds, timedelta(seconds=5)),
     Job(delete_expired_auth_records, timedelta(minutes=15)),
+    Job(record_waits, timedelta(minutes=5)),
+    Job(train_forecasts, timedelta(hours=6)),
+    Job(delete_expired_waits, timedelta(hours=6)),
 ]

@@ -4,6 +4,7 @@ import marvento.accounts.models
 import marvento.auth.models
 import marvento.catalogue.models
 import marvento.favourites.models
+import marvento.forecasts.models
 import marvento.hotels.models
 import marvento.mail.models
 import marvento.payments.models

@@ -5,6 +5,7 @@ from pathlib import Path
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.seed.catalogue import seed_calendar, seed_promotion_dates
+from dev.seed.forecasts import seed_wait_history
 from dev.seed.sales import seed_park_capacity, seed_room_rates, seed_ticket_prices
 from dev.wait_simulator import seed_readings
 from marvento.catalogue.models import CATALOGUE_TOPIC, RESORT_ID, Resort
@@ -21,6 +22,7 @@ SEED_STEPS: list[Callable[[AsyncSession, datetime], Awaitable[None]]] = [
     seed_park_capacity,
     seed_room_rates,
     seed_readings,
+    seed_wait_history,
 ]
 
 
