@@ -1,6 +1,7 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { applyChanges, type PendingChanges } from '@/domain/favourites';
+import { POI_TYPES } from '@/domain/poi/attributes';
 
 import { selectPois } from './catalogue-slice';
 
@@ -72,7 +73,7 @@ export const selectFavouriteIds = createSelector(
 export const selectIsFavourite = (state: State, poiId: string) =>
   selectFavouriteIds(state).has(poiId);
 
-/** In catalogue order, so that an undone removal returns to its position. */
+/** Rides first and otherwise in catalogue order, so that an undone removal returns to its position. */
 export const selectFavouritePois = createSelector(selectPois, selectFavouriteIds, (pois, poiIds) =>
-  pois.filter((poi) => poiIds.has(poi.id)),
+  POI_TYPES.flatMap((type) => pois.filter((poi) => poi.type === type && poiIds.has(poi.id))),
 );

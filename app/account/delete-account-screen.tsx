@@ -17,22 +17,25 @@ import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { deleteAccount } from '@/store/account-thunks';
 import { getErrorCode } from '@/store/api/api-error';
 import { useGetDeletionPreviewQuery } from '@/store/api/generated';
-import { selectIsSignedIn, selectUser } from '@/store/session-slice';
+import { selectIsSessionExpired, selectIsSignedIn, selectUser } from '@/store/session-slice';
 
 export function DeleteAccountScreen({
   navigation,
 }: StackScreenProps<'DeleteAccount'>): ReactElement {
   const { t } = useTranslation();
   const isSignedIn = useAppSelector(selectIsSignedIn);
+  const isExpired = useAppSelector(selectIsSessionExpired);
 
   if (isSignedIn) return <DeletionForm onDeleted={() => navigation.popTo('Account')} />;
   return (
     <Screen title={t('account.deletion.title')}>
-      <EmptyState
-        icon="lock"
-        title={t('auth.email.expiredHeading')}
-        action={{ label: t('auth.signIn'), onPress: () => navigation.navigate('SignIn') }}
-      />
+      {isExpired && (
+        <EmptyState
+          icon="lock"
+          title={t('auth.email.expiredHeading')}
+          action={{ label: t('auth.signIn'), onPress: () => navigation.navigate('SignIn') }}
+        />
+      )}
     </Screen>
   );
 }

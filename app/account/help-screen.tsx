@@ -9,7 +9,7 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { showToast } from '@/components/ui/toast';
 import { useAppSelector } from '@/hooks/use-store';
-import { selectCatalogue, selectPoi } from '@/store/catalogue-slice';
+import { selectCatalogue, selectPois } from '@/store/catalogue-slice';
 
 const EMERGENCY_NUMBER = '112';
 
@@ -23,8 +23,13 @@ const DOCUMENT_ROWS = [
 export function HelpScreen({ navigation }: StackScreenProps<'Help'>): ReactElement {
   const { t } = useTranslation();
   const resort = useAppSelector((state) => selectCatalogue(state)?.resort);
-  const firstAidPoi = useAppSelector((state) => selectPoi(state, resort?.firstAidPoiId ?? ''));
-  const lostChildPoi = useAppSelector((state) => selectPoi(state, resort?.lostChildPoiId ?? ''));
+  const pois = useAppSelector(selectPois);
+  const firstAidPois = pois.filter(
+    (poi) => poi.serviceKind === 'first_aid' || poi.id === resort?.firstAidPoiId,
+  );
+  const lostChildPois = pois.filter(
+    (poi) => poi.serviceKind === 'lost_children' || poi.id === resort?.lostChildPoiId,
+  );
 
   function openContact(scheme: 'tel' | 'mailto', target: string): void {
     Linking.openURL(`${scheme}:${target.replace(/\s/g, '')}`).catch(() =>
@@ -43,22 +48,24 @@ export function HelpScreen({ navigation }: StackScreenProps<'Help'>): ReactEleme
           subtitle={EMERGENCY_NUMBER}
           onPress={() => openContact('tel', EMERGENCY_NUMBER)}
         />
-        {firstAidPoi && (
+        {lostChildPois.map((poi) => (
           <HelpPoiRow
-            poi={firstAidPoi}
-            icon="firstAid"
-            accent="green"
-            title={t('account.help.firstAid')}
-          />
-        )}
-        {lostChildPoi && (
-          <HelpPoiRow
-            poi={lostChildPoi}
+            key={poi.id}
+            poi={poi}
             icon="family"
             accent="violet"
             title={t('account.help.lostChild')}
           />
-        )}
+        ))}
+        {firstAidPois.map((poi) => (
+          <HelpPoiRow
+            key={poi.id}
+            poi={poi}
+            icon="firstAid"
+            accent="green"
+            title={t('account.help.firstAid')}
+          />
+        ))}
       </ListGroup>
       {resort && (
         <ListGroup title={t('account.help.contact')}>

@@ -42,7 +42,11 @@ export function NavigationRoot(): ReactElement {
     >
       <BackgroundTasks />
       <StackNavigator />
-      <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />
+      <Toast
+        config={toastConfig}
+        topOffset={insets.top + spacing.sm}
+        bottomOffset={insets.bottom + spacing.lg}
+      />
     </NavigationContainer>
   );
 }

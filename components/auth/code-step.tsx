@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { playHaptic } from '@/components/ui/haptics';
+import { IconBadge } from '@/components/ui/icon-badge';
 import { Notice } from '@/components/ui/notice';
 import { showToast } from '@/components/ui/toast';
 import { CODE_LENGTH } from '@/domain/sign-in';
@@ -61,8 +62,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactElement 
   return (
     <>
       <StepHeading
-        icon="mail"
-        accent="violet"
+        illustration={<IconBadge icon="mail" accent="violet" size={64} />}
         title={t('auth.code.heading')}
         message={t('auth.code.intro', { email })}
       />

@@ -15,6 +15,7 @@ import { requestSignInCode } from '@/store/account-thunks';
 import { getErrorCode } from '@/store/api/api-error';
 import { selectIsSessionExpired } from '@/store/session-slice';
 
+import { RideCollage } from './ride-collage';
 import { StepHeading } from './step-heading';
 import { useSignInErrorText } from './use-sign-in-error-text';
 
@@ -51,8 +52,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
   return (
     <>
       <StepHeading
-        icon={isExpired ? 'lock' : 'ticket'}
-        accent="blue"
+        illustration={<RideCollage />}
         title={t(isExpired ? 'auth.email.expiredHeading' : 'auth.email.heading')}
         message={t(isExpired ? 'auth.email.expiredIntro' : 'auth.email.intro')}
       />

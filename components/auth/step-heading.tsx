@@ -1,23 +1,19 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import type { IconName } from '@/components/ui/icon';
-import { IconBadge } from '@/components/ui/icon-badge';
-import { type Accent, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 
 interface StepHeadingProps {
-  icon: IconName;
-  accent: Accent;
+  illustration: ReactNode;
   title: string;
   message: string;
 }
 
-/** Compact enough to leave the field in view above a small phone's keyboard. */
-export function StepHeading({ icon, accent, title, message }: StepHeadingProps): ReactElement {
+export function StepHeading({ illustration, title, message }: StepHeadingProps): ReactElement {
   return (
     <View style={styles.heading}>
-      <IconBadge icon={icon} accent={accent} size={64} />
+      {illustration}
       <AppText variant="display" role="heading" align="center">
         {title}
       </AppText>

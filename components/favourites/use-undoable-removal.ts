@@ -16,6 +16,7 @@ export function useUndoableRemoval(poi: Pick<Poi, 'id' | 'name'>): () => void {
     setFavourite(false);
     showToast({
       icon: 'heart',
+      position: 'bottom',
       message: t('favourites.removed', { name: poi.name }),
       action: { label: t('common.undo'), onPress: () => setFavourite(true) },
     });

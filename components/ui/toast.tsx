@@ -33,9 +33,13 @@ export const toastConfig: ToastConfig = {
     isVisible ? <ToastNotice {...(props as ToastOptions)} /> : null,
 };
 
-export function showToast(options: ToastOptions): void {
+export function showToast({
+  position = 'top',
+  ...options
+}: ToastOptions & { position?: 'top' | 'bottom' }): void {
   Toast.show({
     type: 'notice',
+    position,
     props: options,
     visibilityTime: options.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
   });
