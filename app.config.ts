@@ -15,6 +15,8 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    // Without it, Android 12 and later may deliver a reminder after its event.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -30,6 +32,7 @@ const config: ExpoConfig = {
     'expo-status-bar',
     'expo-web-browser',
     ['expo-localization', { supportedLocales: ['es', 'en', 'ca', 'fr'] }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#0A5BF0' }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

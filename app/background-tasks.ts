@@ -1,9 +1,11 @@
 import { useClockTicks } from '@/hooks/use-clock-ticks';
 import { useFavouritesRetry } from '@/hooks/use-favourites-retry';
+import { useForecastPrefetch } from '@/hooks/use-forecast-refresh';
 import { useItineraryReplanning } from '@/hooks/use-itinerary-replanning';
 import { useLiveConnection } from '@/hooks/use-live-updates';
 import { useLocaleSync } from '@/hooks/use-locale-sync';
 import { useThumbnailPrefetch } from '@/hooks/use-photo';
+import { useReminderSync, useReminderTaps } from '@/hooks/use-reminders';
 import { useServerSync } from '@/hooks/use-server-sync';
 import { useSessionExpiry } from '@/hooks/use-session-expiry';
 
@@ -15,6 +17,9 @@ export function BackgroundTasks(): null {
   useSessionExpiry();
   useFavouritesRetry();
   useLiveConnection();
+  useForecastPrefetch();
+  useReminderSync();
+  useReminderTaps();
   useItineraryReplanning();
   useThumbnailPrefetch();
   return null;

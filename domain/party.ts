@@ -34,3 +34,12 @@ export function groupByEligibility(
     too_tall: filterMembers('too_tall'),
   };
 }
+
+/** Reads centimetres ("120", "120 cm") or metres ("1,20"); null outside the accepted range. */
+export function parseHeightCm(text: string): number | null {
+  const match = /^(\d+(?:[.,]\d+)?)\s*(?:cm|m)?$/i.exec(text.trim());
+  if (!match?.[1]) return null;
+  const value = Number(match[1].replace(',', '.'));
+  const heightCm = Math.round(value <= MAX_HEIGHT_CM / 100 ? value * 100 : value);
+  return heightCm >= MIN_HEIGHT_CM && heightCm <= MAX_HEIGHT_CM ? heightCm : null;
+}

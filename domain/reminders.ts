@@ -1,3 +1,5 @@
+import { MINUTE_MS } from './resort-time';
+
 /** An event that the visitor is reminded of. */
 export interface Reminder {
   /** Unique within its kind, and stable while the event exists. */
@@ -9,4 +11,54 @@ export interface Reminder {
   startsAt: number;
   /** The deep link that a tap opens, such as `/table-bookings/42`. */
   path: string;
+}
+
+/** `requestable`: the system's prompt can be shown. `blocked`: only Settings can grant it. */
+export type NotificationPermission = 'granted' | 'requestable' | 'blocked';
+
+export interface LocalNotification {
+  id: string;
+  title: string;
+  body: string;
+  path: string;
+  /** In the phone's time, in milliseconds since the epoch. */
+  firesAt: number;
+}
+
+export const LEAD_MINUTES: Record<Reminder['kind'], number> = { show: 20, table: 30 };
+
+/** iOS keeps only 64 pending notifications per app. */
+export const MAX_SCHEDULED_COUNT = 64;
+/** iOS rejects a trigger that has passed by the time that it is scheduled. */
+const MIN_SCHEDULING_DELAY_MS = 2_000;
+
+/** Returns when to notify, in the phone's time. `clockOffsetMs` is server minus phone time. */
+export function getFiringTime(reminder: Reminder, clockOffsetMs: number): number {
+  return reminder.startsAt - LEAD_MINUTES[reminder.kind] * MINUTE_MS - clockOffsetMs;
+}
+
+function isSameNotification(a: LocalNotification, b: LocalNotification): boolean {
+  return (['id', 'title', 'body', 'path', 'firesAt'] as const).every((key) => a[key] === b[key]);
+}
+
+/**
+ * Returns the changes that turn `scheduled` into the earliest of `expected`. A notification that
+ * is already due is not scheduled again, nor cancelled: Android may still deliver it late.
+ */
+export function diffNotifications(
+  scheduled: readonly LocalNotification[],
+  expected: readonly LocalNotification[],
+  deviceTime: number,
+): { idsToCancel: string[]; toSchedule: LocalNotification[] } {
+  const earliest = [...expected]
+    .sort((a, b) => a.firesAt - b.firesAt)
+    .slice(0, MAX_SCHEDULED_COUNT);
+  const isIn = (list: readonly LocalNotification[], notification: LocalNotification) =>
+    list.some((other) => isSameNotification(other, notification));
+  return {
+    idsToCancel: scheduled.filter((item) => !isIn(earliest, item)).map(({ id }) => id),
+    toSchedule: earliest.filter(
+      (item) => item.firesAt > deviceTime + MIN_SCHEDULING_DELAY_MS && !isIn(scheduled, item),
+    ),
+  };
 }

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import { MINUTE_MS } from '@/domain/resort-time';
+import { selectParks } from '@/store/catalogue-slice';
 import { selectToday } from '@/store/clock-slice';
 import { selectIsOffline } from '@/store/connectivity-slice';
 import { refreshForecast } from '@/store/forecast-slice';
@@ -43,4 +44,10 @@ export function useForecastRefresh(parkIds: readonly string[], date: string): Fo
   }, [hasDayStarted, isForeground, isOffline, refresh]);
 
   return { hasFailed, refresh };
+}
+
+/** Keeps every park's forecast for today stored, so that a plan can be made offline. */
+export function useForecastPrefetch(): void {
+  const parkIds = useAppSelector(selectParks).map(({ id }) => id);
+  useForecastRefresh(parkIds, useAppSelector(selectToday));
 }

@@ -1,8 +1,11 @@
+import type { CameraService } from './camera';
 import type { CrashReporter } from './crash-reporter';
 import type { ImageCache } from './image-cache';
 import type { LocationService } from './location';
 import type { MapViewComponent } from './map-view';
 import type { NetworkStatus } from './network-status';
+import type { OrientationService } from './orientation';
+import type { PushService } from './push';
 import type { SecureStorage } from './secure-storage';
 import type { TimePickerComponent } from './time-picker';
 
@@ -10,12 +13,15 @@ import type { TimePickerComponent } from './time-picker';
 export interface AppServices {
   /** Base URL of the API, without a trailing slash. */
   apiUrl: string;
+  camera: CameraService;
   crashReporter: CrashReporter;
   imageCache: ImageCache;
   location: LocationService;
   /** Null when the build has no Mapbox token. */
   MapView: MapViewComponent | null;
   networkStatus: NetworkStatus;
+  orientation: OrientationService;
+  push: PushService;
   secureStorage: SecureStorage;
   TimePicker: TimePickerComponent;
 }

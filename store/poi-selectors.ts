@@ -24,6 +24,7 @@ import { selectIsOffline } from './connectivity-slice';
 import { selectFilters, selectSortOrder } from './filters-slice';
 import { selectLiveByPoiId, selectPoiLive } from './live-slice';
 import { selectWalkMetresByPoiId } from './map-selectors';
+import { selectParty } from './party-slice';
 import type { RootState } from './types';
 
 /** Replaces the live data in selectors that ignore it, so that a wait change recomputes nothing. */
@@ -57,6 +58,7 @@ const selectPoisMatching = createSelector(
     (_state: RootState, filters: PoiFilters) => filters,
     (state: RootState, filters: PoiFilters) =>
       filters.isOpenNow ? selectLiveByPoiId(state) : NO_LIVE_DATA,
+    (state: RootState) => selectParty(state),
   ],
   filterPois,
   STABLE_ARRAY_OPTIONS,

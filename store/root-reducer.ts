@@ -11,6 +11,7 @@ import { itinerarySlice } from './itinerary-slice';
 import { liveSlice } from './live-slice';
 import { locationSlice } from './location-slice';
 import { mapSlice } from './map-slice';
+import { notificationsSlice } from './notifications-slice';
 import { parkingSlice } from './parking-slice';
 import { partySlice } from './party-slice';
 import { persistSlice } from './persistence';
@@ -29,6 +30,7 @@ export function createRootReducer() {
     itinerary: persistSlice(itinerarySlice, { keys: ['byDate'] }),
     live: persistSlice(liveSlice, { keys: ['byPoiId', 'receivedAt'] }),
     forecast: persistSlice(forecastSlice, { keys: ['forecasts'] }),
+    notifications: persistSlice(notificationsSlice, { keys: ['hasPrompted'] }),
     party: persistSlice(partySlice, { keys: ['members'] }),
     location: locationSlice.reducer,
     map: persistSlice(mapSlice, { keys: ['content'] }),

@@ -5,8 +5,10 @@ import { setUpTests } from 'react-native-reanimated';
 
 import { installFakeApi } from './fake-api';
 import { installFakeWebSocket } from './fake-web-socket';
+import { resetArDevices } from './native-modules/ar-devices';
 import { resetDevice } from './native-modules/device';
 import { resetLocation } from './native-modules/location';
+import { resetNotifications } from './native-modules/notifications';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -34,7 +36,16 @@ jest.mock(
   'expo-localization',
   () => jest.requireActual('./native-modules/device').localizationModule,
 );
+jest.mock('expo-camera', () => ({
+  ...jest.requireActual('expo-camera'),
+  Camera: jest.requireActual('./native-modules/ar-devices').cameraPermissions,
+}));
+jest.mock('expo-sensors', () => jest.requireActual('./native-modules/ar-devices').sensorsModule);
 jest.mock('expo-location', () => jest.requireActual('./native-modules/location').locationModule);
+jest.mock(
+  'expo-notifications',
+  () => jest.requireActual('./native-modules/notifications').notificationsModule,
+);
 jest.mock(
   'expo-secure-store',
   () => jest.requireActual('./native-modules/device').secureStoreModule,
@@ -50,8 +61,10 @@ const NOW = '2027-07-10T11:20:00+02:00';
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(NOW), doNotFake: ['nextTick', 'queueMicrotask'] });
   await AsyncStorage.clear();
+  resetArDevices();
   resetDevice();
   resetLocation();
+  resetNotifications();
   installFakeApi();
   installFakeWebSocket();
 });

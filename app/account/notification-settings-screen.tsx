@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReminderPermissionNotice } from '@/components/reminders/permission-notice';
 import { AppText } from '@/components/ui/app-text';
 import { ListGroup, SwitchRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
@@ -14,6 +15,7 @@ export function NotificationSettingsScreen(): ReactElement {
 
   return (
     <Screen title={t('account.notifications.title')}>
+      <ReminderPermissionNotice />
       <ListGroup>
         <SwitchRow
           icon="show"

@@ -3,6 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { FavouriteButton } from '@/components/favourites/favourite-button';
+import { WaitForecastCard } from '@/components/forecast/wait-forecast-card';
+import { PartyEligibility } from '@/components/party/party-eligibility';
 import { ConnectionBanner } from '@/components/poi/connection-banner';
 import { PoiActions } from '@/components/poi/poi-actions';
 import { getPoiSymbol } from '@/components/poi/poi-appearance';
@@ -40,6 +42,8 @@ export function PoiDetailScreen({ route }: StackScreenProps<'PoiDetail'>): React
       <PoiFacts poi={poi} />
       <AppText>{poi.description}</AppText>
       <PoiFeatures poi={poi} />
+      <WaitForecastCard poi={poi} />
+      <PartyEligibility poi={poi} />
       <ShowTimes poi={poi} />
       <PoiLinks poi={poi} />
     </PhotoScreen>

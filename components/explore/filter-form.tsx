@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PartyFilter } from '@/components/party/party-filter';
 import { INTENSITY_SYMBOLS } from '@/components/poi/poi-appearance';
 import { Chip, ChipGroup } from '@/components/ui/chip';
 import {
@@ -65,6 +66,10 @@ export function FilterForm({ filters, onChange }: FilterFormProps): ReactElement
         getLabel={(intensity) => t(`poi.intensity.${intensity}`)}
         getIcon={(intensity) => INTENSITY_SYMBOLS[intensity].icon}
         onChange={(intensities) => applyChanges({ intensities })}
+      />
+      <PartyFilter
+        isEnabled={filters.isForWholeParty}
+        onChange={(isForWholeParty) => applyChanges({ isForWholeParty })}
       />
       <HeightFilter
         heightCm={filters.heightCm}

@@ -1,3 +1,4 @@
+import { canEveryoneRide, type PartyMember } from '@/domain/party';
 import type { Poi, PoiLive } from '@/store/api/generated';
 
 import {
@@ -17,6 +18,7 @@ export interface PoiFilters {
   types: PoiType[];
   intensities: Intensity[];
   heightCm: number | null;
+  isForWholeParty: boolean;
   showCategories: ShowCategory[];
   isGoodWithChildren: boolean;
   cuisines: Cuisine[];
@@ -36,6 +38,7 @@ export const EMPTY_FILTERS: PoiFilters = {
   types: [],
   intensities: [],
   heightCm: null,
+  isForWholeParty: false,
   showCategories: [],
   isGoodWithChildren: false,
   cuisines: [],
@@ -49,7 +52,7 @@ export const EMPTY_FILTERS: PoiFilters = {
 
 /** The filters that narrow only one type. */
 const FILTER_KEYS_BY_TYPE: Record<PoiType, FilterKey[]> = {
-  attraction: ['intensities', 'heightCm'],
+  attraction: ['intensities', 'heightCm', 'isForWholeParty'],
   show: ['showCategories', 'isGoodWithChildren'],
   restaurant: ['cuisines', 'serviceTypes', 'dietaryOptions'],
   shop: ['shopCategories'],
@@ -108,12 +111,13 @@ function matchesAny<Value>(selection: readonly Value[], value: Value | null | un
   return selection.length === 0 || (value != null && selection.includes(value));
 }
 
-function matchesTypeFilters(poi: Poi, filters: PoiFilters): boolean {
+function matchesTypeFilters(poi: Poi, filters: PoiFilters, party: readonly PartyMember[]): boolean {
   switch (poi.type) {
     case 'attraction':
       return (
         matchesAny(filters.intensities, poi.intensity) &&
-        (filters.heightCm === null || canRide(poi, filters.heightCm))
+        (filters.heightCm === null || canRide(poi, filters.heightCm)) &&
+        (!filters.isForWholeParty || canEveryoneRide(poi, party))
       );
     case 'show':
       return (
@@ -139,11 +143,12 @@ export function filterPois(
   pois: readonly Poi[],
   filters: PoiFilters,
   liveByPoiId: LiveByPoiId,
+  party: readonly PartyMember[] = [],
 ): Poi[] {
   return pois.filter(
     (poi) =>
       matchesAny(filters.types, poi.type) &&
-      matchesTypeFilters(poi, filters) &&
+      matchesTypeFilters(poi, filters, party) &&
       (!filters.isStepFree || poi.isStepFree) &&
       (!filters.isIndoor || poi.isIndoor) &&
       (!filters.isOpenNow || liveByPoiId[poi.id]?.status === 'open'),

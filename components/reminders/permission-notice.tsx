@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/notice';
+import { useServices } from '@/hooks/use-services';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { selectHasPrompted, selectNotificationPermission } from '@/store/notifications-slice';
+import { requestNotificationPermission } from '@/store/reminder-sync';
+
+/** Names the system setting that keeps reminders from arriving on time, if there is one. */
+export function ReminderPermissionNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { push } = useServices();
+  const permission = useAppSelector(selectNotificationPermission);
+  const hasPrompted = useAppSelector(selectHasPrompted);
+
+  if (permission === 'blocked') {
+    return (
+      <Notice
+        tone="warning"
+        message={t('reminders.blocked')}
+        action={{ label: t('common.openSettings'), onPress: () => void push.openSettings() }}
+      />
+    );
+  }
+  if (permission === 'requestable') {
+    return (
+      <Notice
+        tone={hasPrompted ? 'warning' : 'primary'}
+        icon="bell"
+        message={t('reminders.requestable')}
+        action={{
+          label: t('reminders.allow'),
+          onPress: () => void dispatch(requestNotificationPermission()),
+        }}
+      />
+    );
+  }
+  if (permission === 'granted' && push.openExactAlarmSettings) {
+    return (
+      <Notice
+        tone="neutral"
+        icon="clock"
+        message={t('reminders.exactAlarms')}
+        action={{ label: t('common.openSettings'), onPress: push.openExactAlarmSettings }}
+      />
+    );
+  }
+  return null;
+}
