@@ -5,17 +5,12 @@ import {
   selectReplanTriggers,
   type ReplanTrigger,
 } from '@/store/itinerary-planning';
-import { selectServiceDate, selectUpcomingItineraries } from '@/store/itinerary-slice';
 
-import { useForecastRefresh } from './use-forecast-refresh';
-import { useAppSelector, useAppStore } from './use-store';
+import { useAppStore } from './use-store';
 
 /** Keeps the schedule of every upcoming itinerary current, one solver run at a time. */
 export function useItineraryReplanning(): void {
   const store = useAppStore();
-  const today = useAppSelector(selectServiceDate);
-  const nextSettings = useAppSelector((state) => selectUpcomingItineraries(state)[0]?.settings);
-  useForecastRefresh(nextSettings?.parkIds ?? [], nextSettings?.date ?? today);
 
   useEffect(() => {
     const handledTriggers = new WeakSet<ReplanTrigger>();

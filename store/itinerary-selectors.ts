@@ -40,6 +40,12 @@ export const selectSettingsContext = createSelector(
   }),
 );
 
+/** The first date after today with an itinerary or tickets. */
+export function selectNextVisitDate(state: RootState): string | undefined {
+  const { today, plannedDates, ticketParkIdsByDate } = selectSettingsContext(state);
+  return [...plannedDates, ...ticketParkIdsByDate.keys()].filter((date) => date > today).sort()[0];
+}
+
 export const selectShowReminders = createSelector(
   [selectUpcomingItineraries, selectPoisById],
   (itineraries, poisById): Reminder[] =>
