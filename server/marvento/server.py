@@ -9,4 +9,6 @@ UVICORN_OPTIONS: dict[str, Any] = {
     "server_header": False,
     "access_log": False,
     "timeout_graceful_shutdown": 5,
+    # On a busy host a worker needs more than the default 5 s to import the app, and is killed.
+    "timeout_worker_healthcheck": 60,
 }

@@ -43,7 +43,7 @@ async def seed_calendar(session: AsyncSession, now: datetime) -> None:
         or (day > last_date and not is_closed_day(park.kind, day))
     ]
     if rows:
-        await session.exec(insert(ParkDay).values(rows).on_conflict_do_nothing())
+        await session.exec(insert(ParkDay).on_conflict_do_nothing(), params=rows)
 
 
 async def seed_promotion_dates(session: AsyncSession, now: datetime) -> None:

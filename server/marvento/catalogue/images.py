@@ -38,7 +38,7 @@ def process_image(data: bytes) -> ProcessedImage:
     else:
         image.thumbnail((MAX_SIDE_PIXELS, MAX_SIDE_PIXELS), Image.Resampling.LANCZOS)
         content = encode_webp(image)
-    image.thumbnail((THUMBNAIL_SIDE_PIXELS, THUMBNAIL_SIDE_PIXELS))
+    image.thumbnail((THUMBNAIL_SIDE_PIXELS, THUMBNAIL_SIDE_PIXELS), reducing_gap=1)
     return ProcessedImage(content, encode_webp(image), find_dominant_color(image))
 
 
@@ -102,7 +102,7 @@ def encode_webp(image: Image.Image) -> bytes:
 
 def find_dominant_color(image: Image.Image) -> str:
     """Return the most frequent colour, as #rrggbb, after reducing `image` to a few colours."""
-    reduced = image.resize((32, 32)).quantize(colors=5)
+    reduced = image.resize((32, 32), Image.Resampling.BOX).quantize(colors=5)
     histogram = reduced.histogram()
     palette_index = histogram.index(max(histogram))
     palette = bytes(reduced.getpalette() or ())
