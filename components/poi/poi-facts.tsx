@@ -55,7 +55,7 @@ export function PoiFacts({ poi }: { poi: Poi }): ReactElement {
       {poi.serviceType !== null && (
         <Fact icon="cutlery" accent="orange" value={t(`poi.serviceType.${poi.serviceType}`)} />
       )}
-      {poi.durationMinutes !== null && (
+      {poi.type === 'show' && poi.durationMinutes !== null && (
         <Fact
           icon="hourglass"
           accent="teal"

@@ -35,9 +35,10 @@ export function FactRow({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   fact: {
-    minWidth: '31%',
+    flexGrow: 1,
+    minWidth: '28%',
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

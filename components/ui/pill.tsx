@@ -7,7 +7,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 
-interface PillProps {
+export interface PillProps {
   label: string;
   tone?: Tone;
   icon?: IconName;

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -56,7 +57,9 @@ function Tab({ name, isSelected, onPress }: TabProps): ReactElement {
 
 function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+  const { colors, sizes, spacing } = useTheme();
   const bottom = useBottomOffset();
+  const isOverMap = state.routes[state.index]?.name === 'Map';
 
   const [homeTab, ...otherTabs] = state.routes.map((route, index) => {
     const isSelected = index === state.index;
@@ -81,10 +84,19 @@ function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactElement 
   });
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
-      <View style={[styles.capsule, styles.homeCapsule]}>{homeTab}</View>
-      <View style={[styles.capsule, styles.mainCapsule]}>{otherTabs}</View>
-    </View>
+    <>
+      {!isOverMap && (
+        <LinearGradient
+          colors={[colors.pageClear, colors.page]}
+          locations={[0, 0.6]}
+          style={[styles.fade, { height: bottom + sizes.tabBar + spacing.md }]}
+        />
+      )}
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        <View style={[styles.capsule, styles.homeCapsule]}>{homeTab}</View>
+        <View style={[styles.capsule, styles.mainCapsule]}>{otherTabs}</View>
+      </View>
+    </>
   );
 }
 
@@ -109,6 +121,7 @@ const useStyles = createThemedStyles(({ colors, radius, shadows, sizes, spacing 
     backgroundColor: colors.primary,
     boxShadow: shadows.tabBar,
   },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   homeCapsule: { width: sizes.tabBar },
   mainCapsule: { flex: 1 },
   tab: {
