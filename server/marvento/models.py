@@ -10,7 +10,7 @@ import marvento.mail.models
 import marvento.payments.models
 import marvento.poi_live.models
 import marvento.resort_map.models
-import marvento.scheduler  # noqa: F401
+import marvento.scheduler
 import marvento.tickets.models
 import marvento.transport.models
 from marvento.tables import TableModel
