@@ -56,7 +56,7 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'domain',
-      testMatch: ['<rootDir>/__tests__/{domain,i18n,utils}/**/*.test.ts'],
+      testMatch: ['<rootDir>/__tests__/{config,domain,i18n,utils}/**/*.test.ts'],
     },
     createPlatformProject('ios', ['acceptance', 'app', 'components', 'hooks', 'services', 'store']),
     createPlatformProject('android', ['acceptance', 'services']),
