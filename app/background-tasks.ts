@@ -1,7 +1,7 @@
 import { useClockTicks } from '@/hooks/use-clock-ticks';
 import { useFavouritesRetry } from '@/hooks/use-favourites-retry';
 import { useForecastPrefetch } from '@/hooks/use-forecast-refresh';
-import { useForecastPrefetch } from '@/hooks/use-forecast-prefetch';
+import { useNextVisitForecast } from '@/hooks/use-next-visit-forecast';
 import { useItineraryReplanning } from '@/hooks/use-itinerary-replanning';
 import { useLiveConnection } from '@/hooks/use-live-updates';
 import { useLocaleSync } from '@/hooks/use-locale-sync';
@@ -21,7 +21,7 @@ export function BackgroundTasks(): null {
   useForecastPrefetch();
   useReminderSync();
   useReminderTaps();
-  useForecastPrefetch();
+  useNextVisitForecast();
   useItineraryReplanning();
   useThumbnailPrefetch();
   return null;

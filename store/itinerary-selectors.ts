@@ -1,11 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { isOrderValid } from '@/domain/bookings/tickets';
 import { getMinuteOnDate } from '@/domain/itinerary/service-day';
 import type { SettingsContext } from '@/domain/itinerary/settings';
 import type { TableReservation } from '@/domain/itinerary/types';
 import type { Reminder } from '@/domain/reminders';
 import { getResortTimestamp } from '@/domain/resort-time';
 
+import { selectOrders } from './bookings-slice';
 import { selectParks, selectPoisById } from './catalogue-slice';
 import { selectNow } from './clock-slice';
 import { selectServiceDate, selectUpcomingItineraries } from './itinerary-slice';
@@ -19,9 +21,16 @@ export function selectServiceMinute(state: RootState): number {
 //BOOKINGS
 const N: TableReservation[] = [];
 export const selectReservations = (_state: RootState, _date: string) => N;
-const M = new Map<string, string[]>();
-const selectTicketParkIdsByDate = () => M;
 //END
+
+const selectTicketParkIdsByDate = createSelector(selectOrders, (orders) => {
+  const parkIdsByDate = new Map<string, string[]>();
+  for (const { visitDate, lines } of orders.filter(isOrderValid)) {
+    const parkIds = lines.flatMap((line) => line.parkIds);
+    parkIdsByDate.set(visitDate, [...(parkIdsByDate.get(visitDate) ?? []), ...parkIds]);
+  }
+  return parkIdsByDate;
+});
 
 export const selectSettingsContext = createSelector(
   [

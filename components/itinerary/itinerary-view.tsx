@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ReminderPermissionNotice } from '@/components/reminders/permission-notice';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { Notice } from '@/components/ui/notice';
@@ -78,6 +79,7 @@ export function ItineraryView({ itinerary }: ItineraryProps): ReactElement {
   const { settings, schedule, status } = itinerary;
   const isToday = useAppSelector(selectServiceDate) === settings.date;
   const [firstStop, ...laterStops] = schedule.stops;
+  const hasShow = schedule.stops.some((stop) => stop.kind === 'show');
 
   if (status === 'pending') return <ItinerarySkeleton />;
   if (status === 'failed') {
@@ -104,6 +106,7 @@ export function ItineraryView({ itinerary }: ItineraryProps): ReactElement {
         <NoStopsLeft itinerary={itinerary} />
       )}
       <MissingForecastNotice itinerary={itinerary} />
+      {hasShow && <ReminderPermissionNotice />}
       <DroppedStops stops={schedule.droppedStops} date={settings.date} isToday={isToday} />
       <HistoryList itinerary={itinerary} />
     </>
