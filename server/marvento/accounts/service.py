@@ -23,7 +23,8 @@ async def upsert_user(
             index_elements=[User.email], set_={"locale": locale or col(User.locale)}
         )
     )
-    return (await session.exec(statement.returning(User))).scalar_one()
+    user: User = (await session.exec(statement.returning(User))).scalar_one()
+    return user
 
 
 async def lock_user(session: AsyncSession, user_id: UUID) -> None:
