@@ -10,11 +10,12 @@ const POSITION_MAX_AGE_MS = 2 * 60_000;
 interface LocationState {
   access: LocationAccess | null;
   position: UserPosition | null;
+  watcherCount: number;
   /** Device time at which tracking last stopped. */
   stoppedAt: number;
 }
 
-const initialState: LocationState = { access: null, position: null, stoppedAt: 0 };
+const initialState: LocationState = { access: null, position: null, watcherCount: 0, stoppedAt: 0 };
 
 /** Never persisted: the position exists in memory only. */
 export const locationSlice = createSlice({
@@ -26,9 +27,12 @@ export const locationSlice = createSlice({
       if (action.payload !== 'precise') state.position = null;
     },
     trackingStarted(state, action: PayloadAction<number>) {
-      if (action.payload - state.stoppedAt > POSITION_MAX_AGE_MS) state.position = null;
+      const pauseMs = state.watcherCount === 0 ? action.payload - state.stoppedAt : 0;
+      if (pauseMs > POSITION_MAX_AGE_MS) state.position = null;
+      state.watcherCount += 1;
     },
     trackingStopped(state, action: PayloadAction<number>) {
+      state.watcherCount -= 1;
       state.stoppedAt = action.payload;
     },
     positionReceived(state, action: PayloadAction<UserPosition>) {

@@ -3,6 +3,7 @@ import { AppState, Linking } from 'react-native';
 
 import { App } from '@/app/app';
 import { DEEP_LINK_PREFIX } from '@/constants/config';
+import type { AppServices } from '@/services/app-services';
 import { createDeviceServices } from '@/services/create-device-services';
 
 import { API_URL } from './fake-api';
@@ -12,10 +13,10 @@ export async function advanceTime(durationMs: number) {
 }
 
 /** Starts the whole app with the real services, opened by the deep link `path`. */
-export async function renderApp(path = '') {
+export async function renderApp(path = '', serviceOverrides: Partial<AppServices> = {}) {
   AppState.currentState = 'active';
   jest.mocked(Linking.getInitialURL).mockResolvedValue(`${DEEP_LINK_PREFIX}${path}`);
-  render(<App services={createDeviceServices(API_URL)} />);
+  render(<App services={{ ...createDeviceServices(API_URL), ...serviceOverrides }} />);
   // Each step commits one stage: restored state, then the initial route, then the first replies.
   for (let step = 0; step < 3; step += 1) await advanceTime(100);
 }

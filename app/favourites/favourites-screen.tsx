@@ -16,6 +16,7 @@ import { spacing } from '@/constants/theme';
 import { groupByPark } from '@/domain/favourites';
 import { useLiveUpdates } from '@/hooks/use-live-updates';
 import { useAppSelector } from '@/hooks/use-store';
+import { useLocationTracking } from '@/hooks/use-user-location';
 import { selectParks } from '@/store/catalogue-slice';
 import { selectFavouritePois } from '@/store/favourites-slice';
 import { selectUser } from '@/store/session-slice';
@@ -47,6 +48,7 @@ function FavouritesList(): ReactElement {
   const parks = useAppSelector(selectParks);
   const favouritePois = useAppSelector(selectFavouritePois);
   useLiveUpdates();
+  useLocationTracking();
 
   const sections = groupByPark(favouritePois, parks).map(({ park, pois }) => ({
     key: park?.id ?? 'outside-parks',

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -18,6 +19,8 @@ export interface MapPinProps {
   text?: string;
   /** Shown above the pin. */
   caption?: string;
+  /** The number of other POIs that the pin stands for. */
+  hiddenCount?: number;
   isSelected?: boolean;
   onPress: () => void;
 }
@@ -29,6 +32,7 @@ export function MapPin({
   icon,
   text,
   caption,
+  hiddenCount = 0,
   isSelected = false,
   onPress,
 }: MapPinProps): ReactElement {
@@ -61,15 +65,26 @@ export function MapPin({
         )}
       </View>
       <View style={styles.pointer} />
+      {hiddenCount > 0 && (
+        <View style={styles.badge}>
+          <AppText variant="small" weight="bold" color="white" allowFontScaling={false}>
+            {`+${hiddenCount}`}
+          </AppText>
+        </View>
+      )}
     </Touchable>
   );
 }
 
 export function ClusterPin({
   count,
-  label,
   onPress,
-}: Pick<MapPinProps, 'label' | 'onPress'> & { count: number }): ReactElement {
+}: {
+  count: number;
+  onPress: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const label = t('map.cluster', { count });
   const styles = useStyles();
 
   return (
@@ -94,7 +109,8 @@ const useStyles = createThemedStyles(({ colors, radius, shadows, sizes, spacing 
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingHorizontal: spacing.xs,
+    paddingTop: spacing.md,
+    paddingHorizontal: 6,
   },
   bubble: {
     minWidth: 31,
@@ -110,6 +126,16 @@ const useStyles = createThemedStyles(({ colors, radius, shadows, sizes, spacing 
   },
   textBubble: { minHeight: 28, paddingHorizontal: spacing.sm },
   selectedBubble: { minWidth: 42, minHeight: 42, borderWidth: 3 },
+  badge: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.full,
+    borderWidth: 1.5,
+    borderColor: colors.white,
+    backgroundColor: colors.primary,
+  },
   pointer: {
     marginTop: -1,
     borderTopWidth: 7,

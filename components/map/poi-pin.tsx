@@ -11,9 +11,11 @@ import { MapPin, type MapPinProps } from './map-pin';
 
 interface PoiPinProps {
   poi: Poi;
-  isNamed: boolean;
-  isSelected: boolean;
-  onSelect: (poiId: string) => void;
+  isNamed?: boolean;
+  isSelected?: boolean;
+  /** Above 1, the pin stands for a cluster of this size that includes `poi`. */
+  clusterSize?: number;
+  onPress: (poiId: string) => void;
 }
 
 /** Shows the wait, else that `poi` is closed, else its icon. It subscribes to its own status. */
@@ -21,7 +23,8 @@ export const PoiPin = memo(function PoiPin({
   poi,
   isNamed,
   isSelected,
-  onSelect,
+  clusterSize = 1,
+  onPress,
 }: PoiPinProps): ReactElement {
   const { t } = useTranslation();
   const { accents, tones } = useTheme();
@@ -43,10 +46,15 @@ export const PoiPin = memo(function PoiPin({
   return (
     <MapPin
       {...getContent()}
-      label={joinDetails([poi.name, status?.label])}
+      label={joinDetails([
+        poi.name,
+        status?.label,
+        clusterSize > 1 && t('map.cluster', { count: clusterSize }),
+      ])}
+      hiddenCount={clusterSize - 1}
       caption={isNamed ? poi.name : undefined}
       isSelected={isSelected}
-      onPress={() => onSelect(poi.id)}
+      onPress={() => onPress(poi.id)}
     />
   );
 });

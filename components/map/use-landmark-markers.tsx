@@ -14,8 +14,9 @@ import { selectParkingSpot } from '@/store/parking-slice';
 import { MapLabel } from './map-label';
 import { MapPin, type MapPinProps } from './map-pin';
 
-/** Below this zoom the map names parks; from it on, zones and hotels. */
+/** Below this zoom the map names parks; from it on, zones. */
 const ZONE_ZOOM = 14.5;
+const HOTEL_NAME_ZOOM = 15.25;
 
 function createLabelMarker(id: string, text: string, coordinates: Coordinates): MapMarker {
   const element = <MapLabel text={text} variant="area" />;
@@ -61,7 +62,7 @@ export function useLandmarkMarkers(
       label: hotel.name,
       color: accents.violet,
       icon: 'bed',
-      caption: isOverview ? undefined : hotel.name,
+      caption: zoom >= HOTEL_NAME_ZOOM ? hotel.name : undefined,
       isSelected: destination?.value === hotel,
       onPress: () => onRequest({ hotelId: hotel.id }),
     }),

@@ -23,9 +23,12 @@ interface PoiMarkerOptions {
   onClusterPress: (cluster: Cluster<Poi>) => void;
 }
 
-/** The numbered stops of an itinerary; otherwise the filtered POIs, clustered, and the selected one. */
+/**
+ * The selected POI and the filtered ones, clustered; a cluster with a headline ride shows its wait.
+ * A route hides the unselected POIs, and an itinerary shows only its numbered stops.
+ */
 export function usePoiMarkers({
-  focus: { destination, stops },
+  focus: { destination, route, stops },
   zoom,
   onRequest,
   onClusterPress,
@@ -49,7 +52,7 @@ export function usePoiMarkers({
       coordinates: poi,
       anchor: 'bottom',
       role: isSelected ? 'selected' : 'pin',
-      element: <PoiPin poi={poi} isNamed={isNamed} isSelected={isSelected} onSelect={selectPoi} />,
+      element: <PoiPin poi={poi} isNamed={isNamed} isSelected={isSelected} onPress={selectPoi} />,
     };
   }
 
@@ -57,13 +60,18 @@ export function usePoiMarkers({
     const [firstPoi] = cluster.items;
     const count = cluster.items.length;
     if (firstPoi && count === 1) return createPoiMarker(firstPoi);
-    const label = t('map.cluster', { count });
+    const headlineRide = cluster.items.find((poi) => poi.isHeadline && poi.type === 'attraction');
+    const onPress = () => onClusterPress(cluster);
     return {
       key: `cluster-${firstPoi?.id}`,
       coordinates: cluster,
-      anchor: 'center',
+      anchor: headlineRide ? 'bottom' : 'center',
       role: 'pin',
-      element: <ClusterPin count={count} label={label} onPress={() => onClusterPress(cluster)} />,
+      element: headlineRide ? (
+        <PoiPin poi={headlineRide} clusterSize={count} onPress={onPress} />
+      ) : (
+        <ClusterPin count={count} onPress={onPress} />
+      ),
     };
   }
 
@@ -88,6 +96,6 @@ export function usePoiMarkers({
   }
 
   if (stops.length > 0) return [...new Set(stops)].map(createStopMarker);
-  const markers = clusters.map(createClusterMarker);
+  const markers = route ? [] : clusters.map(createClusterMarker);
   return selectedPoi ? [...markers, createPoiMarker(selectedPoi)] : markers;
 }
