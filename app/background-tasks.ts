@@ -6,6 +6,7 @@ import { useItineraryReplanning } from '@/hooks/use-itinerary-replanning';
 import { useLiveConnection } from '@/hooks/use-live-updates';
 import { useLocaleSync } from '@/hooks/use-locale-sync';
 import { useThumbnailPrefetch } from '@/hooks/use-photo';
+import { usePurchasePolling } from '@/hooks/use-purchase-polling';
 import { useReminderSync, useReminderTaps } from '@/hooks/use-reminders';
 import { useServerSync } from '@/hooks/use-server-sync';
 import { useSessionExpiry } from '@/hooks/use-session-expiry';
@@ -17,6 +18,7 @@ export function BackgroundTasks(): null {
   useServerSync();
   useSessionExpiry();
   useFavouritesRetry();
+  usePurchasePolling();
   useLiveConnection();
   useForecastPrefetch();
   useReminderSync();

@@ -1,6 +1,7 @@
 import { combineReducers } from '@reduxjs/toolkit';
 
 import { baseApi } from './api/base-api';
+import { bookingsSlice } from './bookings-slice';
 import { catalogueSlice } from './catalogue-slice';
 import { clockSlice } from './clock-slice';
 import { connectivitySlice } from './connectivity-slice';
@@ -14,6 +15,7 @@ import { mapSlice } from './map-slice';
 import { notificationsSlice } from './notifications-slice';
 import { parkingSlice } from './parking-slice';
 import { partySlice } from './party-slice';
+import { paymentSlice } from './payment-slice';
 import { persistSlice } from './persistence';
 import { sessionSlice } from './session-slice';
 import { settingsSlice } from './settings-slice';
@@ -23,6 +25,12 @@ import { transportSlice } from './transport-slice';
 export function createRootReducer() {
   return combineReducers({
     [baseApi.reducerPath]: baseApi.reducer,
+    bookings: persistSlice(bookingsSlice, {
+      keys: ['lists', 'hasLoaded'],
+      isPrivate: true,
+      canReplaceUnreadable: (state) => state.hasLoaded,
+    }),
+    payment: paymentSlice.reducer,
     catalogue: persistSlice(catalogueSlice, { keys: ['content'] }),
     clock: persistSlice(clockSlice, { keys: ['offsetMs'] }),
     connectivity: connectivitySlice.reducer,

@@ -1,4 +1,5 @@
 import { refreshProfile } from './account-thunks';
+import { refreshBookings } from './bookings-sync';
 import { refreshCatalogue } from './catalogue-slice';
 import { syncFavourites } from './favourites-sync';
 import { refreshLiveData } from './live-updates';
@@ -11,6 +12,7 @@ export function syncWithServer(): AppThunk {
     void dispatch(refreshCatalogue());
     void dispatch(refreshLiveData());
     void dispatch(refreshProfile());
+    void dispatch(refreshBookings());
     void dispatch(syncFavourites());
     void dispatch(refreshMap());
   };

@@ -1,4 +1,80 @@
-// PLACEHOLDER: the area's owner replaces this file.
-export function BookingsScreen(): null {
-  return null;
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { TabScreenProps } from '@/app/navigation/routes';
+import { BookingCard } from '@/components/booking/booking-card';
+import { BookingsFallback } from '@/components/booking/bookings-fallback';
+import { BookingsNotice } from '@/components/booking/bookings-notice';
+import { NoBookings } from '@/components/booking/no-bookings';
+import { useBookingSummaries } from '@/components/booking/use-booking-summaries';
+import { IconButton } from '@/components/ui/icon-button';
+import { Screen } from '@/components/ui/screen';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { spacing } from '@/constants/theme';
+import { groupBookings } from '@/domain/bookings/summary';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useBookingsRefresh } from '@/hooks/use-bookings-refresh';
+import { useAppSelector } from '@/hooks/use-store';
+import { selectHasLoadedBookings } from '@/store/bookings-slice';
+import { selectNow } from '@/store/clock-slice';
+
+const PERIODS = ['upcoming', 'past'] as const;
+
+export function BookingsScreen({ navigation }: TabScreenProps<'Bookings'>): ReactElement {
+  const { t } = useTranslation();
+  const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming');
+  const summaries = useBookingSummaries();
+  const now = useAppSelector(selectNow);
+  const hasLoaded = useAppSelector(selectHasLoadedBookings);
+  const refreshBookings = useBookingsRefresh();
+  const pullRefresh = useAsyncAction();
+
+  if (!hasLoaded && summaries.length === 0) {
+    return (
+      <Screen title={t('bookings.title')} headerVariant="large">
+        <BookingsFallback isLoading />
+      </Screen>
+    );
+  }
+
+  const { pending, upcoming, past } = groupBookings(summaries, now);
+  const visibleSummaries = period === 'upcoming' ? [...pending, ...upcoming] : past;
+
+  return (
+    <Screen
+      title={t('bookings.title')}
+      headerVariant="large"
+      headerRight={
+        <IconButton
+          icon="plus"
+          label={t('poi.buyTickets')}
+          onPress={() => navigation.navigate('Tickets')}
+        />
+      }
+      banner={<BookingsNotice />}
+      isRefreshing={pullRefresh.isRunning}
+      onRefresh={() => void pullRefresh.run(refreshBookings)}
+    >
+      {summaries.length > 0 && (
+        <SegmentedControl
+          label={t('bookings.title')}
+          options={PERIODS.map((value) => ({ value, label: t(`bookings.period.${value}`) }))}
+          value={period}
+          onChange={setPeriod}
+        />
+      )}
+      {visibleSummaries.length === 0 ? (
+        <NoBookings period={period} />
+      ) : (
+        <View style={styles.list}>
+          {visibleSummaries.map((summary) => (
+            <BookingCard key={summary.id} summary={summary} />
+          ))}
+        </View>
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ list: { gap: spacing.md } });

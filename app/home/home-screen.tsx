@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { NextBookingCard } from '@/components/booking/next-booking-card';
 import { FavouritesRail } from '@/components/favourites/favourites-rail';
 import { HighlightRails } from '@/components/home/highlight-rails';
 import { HomeHeader } from '@/components/home/home-header';
@@ -32,6 +33,7 @@ export function HomeScreen(): ReactElement {
         <Shortcuts />
         <ParkHours />
         <HomeNextCard />
+        <NextBookingCard />
         <FavouritesRail />
         <HighlightRails />
       </CatalogueGate>

@@ -1,6 +1,7 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 
 import { DEEP_LINK_PREFIX } from '@/constants/config';
+import { resolvePaymentResultPath } from '@/domain/bookings/payment-link';
 
 import type { StackRoutes } from './routes';
 
@@ -8,6 +9,7 @@ const parseBoolean = (value: string) => value === 'true';
 
 export const linking: LinkingOptions<StackRoutes> = {
   prefixes: [DEEP_LINK_PREFIX],
+  getStateFromPath: (path, options) => getStateFromPath(resolvePaymentResultPath(path), options),
   config: {
     // A screen opened by a link has the tabs behind it, so Back stays in the app.
     initialRouteName: 'Tabs',

@@ -1,0 +1,39 @@
+import type {
+  HotelBooking,
+  HotelBookingRequest,
+  OrderRequest,
+  TicketOrder,
+} from '@/store/api/generated';
+
+/** The API record of each kind of booking. */
+export interface BookingsByKind {
+  tickets: TicketOrder;
+  hotel: HotelBooking;
+}
+
+export type BookingKind = keyof BookingsByKind;
+
+/** A purchase is a booking that is paid for in the app. */
+export type PurchaseKind = 'tickets' | 'hotel';
+export type Purchase = BookingsByKind[PurchaseKind];
+
+export type PurchaseSelection =
+  { kind: 'tickets'; body: OrderRequest } | { kind: 'hotel'; body: HotelBookingRequest };
+
+/** Only a `failed` purchase can be retried. A `cancelled` one was never charged. */
+export type PurchaseState = 'pending' | 'confirmed' | 'failed' | 'cancelled' | 'refunded';
+
+export function getPurchaseState({ status, canRetry, refundedCents }: Purchase): PurchaseState {
+  if (status === 'pending') return 'pending';
+  if (status === 'paid' || status === 'used' || status === 'confirmed') return 'confirmed';
+  if (canRetry) return 'failed';
+  return status === 'refunded' || refundedCents > 0 ? 'refunded' : 'cancelled';
+}
+
+export function isPayable({ paymentDeadline }: Purchase, now: number): boolean {
+  return paymentDeadline !== null && now < Date.parse(paymentDeadline);
+}
+
+export function isWithinCancellationPeriod({ cancellableUntil }: Purchase, now: number): boolean {
+  return cancellableUntil !== null && now <= Date.parse(cancellableUntil);
+}
