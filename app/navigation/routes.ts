@@ -2,6 +2,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { TicketSelection } from '@/domain/bookings/tickets';
+
 export type TabRoutes = {
   Home: undefined;
   Explore: { parkId?: string; focusSearch?: boolean } | undefined;
@@ -27,7 +29,9 @@ export type StackRoutes = {
   Party: undefined;
   /** Edits the itinerary of `date`, or starts a new one with `poiId` chosen. */
   ItineraryEditor: { date?: string; poiId?: string } | undefined;
-  Tickets: { parkId?: string } | undefined;
+  /** `templateOrderId` preselects the parks and quantities of that order. */
+  Tickets: { parkId?: string; templateOrderId?: string } | undefined;
+  TicketCheckout: TicketSelection;
   Order: { orderId: string };
   Hotels: undefined;
   HotelDetail: { hotelId: string };

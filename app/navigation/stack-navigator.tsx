@@ -22,6 +22,7 @@ import { MenuScreen } from '@/app/poi/menu-screen';
 import { PoiDetailScreen } from '@/app/poi/poi-detail-screen';
 import { PromotionsScreen } from '@/app/promotions/promotions-screen';
 import { OrderScreen } from '@/app/tickets/order-screen';
+import { TicketCheckoutScreen } from '@/app/tickets/ticket-checkout-screen';
 import { TicketsScreen } from '@/app/tickets/tickets-screen';
 import { TransportScreen } from '@/app/transport/transport-screen';
 
@@ -48,6 +49,7 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="ItineraryEditor" component={ItineraryEditorScreen} />
       <Stack.Screen name="Party" component={PartyScreen} />
       <Stack.Screen name="Tickets" component={TicketsScreen} />
+      <Stack.Screen name="TicketCheckout" component={TicketCheckoutScreen} />
       <Stack.Screen name="Order" component={OrderScreen} />
       <Stack.Screen name="Hotels" component={HotelsScreen} />
       <Stack.Screen name="HotelDetail" component={HotelDetailScreen} />

@@ -93,3 +93,25 @@ export function getVisitPeriod(parks: Park[], date: string): { startsAt: number;
 export function formatTicketCode(code: string): string {
   return code.replace(/(.{4})(?=.)/g, '$1 ');
 }
+
+/** A complete choice, with the prices that the visitor saw. */
+export interface TicketSelection {
+  parkIds: string[];
+  visitDate: string;
+  quantities: TicketQuantities;
+  prices: TicketPrices;
+}
+
+export type SelectionProblem = 'no_date' | 'date_unavailable' | 'no_tickets' | 'too_few_left';
+
+/** `day` is the availability of the chosen date, if a date is chosen. */
+export function findSelectionProblem(
+  day: TicketDay | undefined,
+  quantities: TicketQuantities,
+): SelectionProblem | null {
+  const ticketCount = countTickets(quantities);
+  if (!day) return 'no_date';
+  if (day.status !== 'available') return 'date_unavailable';
+  if (ticketCount === 0) return 'no_tickets';
+  return ticketCount > day.maxTicketCount ? 'too_few_left' : null;
+}

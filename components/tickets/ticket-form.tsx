@@ -1,0 +1,120 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ErrorState } from '@/components/ui/error-state';
+import { Screen } from '@/components/ui/screen';
+import { SectionHeader } from '@/components/ui/section-header';
+import { Sheet } from '@/components/ui/sheet';
+import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
+import { radius } from '@/constants/theme';
+import type { TicketQuantities } from '@/domain/bookings/tickets';
+import { toggleValue } from '@/domain/poi/filters';
+import { useErrorText } from '@/hooks/use-error-text';
+import { useAppSelector } from '@/hooks/use-store';
+import { type Park, useListTicketAvailabilityQuery } from '@/store/api/generated';
+import { selectIsOffline } from '@/store/connectivity-slice';
+
+import { ParkComparison } from './park-comparison';
+import { ParkPicker } from './park-picker';
+import { SelectionFooter } from './selection-footer';
+import { TicketCalendar } from './ticket-calendar';
+import { TicketCounters } from './ticket-counters';
+
+interface TicketFormProps {
+  parks: Park[];
+  initialParkIds: string[];
+  initialQuantities: TicketQuantities;
+}
+
+export function TicketForm({
+  parks,
+  initialParkIds,
+  initialQuantities,
+}: TicketFormProps): ReactElement {
+  const { t } = useTranslation();
+  const getErrorText = useErrorText();
+  const isOffline = useAppSelector(selectIsOffline);
+  const [parkIds, setParkIds] = useState(initialParkIds);
+  const [date, setDate] = useState<string | null>(null);
+  const [quantities, setQuantities] = useState(initialQuantities);
+  const [isComparing, setIsComparing] = useState(false);
+  const hasParks = parkIds.length > 0;
+  const availability = useListTicketAvailabilityQuery({ parkIds }, { skip: !hasParks });
+  const days = hasParks ? availability.currentData : undefined;
+  const selectedDay = days?.find((day) => day.date === date);
+
+  const parkPicker = (
+    <ParkPicker
+      parks={parks}
+      selectedIds={parkIds}
+      onToggle={(parkId) => setParkIds(toggleValue(parkIds, parkId))}
+    />
+  );
+
+  function renderFields(): ReactElement {
+    if (days) {
+      return (
+        <>
+          <TicketCalendar days={days} selectedDate={date} onSelectDate={setDate} />
+          <TicketCounters
+            quantities={quantities}
+            prices={selectedDay?.prices ?? null}
+            onChange={setQuantities}
+          />
+        </>
+      );
+    }
+    if (!hasParks) {
+      return (
+        <EmptyState
+          icon="ticket"
+          title={t('tickets.noPark.title')}
+          message={t('tickets.noPark.message')}
+        />
+      );
+    }
+    if (isOffline || availability.isError) {
+      return (
+        <ErrorState
+          isOffline={isOffline}
+          message={isOffline ? t('poi.needsConnection') : getErrorText(availability.error)}
+          isRetrying={availability.isFetching}
+          onRetry={availability.refetch}
+        />
+      );
+    }
+    return (
+      <SkeletonGroup>
+        <Skeleton height={24} width="40%" />
+        <Skeleton height={270} radius={radius.card} />
+        <Skeleton height={44} />
+        <Skeleton height={44} />
+      </SkeletonGroup>
+    );
+  }
+
+  return (
+    <Screen
+      title={t('tickets.title')}
+      footer={days && <SelectionFooter {...{ parkIds, days, selectedDay, quantities }} />}
+    >
+      <SectionHeader
+        title={t('tickets.chooseParks')}
+        action={{ label: t('tickets.compare.action'), onPress: () => setIsComparing(true) }}
+      />
+      {parkPicker}
+      {renderFields()}
+      <Sheet
+        isOpen={isComparing}
+        title={t('tickets.compare.title')}
+        footer={<Button label={t('common.done')} onPress={() => setIsComparing(false)} />}
+        onClose={() => setIsComparing(false)}
+      >
+        {parkPicker}
+        <ParkComparison parks={parks} date={date} />
+      </Sheet>
+    </Screen>
+  );
+}
