@@ -1,6 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -9,6 +10,9 @@ from marvento.accounts.models import User
 from marvento.accounts.schemas import ProfileUpdate
 from marvento.errors import UnauthorizedError
 from marvento.i18n import DEFAULT_LOCALE, Locale
+
+# Built once, because every order runs it.
+LOCK_USER = select(User.id).where(User.id == bindparam("user_id")).with_for_update(key_share=True)
 
 
 async def upsert_user(
@@ -29,8 +33,7 @@ async def upsert_user(
 
 async def lock_user(session: AsyncSession, user_id: UUID) -> None:
     """Serialise this transaction with the user's other writes and with account deletion."""
-    statement = select(User.id).where(User.id == user_id).with_for_update(key_share=True)
-    if (await session.exec(statement)).first() is None:
+    if (await session.exec(LOCK_USER, params={"user_id": user_id})).first() is None:
         raise UnauthorizedError(f"User id={user_id} was deleted.")
 
 

@@ -5,6 +5,7 @@ from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
+from sqlalchemy import bindparam
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -16,6 +17,9 @@ from marvento.errors import UnauthorizedError
 SESSION_LIFETIME = timedelta(days=730)
 TOKEN_ALGORITHM = "HS256"
 TOKEN_AUDIENCE = "marvento-app"
+
+# Built once, because every authenticated request runs it.
+SESSION_USER = select(User).join(UserSession).where(UserSession.id == bindparam("session_id"))
 
 
 def create_session_token(session: AsyncSession, user: User, secret_key: SecretStr) -> str:
@@ -46,8 +50,7 @@ def decode_session_id(token: str, secret_key: SecretStr) -> UUID:
 
 
 async def get_session_user(session: AsyncSession, session_id: UUID) -> User:
-    statement = select(User).join(UserSession).where(UserSession.id == session_id)
-    user = (await session.exec(statement)).one_or_none()
+    user = (await session.exec(SESSION_USER, params={"session_id": session_id})).one_or_none()
     if user is None:
         raise UnauthorizedError("The session was revoked.")
     return user

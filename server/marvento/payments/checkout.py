@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import bindparam
 from sqlmodel import and_, col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -29,6 +29,17 @@ from marvento.payments.transitions import cancel_purchases, expire_if_overdue
 PAYMENT_TIMEOUT = timedelta(minutes=30)
 MAX_PENDING_COUNT = 3
 
+# Built once, because building a statement costs as much as executing it.
+IS_OWNED = col(Purchase.user_id) == bindparam("user_id")
+IS_PAYABLE = and_(
+    col(Purchase.status) == PurchaseStatus.PENDING,
+    col(Purchase.payment_deadline) > bindparam("now"),
+)
+PAYABLE_OR_REPEATED_PURCHASES = select(
+    Purchase.id, Purchase.idempotency_key, Purchase.request_hash
+).where(IS_OWNED, or_(IS_PAYABLE, col(Purchase.idempotency_key) == bindparam("key")))
+PAYABLE_COUNT = select(func.count()).where(IS_OWNED, IS_PAYABLE)
+
 
 @dataclass(frozen=True)
 class Checkout:
@@ -44,11 +55,8 @@ class Checkout:
 async def begin_checkout(session: AsyncSession, checkout: Checkout) -> UUID | None:
     """Lock the user and enforce the pending limit. For a repeat, return the first purchase's id."""
     await lock_user(session, checkout.user_id)
-    has_same_key = col(Purchase.idempotency_key) == checkout.idempotency_key
-    statement = select(Purchase.id, Purchase.idempotency_key, Purchase.request_hash).where(
-        Purchase.user_id == checkout.user_id, or_(has_same_key, _match_payable(checkout.now))
-    )
-    rows = (await session.exec(statement)).all()
+    parameters = {"user_id": checkout.user_id, "now": checkout.now, "key": checkout.idempotency_key}
+    rows = (await session.exec(PAYABLE_OR_REPEATED_PURCHASES, params=parameters)).all()
     for purchase_id, idempotency_key, request_hash in rows:
         if idempotency_key == checkout.idempotency_key:
             if request_hash != hash_request(checkout.request):
@@ -106,8 +114,8 @@ async def retry_purchase(
     if purchase.status != PurchaseStatus.FAILED:
         raise ConflictError(f"Purchase {purchase_id} is {purchase.status}.", code="not_retryable")
 
-    statement = select(func.count()).where(Purchase.user_id == user_id, _match_payable(now))
-    _enforce_pending_limit((await session.exec(statement)).one())
+    payable_count = await session.exec(PAYABLE_COUNT, params={"user_id": user_id, "now": now})
+    _enforce_pending_limit(payable_count.one())
     total_cents = await HANDLERS[purchase.kind].update_prices(session, purchase.id, now)
     _enforce_expected_total(request, total_cents)
 
@@ -131,10 +139,6 @@ async def cancel_own_purchase(
             code="not_cancellable",
         )
     await cancel_purchases(session, [purchase], FailureReason.CANCELLED, now)
-
-
-def _match_payable(now: datetime) -> ColumnElement[bool]:
-    return and_(Purchase.status == PurchaseStatus.PENDING, Purchase.payment_deadline > now)
 
 
 def _enforce_pending_limit(pending_count: int) -> None:

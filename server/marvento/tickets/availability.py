@@ -2,11 +2,11 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from dataclasses import dataclass
 from datetime import date, datetime, timedelta
+from typing import Any
 
-from sqlalchemy import and_, any_, bindparam
-from sqlmodel import col, select
+from sqlalchemy import Row, and_, any_, bindparam, select
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from marvento.catalogue.models import Park, ParkDay
@@ -28,9 +28,17 @@ ERROR_CODES = {
     TicketDayStatus.NOT_ON_SALE: "not_on_sale",
 }
 
-# Every order runs this, and building a statement costs more than executing it.
+# One row per open park and date. Built once, because every order runs it.
 OPEN_PARK_DAYS = (
-    select(ParkDay, col(ParkCapacity.capacity) - col(ParkCapacity.reserved_count), TicketPrice)
+    select(
+        col(ParkDay.date),
+        col(ParkDay.open_time),
+        col(ParkDay.close_time),
+        (col(ParkCapacity.capacity) - col(ParkCapacity.reserved_count)).label("remaining_count"),
+        col(TicketPrice.adult_cents),
+        col(TicketPrice.child_cents),
+        col(TicketPrice.senior_cents),
+    )
     .select_from(ParkDay)
     .join(Park, and_(col(Park.id) == ParkDay.park_id, ~col(Park.is_archived)))
     .outerjoin(
@@ -49,14 +57,6 @@ OPEN_PARK_DAYS = (
         col(ParkDay.date).between(bindparam("first_date"), bindparam("last_date")),
     )
 )
-
-
-@dataclass(frozen=True)
-class OpenParkDay:
-    closes_at: datetime
-    remaining_count: int | None
-    # The price of the whole combination, so it is the same for each of its parks.
-    price: TicketPrice | None
 
 
 async def list_ticket_days(
@@ -121,30 +121,30 @@ async def _load_ticket_days(
         "first_date": first_date,
         "last_date": last_date,
     }
-    park_days: defaultdict[date, list[OpenParkDay]] = defaultdict(list)
-    for park_day, remaining_count, price in await session.exec(OPEN_PARK_DAYS, params=parameters):
-        closes_at = create_period(park_day.date, park_day.open_time, park_day.close_time).end
-        park_days[park_day.date].append(OpenParkDay(closes_at, remaining_count, price))
+    connection = await session.connection()
+    rows_by_date: defaultdict[date, list[Row[Any]]] = defaultdict(list)
+    for row in await connection.execute(OPEN_PARK_DAYS, parameters):
+        rows_by_date[row.date].append(row)
     return [
-        _build_ticket_day(day, park_days[day], len(park_ids), now)
+        _build_ticket_day(day, rows_by_date[day], len(park_ids), now)
         for day in list_dates(first_date, last_date)
     ]
 
 
 def _build_ticket_day(
-    day: date, park_days: Sequence[OpenParkDay], park_count: int, now: datetime
+    day: date, rows: Sequence[Row[Any]], park_count: int, now: datetime
 ) -> TicketDay:
-    if len(park_days) < park_count:
+    """`rows` are those of OPEN_PARK_DAYS for `day`; each repeats the combination's prices."""
+    if len(rows) < park_count:
         return TicketDay(date=day, status=TicketDayStatus.CLOSED)
-    if any(park_day.closes_at <= now for park_day in park_days):
+    if any(create_period(day, row.open_time, row.close_time).end <= now for row in rows):
         return TicketDay(date=day, status=TicketDayStatus.SALES_ENDED)
-    price = park_days[0].price
-    counts = [item.remaining_count for item in park_days if item.remaining_count is not None]
-    if price is None or len(counts) < park_count:
+    if any(row.adult_cents is None or row.remaining_count is None for row in rows):
         return TicketDay(date=day, status=TicketDayStatus.NOT_ON_SALE)
+    remaining_count = min(row.remaining_count for row in rows)
     return TicketDay(
         date=day,
-        status=TicketDayStatus.AVAILABLE if min(counts) > 0 else TicketDayStatus.SOLD_OUT,
-        prices=TicketPrices.model_validate(price),
-        max_ticket_count=min(*counts, MAX_TICKET_COUNT),
+        status=TicketDayStatus.AVAILABLE if remaining_count > 0 else TicketDayStatus.SOLD_OUT,
+        prices=TicketPrices.model_validate(rows[0]._asdict()),
+        max_ticket_count=min(remaining_count, MAX_TICKET_COUNT),
     )

@@ -4,11 +4,23 @@ from collections import Counter
 from collections.abc import Iterable
 from datetime import date
 
+from sqlalchemy import bindparam
 from sqlmodel import col, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from marvento.payments.errors import SoldOutError
 from marvento.tickets.models import ParkCapacity, TicketOrder
+
+# Built once, because every order runs it.
+ADD_RESERVED_COUNT = (
+    update(ParkCapacity)
+    .where(
+        col(ParkCapacity.park_id) == bindparam("park"),
+        col(ParkCapacity.date) == bindparam("day"),
+        col(ParkCapacity.reserved_count) + bindparam("change") <= ParkCapacity.capacity,
+    )
+    .values(reserved_count=col(ParkCapacity.reserved_count) + bindparam("change"))
+)
 
 
 async def reserve_capacity(session: AsyncSession, order: TicketOrder) -> None:
@@ -34,15 +46,6 @@ def _count_tickets(orders: Iterable[TicketOrder]) -> list[tuple[tuple[date, str]
 
 async def _add_reserved_count(session: AsyncSession, park_id: str, day: date, change: int) -> bool:
     """Return False, and change nothing, if the result would exceed the capacity."""
-    new_count = col(ParkCapacity.reserved_count) + change
-    statement = (
-        update(ParkCapacity)
-        .where(
-            col(ParkCapacity.park_id) == park_id,
-            col(ParkCapacity.date) == day,
-            new_count <= ParkCapacity.capacity,
-        )
-        .values(reserved_count=new_count)
-        .execution_options(synchronize_session=False)
-    )
-    return (await session.exec(statement)).rowcount == 1
+    connection = await session.connection()
+    parameters = {"park": park_id, "day": day, "change": change}
+    return (await connection.execute(ADD_RESERVED_COUNT, parameters)).rowcount == 1
