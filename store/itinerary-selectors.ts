@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { isOrderValid } from '@/domain/bookings/tickets';
+import { getLineParkIds, isOrderValid } from '@/domain/bookings/tickets';
 import { getMinuteOnDate } from '@/domain/itinerary/service-day';
 import type { SettingsContext } from '@/domain/itinerary/settings';
 import type { TableReservation } from '@/domain/itinerary/types';
@@ -26,7 +26,7 @@ export const selectReservations = (_state: RootState, _date: string) => N;
 const selectTicketParkIdsByDate = createSelector(selectOrders, (orders) => {
   const parkIdsByDate = new Map<string, string[]>();
   for (const { visitDate, lines } of orders.filter(isOrderValid)) {
-    const parkIds = lines.flatMap((line) => line.parkIds);
+    const parkIds = getLineParkIds(lines);
     parkIdsByDate.set(visitDate, [...(parkIdsByDate.get(visitDate) ?? []), ...parkIds]);
   }
   return parkIdsByDate;

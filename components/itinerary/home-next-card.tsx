@@ -26,8 +26,8 @@ export function HomeNextCard(): ReactElement | null {
         title={t('itinerary.title')}
         action={{ label: t('itinerary.seePlan'), onPress: () => openTab('Itinerary', { date }) }}
       />
-      <ChangesNotice itinerary={itinerary} />
       <NextCard stop={stop} date={date} />
+      <ChangesNotice itinerary={itinerary} />
     </View>
   );
 }

@@ -93,10 +93,11 @@ export function ItineraryView({ itinerary }: ItineraryProps): ReactElement {
   }
   return (
     <>
-      <ChangesNotice itinerary={itinerary} />
+      {!firstStop && <ChangesNotice itinerary={itinerary} />}
       {firstStop ? (
         <View style={styles.schedule}>
           {isToday && <NextCard stop={firstStop} date={settings.date} />}
+          <ChangesNotice itinerary={itinerary} />
           <View>
             <ScheduleSummary schedule={schedule} />
             <Timeline stops={isToday ? laterStops : schedule.stops} date={settings.date} />

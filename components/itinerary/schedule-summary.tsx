@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { joinDetails } from '@/components/poi/poi-appearance';
 import { Notice } from '@/components/ui/notice';
 import type { Schedule } from '@/domain/itinerary/types';
 import { formatMinute } from '@/domain/resort-time';
@@ -18,6 +17,9 @@ export function ScheduleSummary({
   const openTab = useOpenTab();
   const finishMinute = stops.at(-1)?.finishMinute ?? 0;
   const time = formatMinute(Math.ceil(finishMinute / FINISH_STEP_MINUTES) * FINISH_STEP_MINUTES);
+  const lines = [t('itinerary.summary', { count: stops.length, time })];
+  if (droppedStops.length > 0)
+    lines.push(t('itinerary.leftOut.count', { count: droppedStops.length }));
   const routePoiIds = stops.flatMap((stop) => stop.poiId ?? []);
   const mapAction = {
     label: t('itinerary.showRoute'),
@@ -28,10 +30,7 @@ export function ScheduleSummary({
     <Notice
       tone="success"
       icon="sparkles"
-      message={joinDetails([
-        t('itinerary.summary', { count: stops.length, time }),
-        droppedStops.length > 0 && t('itinerary.leftOut.count', { count: droppedStops.length }),
-      ])}
+      message={lines.join('\n')}
       action={routePoiIds.length > 0 ? mapAction : undefined}
     />
   );

@@ -10,7 +10,7 @@ import type { Itinerary, ItineraryStop, Schedule } from './types';
 import { buildWalkMinutes } from './walks';
 
 /** A smaller gain is within the forecast's error and not worth a change of plan. */
-const REORDER_THRESHOLD_MINUTES = 15;
+const REORDER_THRESHOLD_MINUTES = 10;
 
 export interface ScheduleResult {
   schedule: Schedule;

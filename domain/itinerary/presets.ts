@@ -4,6 +4,8 @@ import type { Poi } from '@/store/api/generated';
 export const PRESETS = ['favourites', 'highlights', 'thrills', 'children'] as const;
 export type Preset = (typeof PRESETS)[number];
 
+const HIGHLIGHT_COUNT = 8;
+
 /** A maximum height does not rule a ride out: adults watch the smallest children ride. */
 function suitsHeights(poi: Poi, heightsCm: readonly number[]): boolean {
   if (heightsCm.length === 0) return true;
@@ -13,14 +15,19 @@ function suitsHeights(poi: Poi, heightsCm: readonly number[]): boolean {
   return !isAnyoneTooShort && heightsCm.some((height) => canRide(poi, height));
 }
 
-const PRESET_FILTERS: Record<Exclude<Preset, 'favourites'>, (poi: Poi) => boolean> = {
-  highlights: (poi) => poi.isHeadline,
-  thrills: (poi) => poi.intensity === 'thrill',
-  children: (poi) =>
-    poi.type === 'show'
-      ? poi.isGoodWithChildren
-      : poi.intensity === 'children' || poi.intensity === 'gentle',
-};
+function isForSmallChildren(poi: Poi): boolean {
+  return poi.type === 'show'
+    ? poi.isGoodWithChildren
+    : poi.intensity === 'children' || poi.intensity === 'gentle';
+}
+
+/** The headliners, then the rides that draw the longest queues. */
+function listHighlights(pois: readonly Poi[]): Poi[] {
+  const popularRides = pois
+    .filter((poi) => poi.type === 'attraction' && !poi.isHeadline)
+    .sort((first, second) => (second.typicalWaitMinutes ?? 0) - (first.typicalWaitMinutes ?? 0));
+  return [...pois.filter((poi) => poi.isHeadline), ...popularRides].slice(0, HIGHLIGHT_COUNT);
+}
 
 /** The ids among `pois` that `preset` picks. Favourites are the user's own, whatever the heights. */
 export function listPresetPoiIds(
@@ -29,9 +36,12 @@ export function listPresetPoiIds(
   heightsCm: readonly number[],
   favouriteIds: ReadonlySet<string>,
 ): string[] {
-  const matches =
-    preset === 'favourites'
-      ? pois.filter((poi) => favouriteIds.has(poi.id))
-      : pois.filter((poi) => PRESET_FILTERS[preset](poi) && suitsHeights(poi, heightsCm));
-  return matches.map((poi) => poi.id);
+  const suitablePois = pois.filter((poi) => suitsHeights(poi, heightsCm));
+  const poisByPreset: Record<Preset, Poi[]> = {
+    favourites: pois.filter((poi) => favouriteIds.has(poi.id)),
+    highlights: listHighlights(suitablePois),
+    thrills: suitablePois.filter((poi) => poi.intensity === 'thrill'),
+    children: suitablePois.filter(isForSmallChildren),
+  };
+  return poisByPreset[preset].map((poi) => poi.id);
 }

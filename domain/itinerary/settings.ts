@@ -5,7 +5,8 @@ import { addChoices } from './choices';
 import { getCombinedWindow, getParkWindow } from './opening-hours';
 import type { ItinerarySettings, MealBreak } from './types';
 
-export const DEFAULT_MEAL_BREAK: MealBreak = { startMinute: 14 * 60, durationMinutes: 45 };
+const USUAL_MEAL_MINUTES = [14 * 60, 20 * 60 + 30];
+const DEFAULT_MEAL_DURATION_MINUTES = 45;
 /** A day with less time left than this is not suggested for a new itinerary. */
 const MIN_REMAINING_MINUTES = 60;
 
@@ -105,6 +106,21 @@ export function createSettings(context: SettingsContext, poi?: Poi): ItinerarySe
     pace: 'normal',
     mealBreak: null,
     choices: addChoices([], poi ? [poi.id] : []),
+  };
+}
+
+/** The first usual meal time that is still ahead in the visit, or else the next full hour. */
+export function createMealBreak(settings: ItinerarySettings, context: SettingsContext): MealBreak {
+  const earliest = Math.max(
+    settings.arrivalMinute,
+    settings.date === context.today ? context.nowMinute : 0,
+  );
+  const usualMinute = USUAL_MEAL_MINUTES.find(
+    (minute) => minute >= earliest && minute < settings.departureMinute,
+  );
+  return {
+    startMinute: usualMinute ?? Math.ceil((earliest + 1) / 60) * 60,
+    durationMinutes: DEFAULT_MEAL_DURATION_MINUTES,
   };
 }
 

@@ -8,7 +8,7 @@ import { Counter } from '@/components/ui/counter';
 import { ListGroup, ListRow, SwitchRow } from '@/components/ui/list-row';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { spacing } from '@/constants/theme';
-import { changeVisit, DEFAULT_MEAL_BREAK, type SettingsContext } from '@/domain/itinerary/settings';
+import { changeVisit, createMealBreak, type SettingsContext } from '@/domain/itinerary/settings';
 import type { ItinerarySettings, WalkingPace } from '@/domain/itinerary/types';
 import { formatMinute } from '@/domain/resort-time';
 import { useAppSelector } from '@/hooks/use-store';
@@ -111,7 +111,9 @@ export function VisitForm({ settings, context, onChange }: VisitFormProps): Reac
           accent="green"
           title={t('itinerary.mealBreak')}
           value={mealBreak !== null}
-          onValueChange={(isOn) => update({ mealBreak: isOn ? DEFAULT_MEAL_BREAK : null })}
+          onValueChange={(isOn) =>
+            update({ mealBreak: isOn ? createMealBreak(settings, context) : null })
+          }
         />
         {mealBreak && (
           <TimeRow

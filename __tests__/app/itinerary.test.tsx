@@ -1,0 +1,168 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+
+import { createLive, createPoi, TOMORROW } from '../support/factories';
+import { sendLiveMessage } from '../support/fake-web-socket';
+import { listScheduledNotifications } from '../support/native-modules/notifications';
+import { advanceTime, renderApp, restartApp } from '../support/render-app';
+import { stubResort } from '../support/stub-resort';
+
+// On one line from the entrance, so the best order is Tramontana, Abismo, Galerna.
+const POIS = [
+  createPoi({ id: 'tramontana', name: 'Tramontana', lat: 41.1, minHeightCm: 140 }),
+  createPoi({ id: 'abismo', name: 'Abismo', lat: 41.102 }),
+  createPoi({ id: 'galerna', name: 'Galerna', lat: 41.104 }),
+  createPoi({
+    id: 'circo',
+    name: 'Circo',
+    type: 'show',
+    showTimes: ['17:00'],
+    durationMinutes: 30,
+  }),
+];
+
+async function press(role: string, name: string | RegExp) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(100);
+}
+
+async function submitPlan(...names: string[]) {
+  await press('button', 'Choose rides and shows');
+  for (const name of names) await press('checkbox', new RegExp(`^${name}`));
+  await press('button', /^Plan \d+ stops?$/);
+  await advanceTime(100);
+}
+
+async function createPlan(...names: string[]) {
+  await renderApp('my-day/edit');
+  await submitPlan(...names);
+}
+
+const getNextStop = () => screen.getByTestId('next-stop-name');
+
+beforeEach(() => {
+  stubResort({ pois: POIS }, [
+    createLive({ poiId: 'circo', waitMinutes: null, nextShowTimes: ['17:00'] }),
+  ]);
+});
+
+describe('in the park', () => {
+  it('moves on to the following stop after Done', async () => {
+    await createPlan('Tramontana', 'Abismo');
+
+    await press('button', 'Done');
+
+    expect(getNextStop()).toHaveTextContent('Abismo');
+  });
+
+  it('makes a skipped stop the next one again after Undo', async () => {
+    await createPlan('Tramontana', 'Abismo');
+    await press('button', 'Skip');
+
+    await press('button', 'Undo');
+
+    expect(getNextStop()).toHaveTextContent('Tramontana');
+  });
+
+  it('says which ride closed and goes on without it', async () => {
+    await createPlan('Tramontana', 'Abismo');
+    const changes = [createLive({ poiId: 'tramontana', status: 'temp_closed', waitMinutes: null })];
+
+    act(() => sendLiveMessage({ type: 'live', changes }));
+
+    expect(await screen.findByText('Tramontana has closed, so we took it out.')).toBeOnTheScreen();
+    expect(getNextStop()).toHaveTextContent('Abismo');
+  });
+
+  it('shows the next stop on Home after a restart', async () => {
+    await createPlan('Abismo');
+
+    await restartApp();
+
+    expect(getNextStop()).toHaveTextContent('Abismo');
+  });
+});
+
+describe('editor', () => {
+  it('leaves a ride out of a preset when a child is too short for it', async () => {
+    const members = JSON.stringify([{ id: 'pau', name: 'Pau', heightCm: 120 }]);
+    await AsyncStorage.setItem(
+      'persist:party',
+      JSON.stringify({ members, _persist: '{"version":1}' }),
+    );
+    await renderApp('my-day/edit');
+    await press('button', 'Choose rides and shows');
+
+    await press('checkbox', 'Thrills');
+
+    expect(screen.getByRole('checkbox', { name: /^Abismo/ })).toBeChecked();
+    expect(screen.getByRole('checkbox', { name: /^Tramontana/ })).not.toBeChecked();
+  });
+
+  it('asks before it discards choices', async () => {
+    await renderApp('my-day/edit');
+    await press('button', 'Choose rides and shows');
+    await press('checkbox', /^Abismo/);
+
+    await press('button', 'Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('moves a plan to another date without leaving a copy', async () => {
+    await createPlan('Abismo');
+    await press('button', 'Edit plan');
+    await press('tab', 'Your visit');
+    await press('button', /^Date/);
+    fireEvent.press(screen.getByTestId(`calendar-day-${TOMORROW}`));
+
+    await press('button', 'Plan 1 stop');
+
+    expect(await screen.findByText(/^Sun,? 11 Jul · Marvento Park/)).toBeOnTheScreen();
+    expect(screen.queryByRole('radio')).toBeNull();
+  });
+});
+
+describe('Add to my day', () => {
+  it('starts a plan with the ride when there is none', async () => {
+    await renderApp('poi/galerna');
+
+    await press('button', 'Add to my day');
+    await submitPlan();
+
+    expect(getNextStop()).toHaveTextContent('Galerna');
+  });
+
+  it('adds the ride to the only plan', async () => {
+    await createPlan('Tramontana');
+    await restartApp('poi/galerna');
+
+    await press('button', 'Add to my day');
+    await press('button', 'See plan');
+
+    expect(
+      within(await screen.findByTestId('timeline-stop')).getByText('Galerna'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('show reminders', () => {
+  it('are scheduled for the chosen performance', async () => {
+    await createPlan('Circo');
+
+    expect(listScheduledNotifications()).toMatchObject([
+      { content: { body: expect.stringContaining('17:00') } },
+    ]);
+  });
+
+  it('are removed with the plan', async () => {
+    await createPlan('Circo');
+    await press('button', 'Edit plan');
+    await press('button', 'Delete plan');
+
+    fireEvent.press(screen.getByText('Delete plan'));
+
+    expect(await screen.findByText('More rides, less queueing')).toBeOnTheScreen();
+    expect(listScheduledNotifications()).toEqual([]);
+  });
+});

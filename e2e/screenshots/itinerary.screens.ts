@@ -1,0 +1,136 @@
+import type { Page } from '@playwright/test';
+
+import { captureScreen } from '../support/capture-screen';
+import { sendReadings } from '../support/feed';
+import { createPlan, submitPlan } from '../support/itinerary';
+import { expect, setOffline, test, waitUntilStored } from '../support/phone';
+
+const STOPS = [
+  'Mina de Plata',
+  'Carrusel del Puerto',
+  'Circo del Viento',
+  'Serpiente de Jade',
+  'Rosa de los Vientos',
+  'El Buitre',
+];
+
+const pressButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).last().click();
+const capture = (page: Page, state: string) => captureScreen(page, `itinerary-${state}`);
+
+async function setTime(page: Page, label: string, time: string) {
+  await pressButton(page, new RegExp(`^${label}`));
+  await page.getByRole('textbox', { name: label }).fill(time);
+  await pressButton(page, new RegExp(`^${label}`));
+}
+
+test('editor', async ({ page }) => {
+  await page.goto('/my-day');
+  await expect(page.getByText('More rides, less queueing')).toBeVisible();
+  await capture(page, 'empty');
+  await pressButton(page, 'Plan my day');
+  await page.getByRole('switch', { name: 'Meal break' }).click();
+  await capture(page, 'editor-visit');
+  await pressButton(page, /^Date/);
+  await capture(page, 'editor-date');
+  await pressButton(page, 'Close');
+  await setTime(page, 'Leaving', '09:00');
+  await capture(page, 'editor-invalid');
+  await setTime(page, 'Leaving', '16:30');
+
+  await pressButton(page, 'Choose rides and shows');
+  await capture(page, 'editor-no-choices');
+  await page.getByRole('checkbox', { name: 'Highlights' }).click();
+  await page.getByRole('checkbox', { name: 'Must-do: Tramontana' }).click();
+  await pressButton(page, 'Increase: rides on Tramontana');
+  await capture(page, 'editor-choices');
+  await pressButton(page, 'Back');
+  await capture(page, 'editor-discard');
+  await pressButton(page, 'Keep editing');
+
+  await pressButton(page, /^Plan \d+ stops$/);
+  await expect(page.getByText(/done by about/)).toBeVisible();
+  await capture(page, 'short-day');
+  await page.getByRole('heading', { name: 'Left out' }).scrollIntoViewIfNeeded();
+  await capture(page, 'left-out');
+  await pressButton(page, 'Edit plan');
+  await pressButton(page, 'Delete plan');
+  await capture(page, 'delete');
+});
+
+test('in the park', async ({ page, request }) => {
+  await createPlan(page, STOPS);
+  await capture(page, 'today');
+  await pressButton(page, 'See on map');
+  await capture(page, 'map-route');
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await page.getByRole('group', { name: 'Next stop' }).scrollIntoViewIfNeeded();
+  await capture(page, 'home');
+  await pressButton(page, 'See plan');
+
+  await sendReadings(request, [{ poiId: 'el-buitre', status: 'temp_closed' }]);
+  await expect(page.getByText(/has closed/).last()).toBeVisible();
+  await capture(page, 'changed');
+  await sendReadings(request, [{ poiId: 'el-buitre', status: 'open', waitMinutes: 20 }]);
+  await expect(page.getByText(/is now in your plan/).last()).toBeVisible();
+
+  await pressButton(page, 'Skip');
+  await capture(page, 'undo');
+  for (let count = 1; count < STOPS.length; count++) await pressButton(page, 'Done');
+  await expect(page.getByText(/^Done: /)).toBeHidden({ timeout: 10_000 });
+  await capture(page, 'finished');
+});
+
+test('several days', async ({ page }) => {
+  await createPlan(page, STOPS.slice(0, 2));
+  await pressButton(page, 'Plan another day');
+  await submitPlan(page, STOPS);
+  await capture(page, 'future');
+  await page.getByRole('button', { name: /Circo del Viento/ }).click();
+  await capture(page, 'detail');
+  await pressButton(page, 'In my day');
+  await capture(page, 'add-sheet');
+});
+
+test('nothing fits', async ({ page }) => {
+  await page.goto('/my-day/edit?poiId=luces-de-marea');
+  await setTime(page, 'Leaving', '18:00');
+  await pressButton(page, 'Choose rides and shows');
+  await pressButton(page, 'Plan 1 stop');
+  await expect(page.getByText('No stops to go to')).toBeVisible();
+  await capture(page, 'nothing-fits');
+});
+
+test('offline without a forecast', async ({ page }) => {
+  await page.route('**/wait-forecasts?*', (route) => route.abort());
+  await page.goto('/my-day');
+  await waitUntilStored(page, 'catalogue', 'el-buitre');
+  await setOffline(page, true);
+  await createPlan(page, STOPS.slice(0, 3));
+  await capture(page, 'offline');
+});
+
+test('dark and narrow', async ({ page }) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.setViewportSize({ width: 320, height: 700 });
+  await createPlan(page, STOPS);
+  await capture(page, 'dark-narrow');
+  await pressButton(page, 'Edit plan');
+  await capture(page, 'dark-narrow-choices');
+  await page.getByRole('tab', { name: 'Your visit' }).click();
+  await capture(page, 'dark-narrow-visit');
+});
+
+test.describe('French', () => {
+  test.use({ locale: 'fr-FR', viewport: { width: 320, height: 700 } });
+
+  test('narrow', async ({ page }) => {
+    await page.goto('/my-day/edit');
+    await pressButton(page, 'Choisir les activités');
+    await page.getByRole('checkbox', { name: 'Les vedettes' }).click();
+    await capture(page, 'french-choices');
+    await pressButton(page, /^Planifier \d+ étapes$/);
+    await expect(page.getByText(/fin vers/)).toBeVisible();
+    await capture(page, 'french');
+  });
+});
