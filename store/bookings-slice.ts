@@ -28,14 +28,18 @@ const initialState: BookingsState = {
   currentAtById: {},
 };
 
-/** Stores `received` over `kept`. Unchanged lists keep their identity, so they are not rewritten. */
+function isStoredNewer(state: BookingsState, id: string, currentAt: number): boolean {
+  return (state.currentAtById[id] ?? 0) > currentAt;
+}
+
+/** Stores `base` with `overrides` applied by id. Unchanged lists keep their identity, so they are not rewritten. */
 function mergeList(
   state: BookingsState,
   kind: BookingKind,
-  kept: Booking[],
-  received: Booking[],
+  base: Booking[],
+  overrides: Booking[],
 ): void {
-  const bookings = [...new Map([...kept, ...received].map((item) => [item.id, item])).values()];
+  const bookings = [...new Map([...base, ...overrides].map((item) => [item.id, item])).values()];
   const lists: Record<BookingKind, Booking[]> = state.lists;
   lists[kind] = copyWithStructuralSharing(original(state)?.lists[kind], bookings);
 }
@@ -60,7 +64,7 @@ export const bookingsSlice = createSlice({
     ) {
       const { kind, bookings, currentAt } = action.payload;
       const stored: Booking[] = original(state.lists[kind]) ?? [];
-      const newer = stored.filter(({ id }) => state.currentAtById[id] > currentAt);
+      const newer = stored.filter(({ id }) => isStoredNewer(state, id, currentAt));
       mergeList(state, kind, bookings, newer);
     },
     bookingReceived(
@@ -68,7 +72,7 @@ export const bookingsSlice = createSlice({
       action: PayloadAction<{ kind: BookingKind; booking: Booking; currentAt: number }>,
     ) {
       const { kind, booking, currentAt } = action.payload;
-      if (state.currentAtById[booking.id] > currentAt) return;
+      if (isStoredNewer(state, booking.id, currentAt)) return;
       state.currentAtById[booking.id] = currentAt;
       mergeList(state, kind, original(state.lists[kind]) ?? [], [booking]);
     },

@@ -1,12 +1,14 @@
 // Mocks native modules only: the navigator, store, translations and services are the real ones.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { installFakeApi } from './fake-api';
 import { installFakeWebSocket } from './fake-web-socket';
 import { resetArDevices } from './native-modules/ar-devices';
 import { resetDevice } from './native-modules/device';
+import { resetDisplay } from './native-modules/display';
 import { resetLocation } from './native-modules/location';
 import { resetNotifications } from './native-modules/notifications';
 
@@ -41,6 +43,12 @@ jest.mock('expo-camera', () => ({
   Camera: jest.requireActual('./native-modules/ar-devices').cameraPermissions,
 }));
 jest.mock('expo-sensors', () => jest.requireActual('./native-modules/ar-devices').sensorsModule);
+jest.mock('expo-brightness', () => jest.requireActual('./native-modules/display').brightnessModule);
+jest.mock('expo-keep-awake', () => jest.requireActual('./native-modules/display').keepAwakeModule);
+jest.mock(
+  'expo-web-browser',
+  () => jest.requireActual('./native-modules/web-browser').webBrowserModule,
+);
 jest.mock('expo-location', () => jest.requireActual('./native-modules/location').locationModule);
 jest.mock(
   'expo-notifications',
@@ -52,6 +60,8 @@ jest.mock(
 );
 
 process.env.EXPO_PUBLIC_MAPBOX_TOKEN = 'pk.test';
+// Both native modules export this event, but Mapbox's Jest setup omits it.
+NativeModules.RNMBXModule.EventTypes.CameraChanged = 'CameraChanged';
 
 setUpTests();
 configure({ asyncUtilTimeout: 5_000 });
@@ -63,6 +73,7 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   resetArDevices();
   resetDevice();
+  resetDisplay();
   resetLocation();
   resetNotifications();
   installFakeApi();

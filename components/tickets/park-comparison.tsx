@@ -13,36 +13,48 @@ import { selectPois } from '@/store/catalogue-slice';
 
 const NO_VALUE = '–';
 
-function ParkPrice({ park, date }: { park: Park; date: string | null }): ReactNode {
-  const { formatShortPrice } = useFormat();
-  const { data: days = [] } = useListTicketAvailabilityQuery({ parkIds: [park.id] });
-  const priceCents = date
-    ? days.find((day) => day.date === date)?.prices?.adultCents
-    : getLowestAdultCents(days);
-  return priceCents ? formatShortPrice(priceCents) : NO_VALUE;
-}
-
-interface ComparisonRowProps {
+interface ValueCellProps {
+  park: Park;
   label: string;
-  parks: Park[];
-  getValue: (park: Park) => ReactNode;
+  value: string | number;
 }
 
-function ComparisonRow({ label, parks, getValue }: ComparisonRowProps): ReactElement {
+function ValueCell({ park, label, value }: ValueCellProps): ReactElement {
   const styles = useStyles();
 
   return (
-    <View accessible style={styles.row}>
-      <AppText variant="small" color="textSecondary" align="center">
+    <AppText
+      variant="label"
+      align="center"
+      aria-label={`${park.name}, ${label}: ${value}`}
+      style={styles.value}
+    >
+      {value}
+    </AppText>
+  );
+}
+
+function PriceCell({
+  date,
+  ...cellProps
+}: Omit<ValueCellProps, 'value'> & { date: string | null }): ReactElement {
+  const { formatShortPrice } = useFormat();
+  const { data: days = [] } = useListTicketAvailabilityQuery({ parkIds: [cellProps.park.id] });
+  const priceCents = date
+    ? days.find((day) => day.date === date)?.prices?.adultCents
+    : getLowestAdultCents(days);
+  return <ValueCell {...cellProps} value={priceCents ? formatShortPrice(priceCents) : NO_VALUE} />;
+}
+
+function ComparisonRow({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.row}>
+      <AppText variant="small" color="textSecondary" align="center" aria-hidden>
         {label}
       </AppText>
-      <View style={styles.values}>
-        {parks.map((park) => (
-          <AppText key={park.id} variant="label" align="center" style={styles.value}>
-            {getValue(park)}
-          </AppText>
-        ))}
-      </View>
+      <View style={styles.values}>{children}</View>
     </View>
   );
 }
@@ -69,35 +81,39 @@ export function ParkComparison({ parks, date }: ParkComparisonProps): ReactEleme
     return pois.filter((poi) => poi.parkId === park.id && isMatch(poi)).length;
   }
 
+  function renderRow(label: string, getValue: (park: Park) => string | number): ReactElement {
+    return (
+      <ComparisonRow key={label} label={label}>
+        {parks.map((park) => (
+          <ValueCell key={park.id} park={park} label={label} value={getValue(park)} />
+        ))}
+      </ComparisonRow>
+    );
+  }
+
+  const priceLabel = dateText
+    ? t('tickets.compare.priceOn', { date: dateText })
+    : t('tickets.compare.priceFrom');
+  const hoursLabel = dateText
+    ? t('tickets.compare.hoursOn', { date: dateText })
+    : t('tickets.compare.usualHours');
+
   return (
     <View>
-      <ComparisonRow
-        label={
-          date ? t('tickets.compare.priceOn', { date: dateText }) : t('tickets.compare.priceFrom')
-        }
-        parks={parks}
-        getValue={(park) => <ParkPrice park={park} date={date} />}
-      />
-      <ComparisonRow
-        label={
-          date ? t('tickets.compare.hoursOn', { date: dateText }) : t('tickets.compare.usualHours')
-        }
-        parks={parks}
-        getValue={formatHours}
-      />
-      {INTENSITIES.map((intensity) => (
-        <ComparisonRow
-          key={intensity}
-          label={t(`tickets.compare.rides.${intensity}`)}
-          parks={parks}
-          getValue={(park) => countPois(park, (poi) => poi.intensity === intensity)}
-        />
-      ))}
-      <ComparisonRow
-        label={t('tickets.compare.shows')}
-        parks={parks}
-        getValue={(park) => countPois(park, (poi) => poi.type === 'show')}
-      />
+      <ComparisonRow label={priceLabel}>
+        {parks.map((park) => (
+          <PriceCell key={park.id} park={park} label={priceLabel} date={date} />
+        ))}
+      </ComparisonRow>
+      {renderRow(hoursLabel, formatHours)}
+      {INTENSITIES.map((intensity) =>
+        renderRow(t(`tickets.compare.rides.${intensity}`), (park) =>
+          countPois(park, (poi) => poi.intensity === intensity),
+        ),
+      )}
+      {renderRow(t('tickets.compare.shows'), (park) =>
+        countPois(park, (poi) => poi.type === 'show'),
+      )}
     </View>
   );
 }

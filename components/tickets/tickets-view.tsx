@@ -34,7 +34,7 @@ export function TicketsView({ order, isJustPaid }: TicketsViewProps): ReactEleme
   useFocusEffect(useCallback(() => brightness.holdFullBrightness(), [brightness]));
 
   function shareActiveTicket(): void {
-    const { code } = order.tickets[activeIndex];
+    const code = order.tickets[activeIndex]?.code ?? '';
     const fileName = `Marvento-${order.visitDate}-${order.reference}-${activeIndex + 1}.png`;
     qrSvgsByCode.current.get(code)?.toDataURL((pngBase64) => {
       sharing

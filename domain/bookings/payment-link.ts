@@ -5,7 +5,7 @@ export const PAYMENT_RESULT_PATH = 'payment-result';
  * as it is. The link never carries a result: only the server's record does.
  */
 export function resolvePaymentResultPath(path: string): string {
-  const [pathname, query] = path.split('?');
+  const [pathname = '', query] = path.split('?');
   if (pathname.replace(/\//g, '') !== PAYMENT_RESULT_PATH) return path;
 
   const params = new URLSearchParams(query);
