@@ -29,10 +29,10 @@ export function useForecastRefresh(parkIds: readonly string[], date: string): Fo
   // A string, so that callers need not memoise `parkIds`.
   const joinedParkIds = parkIds.join(',');
 
-  const refresh = useCallback(async () => {
+  const refresh = useCallback(() => {
     const ids = joinedParkIds.split(',').filter(Boolean);
-    const results = await Promise.all(ids.map((id) => dispatch(refreshForecast(id, date))));
-    setHasFailed(results.includes(false));
+    const requests = ids.map((id) => dispatch(refreshForecast(id, date)));
+    return Promise.all(requests).then((results) => setHasFailed(results.includes(false)));
   }, [date, dispatch, joinedParkIds]);
 
   useEffect(() => {

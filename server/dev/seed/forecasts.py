@@ -3,7 +3,7 @@
 from datetime import date, datetime, timedelta
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.wait_model import simulate_reading
@@ -42,7 +42,7 @@ def simulate_day(ride: Poi, park: Park, day: date, now: datetime) -> list[int | 
 
 async def seed_wait_history(session: AsyncSession, now: datetime) -> None:
     today = get_service_date(now)
-    recorded_dates = set(await session.exec(select(WaitHistory.date).distinct()))
+    recorded_dates = set(await session.exec(select(col(WaitHistory.date)).distinct()))
     rides = [poi for poi in await list_visible_pois(session) if poi.has_feed]
     rows = [
         {"poi_id": ride.id, "date": day, "wait_minutes": simulate_day(ride, park, day, now)}

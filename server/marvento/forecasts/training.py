@@ -39,7 +39,7 @@ async def list_complete_days(
     session: AsyncSession, park_id: str, today: date
 ) -> Sequence[HistoryRow]:
     statement = (
-        select(WaitHistory.poi_id, WaitHistory.date, WaitHistory.wait_minutes)
+        select(WaitHistory.poi_id, col(WaitHistory.date), WaitHistory.wait_minutes)
         .join(Poi)
         .where(
             Poi.park_id == park_id,
