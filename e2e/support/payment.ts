@@ -15,12 +15,16 @@ export async function openPaymentPage(
   return popup;
 }
 
+export async function submitCardForm(paymentPage: Page, cardNumber = TEST_CARDS.approved) {
+  await paymentPage.getByLabel('Card number').fill(cardNumber);
+  await paymentPage.getByLabel('Expiry date').fill('12/39');
+  await paymentPage.getByLabel('Security code').fill('123');
+  await paymentPage.getByRole('button', { name: /^Pay / }).click();
+}
+
 /** Pays in `popup`, waits for its result page and closes it, as the return link does on a phone. */
 export async function submitCard(popup: Page, cardNumber = TEST_CARDS.approved) {
-  await popup.getByLabel('Card number').fill(cardNumber);
-  await popup.getByLabel('Expiry date').fill('12/39');
-  await popup.getByLabel('Security code').fill('123');
-  await popup.getByRole('button', { name: /^Pay / }).click();
+  await submitCardForm(popup, cardNumber);
   await expect(popup.getByRole('link', { name: 'Back to Marvento' })).toBeVisible();
   await popup.close();
 }

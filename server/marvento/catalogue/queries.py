@@ -20,6 +20,12 @@ async def get_active(session: AsyncSession, model: type[RecordT], record_id: str
     return record
 
 
+async def ensure_exists(session: AsyncSession, model: type[RecordT], record_id: str) -> None:
+    """Unlike the other reads, this accepts an archived record."""
+    if await session.get(model, record_id) is None:
+        raise NotFoundError(f"{model.__name__} {record_id!r} does not exist.")
+
+
 async def list_active(session: AsyncSession, model: type[RecordT]) -> Sequence[RecordT]:
     statement = select(model).where(~col(model.is_archived))
     return (await session.exec(statement.order_by(col(model.sort_order), col(model.id)))).all()

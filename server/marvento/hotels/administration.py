@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from marvento.catalogue.models import CATALOGUE_TOPIC, RoomType
-from marvento.catalogue.queries import get_active
+from marvento.catalogue.queries import ensure_exists
 from marvento.database import notify_change
 from marvento.hotels.inventory import lock_nights
 from marvento.hotels.models import RoomNight
@@ -23,7 +23,7 @@ async def set_room_rates(
     room_count: int,
 ) -> None:
     """Set the nights of all `dates`, or of none if one of them has sold more rooms."""
-    await get_active(session, RoomType, room_type_id)
+    await ensure_exists(session, RoomType, room_type_id)
     sorted_dates = sorted(set(dates))
     nights = await lock_nights(session, [(room_type_id, day) for day in sorted_dates])
     sold_counts = {

@@ -11,7 +11,7 @@ from marvento.i18n import Locale, translate_text
 from marvento.mail.layout import MailContent
 from marvento.payments.confirmations import build_confirmation_content
 from marvento.payments.handler import PurchaseSummary
-from marvento.payments.localization import TextCatalog, format_date, format_time
+from marvento.payments.localization import TextCatalog, format_date, format_full_date, format_time
 
 TEXTS = TextCatalog("marvento.hotels")
 
@@ -53,7 +53,7 @@ async def build_booking_confirmation(
         ),
         cancellation_terms=translate(
             "cancellation_terms",
-            date=format_date(get_local_date(deadline), locale),
+            date=format_full_date(get_local_date(deadline), locale),
             time=format_time(deadline),
         ),
         period=period,

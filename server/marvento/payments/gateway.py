@@ -76,9 +76,12 @@ class HttpPaymentGateway:
         if response.status_code == httpx.codes.NO_CONTENT:
             return None
         try:
-            return Charge.model_validate_json(response.content)
+            charge = Charge.model_validate_json(response.content)
         except ValidationError as error:
             raise GatewayError(f"Invalid status reply for reference {reference}") from error
+        if charge.reference != reference:
+            raise GatewayError(f"Status reply for {reference} has reference {charge.reference}")
+        return charge
 
     async def refund_charge(self, reference: str) -> None:
         await self._send_request("PUT", f"/charges/{reference}/refund")

@@ -37,5 +37,10 @@ def format_date(day: date, locale: Locale) -> str:
     return dates.format_skeleton("yMMMEd", day, locale=BABEL_LOCALES[locale])
 
 
+def format_full_date(day: date, locale: Locale) -> str:
+    """Return a date for use in a sentence, such as `Saturday, 17 July 2027`."""
+    return dates.format_date(day, "full", locale=BABEL_LOCALES[locale])
+
+
 def format_time(instant: datetime) -> str:
     return to_local(instant).strftime("%H:%M")

@@ -74,6 +74,7 @@ class Purchase(TableModel, table=True):
     payment_deadline: datetime
     cancellable_until: datetime
     created_at: datetime
+    # None unless a charge confirmed it; a charge that was refunded at once was never revenue.
     paid_at: datetime | None = None
 
     @property

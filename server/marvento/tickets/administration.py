@@ -9,7 +9,7 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from marvento.catalogue.models import Park
-from marvento.catalogue.queries import get_active
+from marvento.catalogue.queries import ensure_exists
 from marvento.payments.errors import CapacityBelowSoldError
 from marvento.payments.locks import lock_purchases
 from marvento.payments.models import FailureReason, Purchase, PurchaseStatus
@@ -24,7 +24,7 @@ async def set_ticket_prices(
 ) -> None:
     """Set the prices of one combination of parks. Existing orders keep theirs."""
     for park_id in park_ids:
-        await get_active(session, Park, park_id)
+        await ensure_exists(session, Park, park_id)
     values = prices.model_dump(by_alias=False)
     key = get_combination_key(park_ids)
     if rows := [{"combination_key": key, "date": day, **values} for day in sorted(set(dates))]:
@@ -38,7 +38,7 @@ async def set_park_capacity(
     session: AsyncSession, park_id: str, dates: Iterable[date], capacity: int
 ) -> None:
     """Set the capacity of all `dates`, or of none if one of them has sold more."""
-    await get_active(session, Park, park_id)
+    await ensure_exists(session, Park, park_id)
     sorted_dates = sorted(set(dates))
     locked_counts = await session.exec(
         select(col(ParkCapacity.date), col(ParkCapacity.reserved_count))

@@ -16,7 +16,13 @@ from marvento.i18n import Locale, translate_text
 from marvento.mail.layout import MailContent, MailImage
 from marvento.payments.confirmations import build_confirmation_content
 from marvento.payments.handler import PurchaseSummary
-from marvento.payments.localization import TextCatalog, format_date, format_money, format_time
+from marvento.payments.localization import (
+    TextCatalog,
+    format_date,
+    format_full_date,
+    format_money,
+    format_time,
+)
 from marvento.tickets.models import TicketOrder
 
 TEXTS = TextCatalog("marvento.tickets")
@@ -73,7 +79,7 @@ async def build_order_confirmation(
         heading=translate("confirmation_heading"),
         introduction=translate("confirmation_introduction", time=format_time(period.start)),
         cancellation_terms=translate(
-            "cancellation_terms", date=format_date(last_cancellation_date, locale)
+            "cancellation_terms", date=format_full_date(last_cancellation_date, locale)
         ),
         period=period,
         images=images,

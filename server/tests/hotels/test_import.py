@@ -1,3 +1,4 @@
+from tests.factories.catalogue import create_room_type
 from tests.factories.sales import VISIT_DATE
 
 RATES = f"""[[rates]]
@@ -32,3 +33,10 @@ def test_room_count_below_the_number_sold_is_reported(import_files, run_import, 
     [issue] = run_import()
 
     assert "below the number sold" in issue
+
+
+def test_rates_of_an_archived_room_type_are_accepted(db, import_files, run_import):
+    create_room_type(db, is_archived=True)
+    import_files.write("room_rates.toml", RATES)
+
+    assert run_import() == []

@@ -33,7 +33,7 @@
       {% for image in content.images %}
       <p style="margin:0 0 16px;padding:20px;border:1px solid #E5E7EB;border-radius:16px;font-weight:600;text-align:center">
         <img src="cid:image-{{ loop.index }}" width="220" alt="{{ image.caption }}" style="display:block;margin:0 auto 8px">
-        {{ image.caption }}
+        {% for line in image.caption.splitlines() %}{{ line }}{% if not loop.last %}<br>{% endif %}{% endfor %}
       </p>
       {% endfor %}
       {% for note in content.notes %}

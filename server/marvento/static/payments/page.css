@@ -1,5 +1,6 @@
 @import url('../fonts/fonts.css');
 
+/* The values follow the app's constants/theme.ts. */
 :root {
   --page: #ffffff;
   --panel: #f3f4f6;
@@ -19,14 +20,15 @@
 @media (prefers-color-scheme: dark) {
   :root {
     --page: #0b1120;
-    --panel: #172033;
-    --border: #2a354a;
-    --field-border: #66728a;
-    --text: #f3f4f6;
-    --secondary-text: #a5aebd;
-    --primary-text: #82b0ff;
-    --error-text: #ffa285;
-    --error-tint: #3d1a10;
+    --panel: #1a2234;
+    --border: #283248;
+    --field-border: #6b768c;
+    --text: #f3f5f9;
+    --secondary-text: #a3adbf;
+    --primary: #1f66f2;
+    --primary-text: #85b0ff;
+    --error-text: #ffab91;
+    --error-tint: #421b10;
   }
 }
 
@@ -161,6 +163,10 @@ input {
   font: inherit;
   /* iOS zooms into a focused field whose text is smaller than 16 px. */
   font-size: 1.0625rem;
+}
+
+input::placeholder {
+  color: var(--secondary-text);
 }
 
 input:focus-visible {
