@@ -742,6 +742,54 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_resorts")),
     )
     op.create_table(
+        "table_services",
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("restaurant_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "meal",
+            sa.Enum("lunch", "dinner", name="meal", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("open_time", sa.Time(), nullable=False),
+        sa.Column("close_time", sa.Time(), nullable=False),
+        sa.Column("seat_count", sa.Integer(), nullable=False),
+        sa.Column("sitting_minutes", sa.Integer(), nullable=False),
+        sa.Column(
+            "weekdays",
+            sa.ARRAY(
+                sa.Enum(
+                    "mon",
+                    "tue",
+                    "wed",
+                    "thu",
+                    "fri",
+                    "sat",
+                    "sun",
+                    name="weekday",
+                    native_enum=False,
+                    length=32,
+                )
+            ),
+            nullable=False,
+        ),
+        sa.Column("closed_dates", sa.ARRAY(sa.Date()), nullable=False),
+        sa.CheckConstraint("seat_count > 0", name=op.f("ck_table_services_seat_count_positive")),
+        sa.CheckConstraint(
+            "sitting_minutes > 0", name=op.f("ck_table_services_sitting_minutes_positive")
+        ),
+        sa.ForeignKeyConstraint(
+            ["restaurant_id"], ["pois.id"], name=op.f("fk_table_services_restaurant_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_table_services")),
+    )
+    op.create_index(
+        op.f("ix_table_services_restaurant_id"), "table_services", ["restaurant_id"], unique=False
+    )
+    op.create_table(
         "tickets",
         sa.Column("code", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("order_id", sa.Uuid(), nullable=False),
@@ -787,15 +835,86 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("ticket_code", "park_id", name=op.f("pk_admissions")),
     )
     op.create_index(op.f("ix_admissions_admitted_at"), "admissions", ["admitted_at"], unique=False)
+    op.create_table(
+        "table_bookings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reference", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("restaurant_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("service_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("service_date", sa.Date(), nullable=False),
+        sa.Column("slot_start", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("slot_end", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("party_size", sa.Integer(), nullable=False),
+        sa.Column("guest_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("notes", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "confirmed",
+                "cancelled",
+                "no_show",
+                "completed",
+                name="tablebookingstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_cancelled_by_resort", sa.Boolean(), nullable=False),
+        sa.Column("idempotency_key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("request_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.CheckConstraint(
+            "party_size BETWEEN 1 AND 12", name=op.f("ck_table_bookings_party_size_range")
+        ),
+        sa.CheckConstraint("slot_start < slot_end", name=op.f("ck_table_bookings_slot_order")),
+        sa.ForeignKeyConstraint(
+            ["restaurant_id"], ["pois.id"], name=op.f("fk_table_bookings_restaurant_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["service_id"], ["table_services.id"], name=op.f("fk_table_bookings_service_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_table_bookings_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_table_bookings")),
+        sa.UniqueConstraint("reference", name=op.f("uq_table_bookings_reference")),
+        sa.UniqueConstraint(
+            "user_id", "idempotency_key", name=op.f("uq_table_bookings_user_id_idempotency_key")
+        ),
+    )
+    op.create_index(
+        "ix_table_bookings_service_date_restaurant_id",
+        "table_bookings",
+        ["service_date", "restaurant_id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_table_bookings_one_per_day",
+        "table_bookings",
+        ["user_id", "restaurant_id", "service_date"],
+        unique=True,
+        postgresql_where=sa.text("status = 'confirmed'"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        "uq_table_bookings_one_per_day",
+        table_name="table_bookings",
+        postgresql_where=sa.text("status = 'confirmed'"),
+    )
+    op.drop_index("ix_table_bookings_service_date_restaurant_id", table_name="table_bookings")
+    op.drop_table("table_bookings")
     op.drop_index(op.f("ix_admissions_admitted_at"), table_name="admissions")
     op.drop_table("admissions")
     op.drop_table("wait_profiles")
     op.drop_index(op.f("ix_wait_histories_date"), table_name="wait_histories")
     op.drop_table("wait_histories")
     op.drop_table("tickets")
+    op.drop_index(op.f("ix_table_services_restaurant_id"), table_name="table_services")
+    op.drop_table("table_services")
     op.drop_table("resorts")
     op.drop_table("poi_readings")
     op.drop_table("poi_overrides")
