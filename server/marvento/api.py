@@ -7,6 +7,7 @@ from marvento import health
 from marvento.accounts.router import router as accounts_router
 from marvento.auth.router import router as auth_router
 from marvento.catalogue.router import router as catalogue_router
+from marvento.dining.router import router as dining_router
 from marvento.error_handlers import ErrorResponse
 from marvento.favourites.router import router as favourites_router
 from marvento.forecasts.router import router as forecasts_router
@@ -24,6 +25,7 @@ ROUTERS = [
     forecasts_router,
     tickets_router,
     hotels_router,
+    dining_router,
     payments_router,
     auth_router,
     accounts_router,

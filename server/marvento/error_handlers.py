@@ -2,6 +2,7 @@
 
 import logging
 from http import HTTPStatus
+from uuid import UUID
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
@@ -37,11 +38,18 @@ class ErrorResponse(BaseModel):
         serialization_alias="totalCents",
         description="The current total, with the code `price_changed`.",
     )
+    booking_id: UUID | None = Field(
+        default=None,
+        serialization_alias="bookingId",
+        description="The existing booking, with the code `table_already_booked`.",
+    )
 
 
 def create_error_response(error: ApiError) -> JSONResponse:
     body = ErrorResponse.model_validate(error, from_attributes=True)
-    response = JSONResponse(body.model_dump(by_alias=True, exclude_none=True), error.status_code)
+    response = JSONResponse(
+        body.model_dump(mode="json", by_alias=True, exclude_none=True), error.status_code
+    )
     if error.retry_after_seconds is not None:
         response.headers["Retry-After"] = str(error.retry_after_seconds)
     if error.status_code == HTTPStatus.UNAUTHORIZED:

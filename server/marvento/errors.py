@@ -1,5 +1,7 @@
 """Errors that services raise. `error_handlers` turns them into `{code, message, fieldErrors}`."""
 
+from uuid import UUID
+
 
 class ApiError(Exception):
     """Subclass to fix a `code`, or pass one: `ConflictError("...", code="sold_out")`.
@@ -10,6 +12,7 @@ class ApiError(Exception):
     status_code = 400
     code = "bad_request"
     total_cents: int | None = None
+    booking_id: UUID | None = None
 
     def __init__(
         self,

@@ -3,6 +3,7 @@
 import marvento.accounts.models
 import marvento.auth.models
 import marvento.catalogue.models
+import marvento.dining.models
 import marvento.favourites.models
 import marvento.forecasts.models
 import marvento.hotels.models

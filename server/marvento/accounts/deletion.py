@@ -10,10 +10,11 @@ from marvento.accounts.deletion_step import DeletionPreviewItem, DeletionStep
 from marvento.accounts.models import User
 from marvento.accounts.service import lock_user
 from marvento.auth.email_codes import CodePurpose, discard_email_code
+from marvento.dining.deletion import TABLE_DELETION_STEP
 from marvento.hotels.deletion import STAY_DELETION_STEP
 from marvento.tickets.deletion import ORDER_DELETION_STEP
 
-DELETION_STEPS: list[DeletionStep] = [ORDER_DELETION_STEP, STAY_DELETION_STEP]
+DELETION_STEPS: list[DeletionStep] = [ORDER_DELETION_STEP, STAY_DELETION_STEP, TABLE_DELETION_STEP]
 
 
 async def preview_deletion(

@@ -7,6 +7,7 @@ from pathlib import Path
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from marvento.catalogue.importer import import_calendar, import_records
+from marvento.dining.importer import import_table_services
 from marvento.hotels.importer import import_room_rates
 from marvento.importing.source import ImportIssue, ImportSource
 from marvento.resort_map.importer import import_map
@@ -22,6 +23,7 @@ IMPORT_STEPS: list[ImportStep] = [
     import_ticket_prices,
     import_park_capacity,
     import_room_rates,
+    import_table_services,
     import_map,
     import_transport,
 ]
