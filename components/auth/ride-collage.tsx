@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { PoiPhoto } from '@/components/poi/poi-photo';
 import { IconBadge } from '@/components/ui/icon-badge';
@@ -7,11 +7,16 @@ import { useAppSelector } from '@/hooks/use-store';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { selectHeadlineRides } from '@/store/poi-selectors';
 
+/** On a shorter screen the collage would push the email field under the keyboard. */
+const MIN_WINDOW_HEIGHT = 720;
+
 /** Three fanned ride photos, or a badge before the catalogue has loaded. */
-export function RideCollage(): ReactElement {
+export function RideCollage(): ReactElement | null {
   const styles = useStyles();
+  const { height } = useWindowDimensions();
   const [centerRide, leftRide, rightRide] = useAppSelector(selectHeadlineRides);
 
+  if (height < MIN_WINDOW_HEIGHT) return null;
   return (
     <View aria-hidden style={styles.collage}>
       {centerRide && leftRide && rightRide ? (
