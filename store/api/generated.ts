@@ -5,6 +5,7 @@ export const addTagTypes = [
   'forecasts',
   'tickets',
   'hotels',
+  'dining',
   'auth',
   'account',
   'favourites',
@@ -164,6 +165,39 @@ const injectedRtkApi = api
           method: 'POST',
         }),
         invalidatesTags: ['hotels'],
+      }),
+      listTableSlots: build.query<ListTableSlotsApiResponse, ListTableSlotsApiArg>({
+        query: (queryArg) => ({
+          url: `/table-slots`,
+          params: {
+            restaurantId: queryArg.restaurantId,
+            date: queryArg.date,
+            partySize: queryArg.partySize,
+          },
+        }),
+        providesTags: ['dining'],
+      }),
+      createTableBooking: build.mutation<CreateTableBookingApiResponse, CreateTableBookingApiArg>({
+        query: (queryArg) => ({
+          url: `/table-bookings`,
+          method: 'POST',
+          body: queryArg.tableBookingRequest,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['dining'],
+      }),
+      listTableBookings: build.query<ListTableBookingsApiResponse, ListTableBookingsApiArg>({
+        query: () => ({ url: `/table-bookings` }),
+        providesTags: ['dining'],
+      }),
+      cancelTableBooking: build.mutation<CancelTableBookingApiResponse, CancelTableBookingApiArg>({
+        query: (queryArg) => ({
+          url: `/table-bookings/${encodeURIComponent(String(queryArg.id))}/cancel`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['dining'],
       }),
       requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
         query: (queryArg) => ({
@@ -341,6 +375,23 @@ export type CancelHotelBookingApiResponse = /** status 200 Successful Response *
 export type CancelHotelBookingApiArg = {
   id: string;
 };
+export type ListTableSlotsApiResponse = /** status 200 Successful Response */ TableSlot[];
+export type ListTableSlotsApiArg = {
+  restaurantId: string;
+  date: string;
+  partySize: number;
+};
+export type CreateTableBookingApiResponse = /** status 201 Successful Response */ TableBooking;
+export type CreateTableBookingApiArg = {
+  'Idempotency-Key': string;
+  tableBookingRequest: TableBookingRequest;
+};
+export type ListTableBookingsApiResponse = /** status 200 Successful Response */ TableBooking[];
+export type ListTableBookingsApiArg = void;
+export type CancelTableBookingApiResponse = /** status 200 Successful Response */ TableBooking;
+export type CancelTableBookingApiArg = {
+  id: string;
+};
 export type RequestCodeApiResponse = unknown;
 export type RequestCodeApiArg = {
   codeRequest: CodeRequest;
@@ -409,6 +460,8 @@ export type ErrorResponse = {
   } | null;
   /** The current total, with the code `price_changed`. */
   totalCents?: number | null;
+  /** The existing booking, with the code `table_already_booked`. */
+  bookingId?: string | null;
 };
 export type RejectionCode = 'invalid_reading' | 'unknown_poi' | 'poi_has_no_feed';
 export type RejectedReading = {
@@ -778,6 +831,40 @@ export type HotelBookingRequest = {
   roomType: string;
   guestName: string;
 };
+export type Meal = 'lunch' | 'dinner';
+export type TableSlot = {
+  slotStart: string;
+  /** The end of the sitting. */
+  slotEnd: string;
+  meal: Meal;
+  isAvailable: boolean;
+};
+export type TableBookingStatus = 'confirmed' | 'cancelled' | 'no_show' | 'completed';
+export type TableBooking = {
+  id: string;
+  reference: string;
+  userId: string;
+  restaurantId: string;
+  restaurantName: string;
+  /** A slot after midnight belongs to the previous date. */
+  serviceDate: string;
+  slotStart: string;
+  slotEnd: string;
+  partySize: number;
+  guestName: string;
+  notes: string;
+  status: TableBookingStatus;
+  isCancelledByResort: boolean;
+  cancellableUntil: string;
+  createdAt: string;
+};
+export type TableBookingRequest = {
+  restaurantId: string;
+  slotStart: string;
+  partySize: number;
+  notes?: string;
+  guestName: string;
+};
 export type CodeRequest = {
   email: string;
   /** The language of the mail. */
@@ -964,6 +1051,10 @@ export const {
   useGetHotelBookingQuery,
   useRetryHotelBookingPaymentMutation,
   useCancelHotelBookingMutation,
+  useListTableSlotsQuery,
+  useCreateTableBookingMutation,
+  useListTableBookingsQuery,
+  useCancelTableBookingMutation,
   useRequestCodeMutation,
   useVerifyCodeMutation,
   useSignOutMutation,
