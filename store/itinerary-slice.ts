@@ -6,6 +6,7 @@ import { getServiceDate } from '@/domain/itinerary/service-day';
 import type { HistoryEntry, Itinerary, ItinerarySettings } from '@/domain/itinerary/types';
 
 import { selectNow } from './clock-slice';
+import { privateDataCleared } from './persistence';
 import type { RootState } from './types';
 
 interface ItineraryState {
@@ -79,6 +80,18 @@ export const itinerarySlice = createSlice({
       const itinerary = state.byDate[date];
       if (itinerary) itinerary.changes = [];
     },
+  },
+  extraReducers: (builder) => {
+    // Table bookings belong to the account, so no trace of them outlasts it.
+    builder.addCase(privateDataCleared, (state) => {
+      for (const itinerary of Object.values(state.byDate)) {
+        const { schedule } = itinerary;
+        schedule.stops = schedule.stops.filter(({ kind }) => kind !== 'table');
+        schedule.droppedStops = schedule.droppedStops.filter(({ kind }) => kind !== 'table');
+        itinerary.history = itinerary.history.filter(({ stop }) => stop.kind !== 'table');
+        itinerary.changes = [];
+      }
+    });
   },
   selectors: {
     selectItinerariesByDate: (state) => state.byDate,

@@ -31,7 +31,10 @@ export function ItineraryScreen({ navigation, route }: TabScreenProps<'Itinerary
 
   const itinerary =
     itineraries.find(({ settings }) => settings.date === route.params?.date) ?? itineraries[0];
-  const createItinerary = () => navigation.navigate('ItineraryEditor');
+  // A link may name a date that has no itinerary yet; the next new one is then for that date.
+  const unplannedDate =
+    itinerary?.settings.date === route.params?.date ? undefined : route.params?.date;
+  const createItinerary = () => navigation.navigate('ItineraryEditor', { date: unplannedDate });
 
   if (!itinerary) {
     return (

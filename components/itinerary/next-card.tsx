@@ -57,7 +57,7 @@ function NextStopSummary({ stop, date }: NextCardProps): ReactElement {
         {poi && isRideNow ? (
           <StatusPill poi={poi} />
         ) : (
-          <StopPill stop={stop} isLate={getStopMinute(stop) > minute} />
+          <StopPill isOnTint stop={stop} isLate={getStopMinute(stop) > minute} />
         )}
         {isEarly && stop.walkMinutes > 0 && (
           <AppText variant="caption" color="textSecondary">

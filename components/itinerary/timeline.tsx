@@ -15,7 +15,7 @@ import { StopCard } from './stop-card';
 import { StopPill } from './stop-pill';
 import { useStopDetails } from './use-stop-details';
 
-const TIME_COLUMN_WIDTH = 50;
+const TIME_COLUMN_WIDTH = 54;
 const DOT_KEYS = [0, 1, 2, 3, 4];
 
 function useTimeColumnWidth(): number {

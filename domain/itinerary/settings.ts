@@ -91,11 +91,15 @@ function suggestDate(parks: readonly Park[], context: SettingsContext): string |
   return dates.find((date) => context.ticketParkIdsByDate.has(date)) ?? dates[0];
 }
 
-/** The settings that the editor starts from, optionally with a first choice. */
-export function createSettings(context: SettingsContext, poi?: Poi): ItinerarySettings {
+/** The settings that the editor starts from, optionally with a first choice or for a date. */
+export function createSettings(
+  context: SettingsContext,
+  poi?: Poi,
+  date?: string,
+): ItinerarySettings {
   const poiParks = context.parks.filter((park) => park.id === poi?.parkId);
   const poiParkIds = poiParks.map((park) => park.id);
-  const visitDate = suggestDate(poi ? poiParks : context.parks, context) ?? context.today;
+  const visitDate = date ?? suggestDate(poi ? poiParks : context.parks, context) ?? context.today;
   const parkIds = [...new Set([...chooseParkIds(visitDate, poiParkIds, context), ...poiParkIds])];
   const hours = getOpeningWindow({ date: visitDate, parkIds }, context.parks);
   return {

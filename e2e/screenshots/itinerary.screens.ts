@@ -51,7 +51,7 @@ test('editor', async ({ page }) => {
   await pressButton(page, /^Plan \d+ stops$/);
   await expect(page.getByText(/done by about/)).toBeVisible();
   await capture(page, 'short-day');
-  await page.getByRole('heading', { name: 'Left out' }).scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: 'Plan another day' }).scrollIntoViewIfNeeded();
   await capture(page, 'left-out');
   await pressButton(page, 'Edit plan');
   await pressButton(page, 'Delete plan');
@@ -62,6 +62,7 @@ test('in the park', async ({ page, request }) => {
   await createPlan(page, STOPS);
   await capture(page, 'today');
   await pressButton(page, 'See on map');
+  await page.getByTestId('map-idle').waitFor({ state: 'attached' });
   await capture(page, 'map-route');
   await page.getByRole('tab', { name: 'Home' }).click();
   await page.getByRole('group', { name: 'Next stop' }).scrollIntoViewIfNeeded();
@@ -108,6 +109,27 @@ test('offline without a forecast', async ({ page }) => {
   await setOffline(page, true);
   await createPlan(page, STOPS.slice(0, 3));
   await capture(page, 'offline');
+});
+
+test('loading and errors', async ({ page }) => {
+  await page.route('**/catalogue?*', () => undefined);
+  await page.goto('/my-day');
+  await page.getByRole('progressbar').waitFor();
+  await capture(page, 'loading');
+  await page.unroute('**/catalogue?*');
+
+  await createPlan(page, STOPS.slice(0, 2));
+  await waitUntilStored(page, 'itinerary', 'ready');
+  await page.addInitScript(() => {
+    const stored = localStorage.getItem('persist:itinerary') ?? '';
+    const invalid = stored
+      .replace('ready', 'pending')
+      .replace(/(departureMinute\\":)\d+/, (_, key) => `${key}9999`);
+    localStorage.setItem('persist:itinerary', invalid);
+  });
+  await page.reload();
+  await expect(page.getByText("We couldn't plan this day")).toBeVisible();
+  await capture(page, 'failed');
 });
 
 test('dark and narrow', async ({ page }) => {

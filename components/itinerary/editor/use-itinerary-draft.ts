@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 
 import { isPlannable } from '@/domain/itinerary/choices';
-import { createSettings, type SettingsContext } from '@/domain/itinerary/settings';
+import { createSettings, listOpenParks, type SettingsContext } from '@/domain/itinerary/settings';
 import type { ItinerarySettings, PoiChoice } from '@/domain/itinerary/types';
 import { useAppSelector } from '@/hooks/use-store';
 import type { Poi } from '@/store/api/generated';
@@ -37,6 +37,10 @@ export function useItineraryDraft(
   const saved = useAppSelector((state) =>
     date ? selectItinerary(state, date)?.settings : undefined,
   );
+  const openDate =
+    date && date >= context.today && listOpenParks(context.parks, date).length > 0
+      ? date
+      : undefined;
   const [savedDate] = useState(saved?.date);
   const [initialSettings] = useState(
     () =>
@@ -44,6 +48,7 @@ export function useItineraryDraft(
       createSettings(
         context,
         allPois.filter(isPlannable).find((poi) => poi.id === poiId),
+        openDate,
       ),
   );
   const [settings, setSettings] = useState(initialSettings);
