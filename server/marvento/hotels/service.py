@@ -10,11 +10,12 @@ from marvento.accounts.models import User
 from marvento.catalogue.models import Hotel, RoomType
 from marvento.catalogue.queries import get_active
 from marvento.errors import NotFoundError
+from marvento.hotels.inventory import reserve_nights
 from marvento.hotels.models import HotelBooking
 from marvento.hotels.offers import price_stay
 from marvento.hotels.schemas import HotelBookingRequest
 from marvento.hotels.stays import get_cancellation_deadline
-from marvento.payments.checkout import Checkout, begin_checkout, build_purchase, start_payment
+from marvento.payments.checkout import Checkout, begin_checkout, build_purchase, insert_purchase
 from marvento.payments.models import Purchase, PurchaseKind
 
 
@@ -51,9 +52,9 @@ async def create_booking(
         hotel=hotel,
         room_type=room_type,
     )
-    session.add(booking)
     user.display_name = user.display_name or request.guest_name
-    await start_payment(session, purchase)
+    await insert_purchase(session, purchase, booking)
+    await reserve_nights(session, booking)
     return booking
 
 

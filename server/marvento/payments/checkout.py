@@ -3,7 +3,7 @@
 import secrets
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import bindparam
 from sqlmodel import and_, col, func, or_, select
@@ -13,6 +13,7 @@ from marvento.accounts.service import lock_user
 from marvento.errors import ConflictError
 from marvento.payments.errors import PriceChangedError
 from marvento.payments.idempotency import IdempotencyKeyReusedError, hash_request
+from marvento.payments.inserts import insert_together
 from marvento.payments.locks import lock_purchase
 from marvento.payments.models import (
     FailureReason,
@@ -25,6 +26,7 @@ from marvento.payments.references import generate_reference
 from marvento.payments.registry import HANDLERS
 from marvento.payments.schemas import PurchaseRequest
 from marvento.payments.transitions import cancel_purchases, expire_if_overdue
+from marvento.tables import TableModel
 
 PAYMENT_TIMEOUT = timedelta(minutes=30)
 MAX_PENDING_COUNT = 3
@@ -67,9 +69,9 @@ async def begin_checkout(session: AsyncSession, checkout: Checkout) -> UUID | No
 
 
 def build_purchase(checkout: Checkout, total_cents: int, cancellable_until: datetime) -> Purchase:
-    """Return a pending purchase. Add it with its order or booking, then call `start_payment`."""
     _enforce_expected_total(checkout.request, total_cents)
     return Purchase(
+        id=uuid4(),
         kind=checkout.kind,
         reference=generate_reference(),
         user_id=checkout.user_id,
@@ -84,18 +86,12 @@ def build_purchase(checkout: Checkout, total_cents: int, cancellable_until: date
     )
 
 
-async def start_payment(session: AsyncSession, purchase: Purchase) -> None:
-    """Open the attempt of `purchase.payment_ref` and reserve the inventory."""
-    attempt = PaymentAttempt(
-        reference=purchase.payment_ref,
-        purchase_id=purchase.id,
-        expires_at=purchase.payment_deadline,
-        next_check_at=purchase.payment_deadline,
-    )
-    session.add(attempt)
-    # All buyers of a date wait for the same inventory row, so it is the last write.
-    await session.flush()
-    await HANDLERS[purchase.kind].reserve_inventory(session, purchase.id)
+async def insert_purchase(session: AsyncSession, purchase: Purchase, item: TableModel) -> None:
+    """Store a new purchase with its first attempt and `item`, its order or booking.
+
+    The caller then reserves the inventory: last, because all buyers of a date wait for that row.
+    """
+    await insert_together(session, purchase, _build_attempt(purchase), item)
 
 
 async def retry_purchase(
@@ -124,7 +120,9 @@ async def retry_purchase(
     purchase.total_cents = total_cents
     purchase.payment_ref = _generate_payment_ref()
     purchase.payment_deadline = now + PAYMENT_TIMEOUT
-    await start_payment(session, purchase)
+    session.add(_build_attempt(purchase))
+    await session.flush()
+    await HANDLERS[purchase.kind].reserve_inventory(session, purchase.id)
 
 
 async def cancel_own_purchase(
@@ -139,6 +137,15 @@ async def cancel_own_purchase(
             code="not_cancellable",
         )
     await cancel_purchases(session, [purchase], FailureReason.CANCELLED, now)
+
+
+def _build_attempt(purchase: Purchase) -> PaymentAttempt:
+    return PaymentAttempt(
+        reference=purchase.payment_ref,
+        purchase_id=purchase.id,
+        expires_at=purchase.payment_deadline,
+        next_check_at=purchase.payment_deadline,
+    )
 
 
 def _enforce_pending_limit(pending_count: int) -> None:

@@ -1,9 +1,9 @@
 from datetime import datetime
 from enum import StrEnum
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Index, UniqueConstraint, text
-from sqlmodel import Field, Relationship
+from sqlmodel import Field
 
 from marvento.tables import TableModel, create_enum_type
 
@@ -56,7 +56,7 @@ class Purchase(TableModel, table=True):
         Index("ix_purchases_paid_at", "paid_at", postgresql_where=text("paid_at IS NOT NULL")),
     )
 
-    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    id: UUID = Field(primary_key=True)
     kind: PurchaseKind = Field(sa_type=create_enum_type(PurchaseKind))
     reference: str = Field(unique=True)
     user_id: UUID | None = Field(foreign_key="users.id", ondelete="SET NULL")
@@ -110,8 +110,6 @@ class PaymentAttempt(TableModel, table=True):
     expires_at: datetime
     # When to ask the gateway for the result. None once the result is final.
     next_check_at: datetime | None
-
-    purchase: Purchase = Relationship(sa_relationship_kwargs={"lazy": "raise"})
 
 
 class Refund(TableModel, table=True):

@@ -8,9 +8,10 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from marvento.clock import combine_local
 from marvento.errors import NotFoundError
-from marvento.payments.checkout import Checkout, begin_checkout, build_purchase, start_payment
+from marvento.payments.checkout import Checkout, begin_checkout, build_purchase, insert_purchase
 from marvento.payments.models import Purchase, PurchaseKind
 from marvento.tickets.availability import calculate_total_cents, price_lines
+from marvento.tickets.inventory import reserve_capacity
 from marvento.tickets.models import TicketOrder
 from marvento.tickets.schemas import OrderRequest
 
@@ -32,10 +33,9 @@ async def create_order(
         park_ids=sorted({park_id for line in request.lines for park_id in line.park_ids}),
         lines=lines,
         purchase=purchase,
-        tickets=[],
     )
-    session.add(order)
-    await start_payment(session, purchase)
+    await insert_purchase(session, purchase, order)
+    await reserve_capacity(session, order)
     return order
 
 
