@@ -2,7 +2,7 @@ from datetime import datetime
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from marvento.catalogue.importer import create_row, save_rows
+from marvento.catalogue.importer import save_rows
 from marvento.dining.errors import SeatsBelowBookedError
 from marvento.dining.inputs import TableServiceInput
 from marvento.dining.models import TableService
@@ -21,7 +21,7 @@ async def import_table_services(session: AsyncSession, source: ImportSource, now
             source.report_field(record, field_name, message)
     if source.issues:
         return
-    await save_rows(session, TableService, [create_row(record) for record in records], now)
+    await save_rows(session, TableService, [record.value.model_dump() for record in records], now)
     for record in records:
         service = await session.get_one(TableService, record.value.id)
         try:

@@ -5,8 +5,9 @@ from marvento.models import metadata
 from tests.auth.sign_in import obtain_code, request_code, verify_code
 from tests.factories.accounts import create_auth_headers, create_user
 from tests.factories.catalogue import create_attraction
+from tests.factories.dining import create_table_booking, get_slot_start
 from tests.factories.sales import create_room_sale, create_ticket_sale
-from tests.fake_clock import TOMORROW
+from tests.fake_clock import TODAY, TOMORROW
 
 EMAIL = "zoraida.quintanilla@example.com"
 NAME = "Zoraida Quintanilla"
@@ -41,6 +42,9 @@ def personal_values(client, db, user, auth_headers, visitor):
     visitor.pay(visitor.create_booking(guestName=NAME))
     visitor.pay(visitor.create_booking(guestName=NAME, check_in=TOMORROW))
     visitor.create_booking(guestName=NAME)
+    # One table that can be cancelled, and one that is too close.
+    create_table_booking(db, user, guest_name=NAME, notes=f"Birthday of {NAME}")
+    create_table_booking(db, user, get_slot_start("13:00", TODAY), guest_name=NAME, notes=NAME)
     return [EMAIL, NAME, PHONE, user.id, user.auth_subject]
 
 
