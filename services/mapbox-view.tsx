@@ -6,8 +6,9 @@ import Mapbox, {
   MapView,
   MarkerView,
   ShapeSource,
+  type MapState,
 } from '@rnmapbox/maps';
-import { memo, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import type { ComponentRef, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -55,12 +56,25 @@ function toCameraStop({ center, zoom }: MapCamera) {
   return { centerCoordinate: toLngLat(center), zoomLevel: zoom };
 }
 
-function MapboxView({ ref, bounds, initialCamera, ...props }: MapViewProps): ReactElement {
+function MapboxView({
+  ref,
+  bounds,
+  initialCamera,
+  onCameraChange,
+  ...props
+}: MapViewProps): ReactElement {
   const cameraRef = useRef<ComponentRef<typeof Camera>>(null);
   const [defaultSettings] = useState(() => toCameraStop(initialCamera));
   const maxBounds = useMemo(
     () => ({ ne: [bounds.east, bounds.north], sw: [bounds.west, bounds.south] }),
     [bounds],
+  );
+
+  // MapView registers its events with the native view again whenever a handler changes.
+  const handleCameraChanged = useCallback(
+    ({ properties: { center, zoom } }: MapState) =>
+      onCameraChange({ center: toCoordinates(center), zoom }),
+    [onCameraChange],
   );
 
   useImperativeHandle(ref, () => ({
@@ -83,9 +97,7 @@ function MapboxView({ ref, bounds, initialCamera, ...props }: MapViewProps): Rea
       logoPosition={{ bottom: props.attributionInset, left: LOGO_LEFT }}
       attributionPosition={{ bottom: props.attributionInset, left: ATTRIBUTION_LEFT }}
       onPress={props.onPress}
-      onCameraChanged={({ properties: { center, zoom } }) =>
-        props.onCameraChange({ center: toCoordinates(center), zoom })
-      }
+      onCameraChanged={handleCameraChanged}
     >
       <Camera
         ref={cameraRef}

@@ -11,6 +11,12 @@ import { setOffline, test } from '../support/phone';
 const IN_PARK = { access: 'precise', position: SIERRA_ROJA } as const;
 const STOP_IDS = 'carrusel-del-puerto,mina-de-plata,tramontana,circo-del-viento,serpiente-de-jade';
 
+const SERVER_ERROR = {
+  status: 500,
+  headers: { 'X-Server-Time': new Date().toISOString(), 'Access-Control-Expose-Headers': '*' },
+  json: { code: 'internal_error' },
+};
+
 function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).click();
 }
@@ -82,7 +88,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await page.goto('/map');
       await page.getByRole('progressbar').waitFor();
       await captureState(page, 'loading');
-      await page.route(`${API_URL}/map`, (route) => route.fulfill({ status: 500, json: {} }));
+      await page.route(`${API_URL}/map`, (route) => route.fulfill(SERVER_ERROR));
       await page.reload();
       await page.getByRole('button', { name: 'Try again' }).waitFor();
       await captureState(page, 'error');
