@@ -7,7 +7,7 @@ import type { TableReservation } from '@/domain/itinerary/types';
 import type { Reminder } from '@/domain/reminders';
 import { getResortTimestamp } from '@/domain/resort-time';
 
-import { selectOrders } from './bookings-slice';
+import { selectOrders, selectTables } from './bookings-slice';
 import { selectParks, selectPoisById } from './catalogue-slice';
 import { selectNow } from './clock-slice';
 import { selectServiceDate, selectUpcomingItineraries } from './itinerary-slice';
@@ -18,10 +18,23 @@ export function selectServiceMinute(state: RootState): number {
   return getMinuteOnDate(selectServiceDate(state), selectNow(state));
 }
 
-//BOOKINGS
-const N: TableReservation[] = [];
-export const selectReservations = (_state: RootState, _date: string) => N;
-//END
+/** Staff may mark a booking completed while the party is still at the table, so those count too. */
+export const selectReservations = createSelector(
+  [selectTables, (_state: RootState, date: string) => date],
+  (bookings, date): TableReservation[] =>
+    bookings
+      .filter(
+        ({ serviceDate, status }) =>
+          serviceDate === date && (status === 'confirmed' || status === 'completed'),
+      )
+      .map(({ id, restaurantId, partySize, slotStart, slotEnd }) => ({
+        id,
+        restaurantId,
+        partySize,
+        startMinute: getMinuteOnDate(date, Date.parse(slotStart)),
+        endMinute: getMinuteOnDate(date, Date.parse(slotEnd)),
+      })),
+);
 
 const selectTicketParkIdsByDate = createSelector(selectOrders, (orders) => {
   const parkIdsByDate = new Map<string, string[]>();

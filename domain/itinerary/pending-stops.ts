@@ -1,10 +1,9 @@
 import type { PlanningContext } from './planning-context';
 import type { HistoryEntry, ItinerarySettings, ItineraryStop, PoiChoice } from './types';
 
-export const MEAL_STOP_ID = 'meal';
-export const TABLE_DURATION_MINUTES = 75;
+const MEAL_STOP_ID = 'meal';
 
-export function getChoiceStopId(poiId: string, visitIndex: number): string {
+function getChoiceStopId(poiId: string, visitIndex: number): string {
   return `${poiId}#${visitIndex}`;
 }
 
@@ -29,10 +28,7 @@ export function listPendingStops(
   const firstMinute = context.live?.nowMinute ?? 0;
   const tables = context.reservations
     .filter(({ restaurantId }) => context.poisById.has(restaurantId))
-    .filter(
-      ({ startMinute }) =>
-        startMinute + TABLE_DURATION_MINUTES > Math.max(firstMinute, settings.arrivalMinute),
-    )
+    .filter(({ endMinute }) => endMinute > Math.max(firstMinute, settings.arrivalMinute))
     .map(({ id, restaurantId }): ItineraryStop => ({
       id,
       kind: 'table',

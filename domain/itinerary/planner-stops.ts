@@ -3,7 +3,6 @@ import type { PlannerStop, TimeWindow } from '@/domain/planner';
 import type { Poi } from '@/store/api/generated';
 
 import { getAvailableWindow, listExpectedWaits, listPerformanceMinutes } from './availability';
-import { TABLE_DURATION_MINUTES } from './pending-stops';
 import type { PlanningContext } from './planning-context';
 import type { ItinerarySettings, ItineraryStop, MealBreak } from './types';
 import { getWalkMinutes } from './walks';
@@ -34,10 +33,11 @@ function getMealTiming({ startMinute, durationMinutes }: MealBreak): StopTiming 
   return { durationMinutes, openWindows: [window], isLocationIndependent: true };
 }
 
-function getTableTiming(bookedMinute: number, earliestArrival: number): StopTiming {
+function getTableTiming(booked: TimeWindow, earliestArrival: number): StopTiming {
+  const bookedMinute = booked.startMinute;
   const canAttend = earliestArrival <= bookedMinute + MAX_TABLE_DELAY_MINUTES;
   return {
-    durationMinutes: TABLE_DURATION_MINUTES,
+    durationMinutes: booked.endMinute - bookedMinute,
     waitMinutes: [Math.max(0, Math.min(TABLE_LEAD_MINUTES, bookedMinute - earliestArrival))],
     startMinutes: canAttend ? [Math.max(bookedMinute, earliestArrival)] : [],
     isFixed: true,
@@ -85,7 +85,7 @@ function getTiming(
   const earliestArrival =
     range.startMinute + getWalkMinutes(context.graph, settings.pace, range.origin, poi);
   const reservation = context.reservations.find(({ id }) => id === stop.id);
-  if (reservation) return getTableTiming(reservation.startMinute, earliestArrival);
+  if (reservation) return getTableTiming(reservation, earliestArrival);
   return stop.kind === 'show'
     ? getShowTiming(poi, earliestArrival, context)
     : getRideTiming(poi, range, context);

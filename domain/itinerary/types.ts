@@ -1,4 +1,4 @@
-import type { DropReason, PlannerVisit } from '@/domain/planner';
+import type { DropReason, PlannerVisit, TimeWindow } from '@/domain/planner';
 
 export type WalkingPace = 'relaxed' | 'normal' | 'brisk';
 
@@ -67,10 +67,8 @@ export interface Itinerary {
   changes: ScheduleChange[];
 }
 
-export interface TableReservation {
+export interface TableReservation extends TimeWindow {
   id: string;
   restaurantId: string;
-  date: string;
   partySize: number;
-  startMinute: number;
 }

@@ -11,7 +11,7 @@ import type { Task } from '@/domain/planner';
 import type { WalkingPace } from './types';
 
 /** Walking time relative to the map's pace. */
-export const PACE_FACTORS: Record<WalkingPace, number> = { relaxed: 1.3, normal: 1, brisk: 0.8 };
+const PACE_FACTORS: Record<WalkingPace, number> = { relaxed: 1.3, normal: 1, brisk: 0.8 };
 /** Path length over straight-line distance, where there is no walkway graph to measure on. */
 const DETOUR_FACTOR = 1.4;
 

@@ -1,9 +1,15 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
 
+import { startSignedIn } from '../support/auth';
 import { captureScreen } from '../support/capture-screen';
+import { API_URL } from '../support/environment';
 import { sendReadings } from '../support/feed';
 import { createPlan, submitPlan } from '../support/itinerary';
+import { addMembers } from '../support/party';
 import { expect, setOffline, test, waitUntilStored } from '../support/phone';
+import { getServerDate } from '../support/tickets';
 
 const STOPS = [
   'Mina de Plata',
@@ -80,6 +86,25 @@ test('in the park', async ({ page, request }) => {
   for (let count = 1; count < STOPS.length; count++) await pressButton(page, 'Done');
   await expect(page.getByText(/^Done: /)).toBeHidden({ timeout: 10_000 });
   await capture(page, 'finished');
+});
+
+test('with a party and a table', async ({ page }) => {
+  const { headers } = await startSignedIn(page);
+  const params = { restaurantId: 'la-barca', date: await getServerDate(page), partySize: 4 };
+  const slots = await (await page.request.get(`${API_URL}/table-slots`, { params })).json();
+  const { slotStart } = slots.filter((slot) => slot.isAvailable)[5];
+  await page.request.post(`${API_URL}/table-bookings`, {
+    headers: { ...headers, 'Idempotency-Key': randomUUID() },
+    data: { restaurantId: 'la-barca', slotStart, partySize: 4, notes: '', guestName: 'Ana Puig' },
+    failOnStatusCode: true,
+  });
+  await page.goto('/my-day/edit');
+  await pressButton(page, /^Who's coming/);
+  await addMembers(page, { Ana: '168', Marc: '181', Laia: '124', Pau: '104' });
+  await pressButton(page, 'Back');
+  await capture(page, 'editor-table');
+  await submitPlan(page, STOPS);
+  await capture(page, 'table');
 });
 
 test('several days', async ({ page }) => {

@@ -78,9 +78,9 @@ function createReservations(time: string) {
     {
       id: 'booking',
       restaurantId: 'restaurant',
-      date: TODAY,
       partySize: 4,
       startMinute: parseTime(time),
+      endMinute: parseTime(time) + 75,
     },
   ];
 }
