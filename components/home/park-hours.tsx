@@ -67,8 +67,8 @@ export function ParkHours(): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
-  card: { flexDirection: 'row', paddingVertical: spacing.sm },
-  column: { flex: 1 },
+  card: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: spacing.sm },
+  column: { flexGrow: 1, flexShrink: 1 },
   divider: { borderLeftWidth: 1, borderLeftColor: colors.border },
   cell: {
     minHeight: sizes.touchTarget,

@@ -39,7 +39,7 @@ export function PromotionCard({ promotion }: { promotion: Promotion }): ReactEle
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.image },
-  photo: { aspectRatio: 16 / 9 },
+  photo: { aspectRatio: 3 / 2 },
   body: { gap: spacing.sm, padding: spacing.lg },
   action: { marginTop: spacing.sm },
 });

@@ -1,0 +1,86 @@
+import type { Page } from '@playwright/test';
+
+import { captureScreen } from '../support/capture-screen';
+import { API_URL } from '../support/environment';
+import { sendReadings } from '../support/feed';
+import { setLocation } from '../support/location';
+import { expect, setOffline, test, waitUntilStored } from '../support/phone';
+
+async function captureRoute(page: Page, path: string, expectedText: string, name: string) {
+  await page.goto(path);
+  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, `browse-${name}`);
+}
+
+async function captureMainScreens(page: Page, suffix: string) {
+  await captureRoute(page, '/', 'Circuito', `home${suffix}`);
+  await captureRoute(page, '/explore', 'Tramontana', `explore${suffix}`);
+  await page.getByRole('button', { name: /^Filt/ }).click();
+  await page.getByRole('dialog').getByRole('checkbox').nth(8).click();
+  await captureScreen(page, `browse-filters${suffix}`);
+  await captureRoute(page, '/poi/tramontana', 'Cabo Norte', `ride${suffix}`);
+}
+
+test('main screens', async ({ page }) => {
+  await setLocation(page, { access: 'precise' });
+  await captureMainScreens(page, '');
+});
+
+test('details', async ({ page, request }) => {
+  await captureRoute(page, '/poi/circo-del-viento', 'Show times', 'show');
+  await captureRoute(page, '/poi/la-barca', 'View menu', 'restaurant');
+  await page.getByRole('button', { name: 'View menu' }).click();
+  await captureScreen(page, 'browse-menu');
+  await page.getByRole('button', { name: 'Allergen filter' }).click();
+  await page.getByRole('checkbox', { name: 'Gluten' }).click();
+  await captureScreen(page, 'browse-allergens');
+  await captureRoute(page, '/poi/parking-mestral', 'Car park', 'service');
+  await captureRoute(page, '/poi/unknown', "can't find", 'not-found');
+  await captureRoute(page, '/promotions', 'Valid', 'promotions');
+
+  await sendReadings(request, [{ poiId: 'el-faro', status: 'temp_closed' }]);
+  await captureRoute(page, '/poi/el-faro', 'Temporarily closed', 'ride-closed');
+  await sendReadings(request, [{ poiId: 'el-faro', status: 'open', waitMinutes: 20 }]);
+});
+
+test('search and sorting', async ({ page }) => {
+  await page.goto('/explore');
+  await page.getByRole('button', { name: 'Highlights first' }).click();
+  await captureScreen(page, 'browse-sort');
+  await page.getByRole('radio', { name: 'Shortest wait' }).click();
+  await page.getByRole('checkbox', { name: 'Shows' }).click();
+  await captureScreen(page, 'browse-shows');
+  await page.getByRole('searchbox').fill('toilets');
+  await captureScreen(page, 'browse-search');
+  await page.getByRole('searchbox').fill('xylophonist');
+  await captureScreen(page, 'browse-search-empty');
+});
+
+test('offline', async ({ page }) => {
+  await page.goto('/');
+  await waitUntilStored(page, 'catalogue', 'tramontana');
+  await waitUntilStored(page, 'live', 'tramontana');
+  await setOffline(page, true);
+  await captureRoute(page, '/', "You're offline", 'home-offline');
+  await captureRoute(page, '/explore', "You're offline", 'explore-offline');
+  await page.goto('/poi/la-barca');
+  await page.getByRole('button', { name: 'Book a table' }).click();
+  await captureScreen(page, 'browse-restaurant-offline');
+});
+
+test('first start', async ({ page }) => {
+  await page.route(`${API_URL}/catalogue*`, () => undefined);
+  await captureRoute(page, '/', 'marvento', 'home-loading');
+  await setOffline(page, true);
+  await captureRoute(page, '/', 'Connect once', 'first-start-offline');
+});
+
+test.describe('dark', () => {
+  test.use({ colorScheme: 'dark', locale: 'es-ES' });
+  test('main screens', ({ page }) => captureMainScreens(page, '-dark'));
+});
+
+test.describe('narrow', () => {
+  test.use({ viewport: { width: 320, height: 640 }, locale: 'fr-FR' });
+  test('main screens', ({ page }) => captureMainScreens(page, '-narrow'));
+});
