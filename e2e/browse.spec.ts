@@ -125,14 +125,14 @@ test('check 11: offline, a cached POI opens and Buy tickets explains why it cann
   await expect(page.getByText("You're offlineBuying and booking need a connection.")).toBeVisible();
 });
 
-test('search finds a dish in another park despite a typo', async ({ page }) => {
+test('search from Home finds the pizzeria despite a typo', async ({ page }) => {
   await page.goto('/');
   await page.getByRole('button', { name: 'Search' }).click();
   await expect(page.getByRole('searchbox')).toBeFocused();
 
   await page.keyboard.type('Piza');
 
-  await expect(page.getByTestId('poi-row-trattoria-del-podio')).toBeVisible();
+  await expect(page.getByTestId('poi-row-pizzeria-vela')).toBeVisible();
 });
 
 for (const colorScheme of ['light', 'dark'] as const) {

@@ -158,6 +158,15 @@ describe('Explore', () => {
     expect(listRowIds()).toHaveLength(2);
   });
 
+  it("closes the filter sheet with Android's back button", async () => {
+    await renderApp('explore');
+    await pressControl('button', 'Filters');
+
+    fireEvent(screen.getByRole('heading', { name: 'Filters' }), 'requestClose');
+
+    expect(screen.queryByRole('heading', { name: 'Filters' })).toBeNull();
+  });
+
   it('searches other parks and ignores the filters', async () => {
     const toilets = createPoi({
       id: 'toilets',
@@ -267,6 +276,18 @@ describe('Promotions', () => {
     await renderApp('promotions');
 
     expect(screen.getByTestId(/^promotion-/)).toHaveProp('testID', 'promotion-last-day');
+  });
+
+  it('opens the booking form of the restaurant that a promotion targets', async () => {
+    stubResort({
+      pois: [RESTAURANT],
+      promotions: [createPromotion({ targetType: 'restaurant', targetId: 'la-barca' })],
+    });
+    await renderApp('promotions');
+
+    await pressControl('button', 'Book a table');
+
+    expect(screen.getByRole('heading', { name: 'Book a table' })).toBeOnTheScreen();
   });
 
   it('opens the hotel that a promotion targets', async () => {

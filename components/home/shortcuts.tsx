@@ -1,23 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconBadge } from '@/components/ui/icon-badge';
 import { Touchable } from '@/components/ui/touchable';
 import { sizes, spacing } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useOpenTab } from '@/hooks/use-open-tab';
-
-/** Below this width, in points at the default text size, the six labels need two lines. */
-const MIN_SINGLE_LINE_WIDTH = 350;
 
 export function Shortcuts(): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const openTab = useOpenTab();
-  const { width, fontScale } = useWindowDimensions();
-  const isGrid = width / fontScale < MIN_SINGLE_LINE_WIDTH;
+  const isGrid = useIsNarrow();
 
   const shortcuts = [
     { name: 'map', icon: 'map', accent: 'blue', onPress: () => openTab('Map') },

@@ -5,7 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AddToItineraryButton } from '@/components/itinerary/add-to-itinerary-button';
 import { Button, type ButtonProps } from '@/components/ui/button';
-import { spacing } from '@/constants/theme';
+import { IconButton } from '@/components/ui/icon-button';
+import { sizes, spacing } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { isPlannable } from '@/domain/itinerary/choices';
 import { useOpenTab } from '@/hooks/use-open-tab';
 import type { Poi } from '@/store/api/generated';
@@ -33,17 +35,29 @@ export function BookTableButton({
 export function PoiActions({ poi }: { poi: Poi }): ReactElement {
   const { t } = useTranslation();
   const openTab = useOpenTab();
+  const isNarrow = useIsNarrow();
+  const showOnMap = (): void => openTab('Map', { poiId: poi.id });
   const hasMainAction = poi.tableService || isPlannable(poi);
 
   return (
     <View style={styles.actions}>
-      <Button
-        icon="pin"
-        label={t('common.showOnMap')}
-        variant={hasMainAction ? 'secondary' : 'primary'}
-        onPress={() => openTab('Map', { poiId: poi.id })}
-        style={hasMainAction ? styles.secondary : styles.main}
-      />
+      {hasMainAction && isNarrow ? (
+        <IconButton
+          icon="pin"
+          color="link"
+          label={t('common.showOnMap')}
+          onPress={showOnMap}
+          style={styles.mapButton}
+        />
+      ) : (
+        <Button
+          icon="pin"
+          label={t('common.showOnMap')}
+          variant={hasMainAction ? 'secondary' : 'primary'}
+          onPress={showOnMap}
+          style={hasMainAction ? styles.secondary : styles.main}
+        />
+      )}
       {poi.tableService && <BookTableButton restaurantId={poi.id} style={styles.main} />}
       <AddToItineraryButton poi={poi} style={styles.main} />
     </View>
@@ -53,5 +67,6 @@ export function PoiActions({ poi }: { poi: Poi }): ReactElement {
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: spacing.sm },
   secondary: { maxWidth: '50%' },
+  mapButton: { width: sizes.button, height: sizes.button },
   main: { flex: 1 },
 });

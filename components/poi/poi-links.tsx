@@ -21,7 +21,7 @@ export function PoiLinks({ poi }: { poi: Poi }): ReactElement | null {
   const hotel = useAppSelector((state) => selectHotel(state, poi.hotelId ?? ''));
   const hours = useAppSelector((state) => getPoiHours(poi, park, selectNow(state)), shallowEqual);
   const hasHours = poi.type !== 'show' && (park !== undefined || hours !== null);
-  if (!hasHours && !park && !hotel) return null;
+  if (poi.type !== 'restaurant' && !hasHours && !park && !hotel) return null;
 
   return (
     <ListGroup>

@@ -84,15 +84,17 @@ export const PoiRow = memo(function PoiRow({
               {location}
             </AppText>
           </View>
-          <View style={styles.details}>
-            <StatusPill poi={poi} />
-            <View style={styles.category}>
-              <Icon name={symbol.icon} variant="bold" size={14} color={accents[symbol.accent]} />
-              <AppText variant="caption" color="textSecondary" style={styles.categoryLabel}>
-                {category}
-              </AppText>
-            </View>
-          </View>
+          <StatusPill
+            poi={poi}
+            trailing={
+              <View style={styles.category}>
+                <Icon name={symbol.icon} variant="bold" size={14} color={accents[symbol.accent]} />
+                <AppText variant="caption" color="textSecondary" style={styles.categoryLabel}>
+                  {category}
+                </AppText>
+              </View>
+            }
+          />
         </View>
       </Touchable>
       <View style={styles.corner}>
@@ -109,14 +111,6 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   body: { flex: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.md },
   name: { marginRight: spacing.xxl },
   location: { marginRight: spacing.lg },
-  details: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-start',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    rowGap: spacing.xxs,
-  },
   category: {
     flexShrink: 1,
     flexDirection: 'row',

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -14,6 +14,8 @@ interface StatusPillProps {
   poi: Poi;
   /** Gives the age of a stale reading its own background. */
   isOnPhoto?: boolean;
+  /** Shares the line of the pill, above the age. */
+  trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -21,16 +23,20 @@ interface StatusPillProps {
 export function StatusPill({
   poi,
   isOnPhoto = false,
+  trailing,
   style,
-}: StatusPillProps): ReactElement | null {
+}: StatusPillProps): ReactElement {
   const { t } = useTranslation();
   const liveStatus = useLiveStatus(poi);
-  if (!liveStatus) return null;
+  const ageMinutes = liveStatus?.ageMinutes ?? null;
+  const ageLabel = ageMinutes === null ? null : getAgeLabel(ageMinutes, t);
 
-  const ageLabel = liveStatus.ageMinutes === null ? null : getAgeLabel(liveStatus.ageMinutes, t);
   return (
     <View style={[styles.status, style]}>
-      <Pill {...getStatusAppearance(liveStatus, t)} />
+      <View style={styles.line}>
+        {liveStatus && <Pill {...getStatusAppearance(liveStatus, t)} />}
+        {trailing}
+      </View>
       {ageLabel !== null &&
         (isOnPhoto ? (
           <Pill label={ageLabel} />
@@ -45,4 +51,11 @@ export function StatusPill({
 
 const styles = StyleSheet.create({
   status: { flexShrink: 1, gap: spacing.xxs },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    rowGap: spacing.xxs,
+  },
 });

@@ -127,7 +127,7 @@ const useStyles = createThemedStyles(({ colors, radius, shadows, sizes, spacing 
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: sizes.touchTarget,
+    minWidth: '23%',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 1,
