@@ -16,12 +16,10 @@ const BACKOFF_FACTOR = 1.5;
 export function usePurchasePolling(): void {
   const dispatch = useAppDispatch();
   const isForeground = useIsForeground();
+  const isBrowserOpen = useAppSelector(selectIsPaymentBrowserOpen);
   const shouldPoll = useAppSelector(
     (state) =>
-      selectHasPendingPurchase(state) &&
-      selectIsSignedIn(state) &&
-      !selectIsOffline(state) &&
-      !selectIsPaymentBrowserOpen(state),
+      selectHasPendingPurchase(state) && selectIsSignedIn(state) && !selectIsOffline(state),
   );
 
   useEffect(() => {
@@ -35,7 +33,7 @@ export function usePurchasePolling(): void {
       timer = setTimeout(() => pollPurchases(nextDelayMs), delayMs);
     }
 
-    pollPurchases(FIRST_DELAY_MS);
+    pollPurchases(isBrowserOpen ? MAX_DELAY_MS : FIRST_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [dispatch, isForeground, shouldPoll]);
+  }, [dispatch, isBrowserOpen, isForeground, shouldPoll]);
 }

@@ -47,7 +47,7 @@ describe('My bookings', () => {
 
     await pressButton('Try again');
 
-    expect(screen.getByText('Nothing booked yet')).toBeOnTheScreen();
+    expect(screen.getByText('No upcoming bookings')).toBeOnTheScreen();
   });
 
   test('keeps an earlier visit under Past', async () => {
@@ -89,7 +89,7 @@ describe('My bookings', () => {
     await pressButton('Cancel');
     await pressButton('Yes, cancel');
 
-    expect(screen.getByText('Nothing booked yet')).toBeOnTheScreen();
+    expect(screen.getByText('No upcoming bookings')).toBeOnTheScreen();
   });
 });
 

@@ -50,7 +50,7 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   option: { flex: 1 },
   photo: {
     flexGrow: 1,
-    minHeight: 108,
+    minHeight: 100,
     justifyContent: 'space-between',
     padding: spacing.sm,
     borderRadius: radius.card,

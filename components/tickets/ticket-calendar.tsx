@@ -12,19 +12,25 @@ import { selectToday } from '@/store/clock-slice';
 interface TicketCalendarProps {
   /** In date order. A date without an entry cannot be selected. */
   days: TicketDay[];
+  /** Hides the prices of `days` while those of other parks load, and keeps the visible month. */
+  isLoading: boolean;
   selectedDate: string | null;
   onSelectDate: (date: string) => void;
 }
 
 /** Shows each day's adult price, with the lowest ones in green. */
-export function TicketCalendar({ days, ...calendarProps }: TicketCalendarProps): ReactElement {
+export function TicketCalendar({
+  days,
+  isLoading,
+  ...calendarProps
+}: TicketCalendarProps): ReactElement {
   const { t } = useTranslation();
   const { formatShortPrice } = useFormat();
   const today = useAppSelector(selectToday);
   const lowestCents = getLowestAdultCents(days);
 
   function getDayState(date: string): CalendarDayState {
-    const day = days.find((entry) => entry.date === date);
+    const day = isLoading ? undefined : days.find((entry) => entry.date === date);
     if (day?.status === 'available' && day.prices) {
       const { adultCents } = day.prices;
       return {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import Svg, { Line } from 'react-native-svg';
 
@@ -16,9 +16,13 @@ import { selectParks } from '@/store/catalogue-slice';
 
 import { findParks, formatParkNames } from './order-texts';
 
-const QR_SIZE = 248;
-/** Four modules of the 21 that a ticket's code needs, as the QR standard requires. */
-const QR_QUIET_ZONE = (QR_SIZE * 4) / 21;
+const MAX_QR_SIZE = 288;
+/** The QR standard asks for a margin of four modules, and a ticket's code is 21 modules wide. */
+const QUIET_ZONE_RATIO = 4 / 21;
+/** The photo takes the window height left over after this much, so the QR code needs no scrolling. */
+const RESERVED_HEIGHT = 700;
+const MIN_PHOTO_HEIGHT = 56;
+const MAX_PHOTO_HEIGHT = 192;
 const NOTCH_SIZE = 24;
 
 function TicketField({ label, value }: { label: string; value: string }): ReactElement {
@@ -59,10 +63,19 @@ function Perforation(): ReactElement {
 interface TicketCardProps {
   ticket: Ticket;
   visitDate: string;
+  width: number;
+  /** Leaves room for a banner above the card. */
+  isCompact: boolean;
   qrRef: (svg: Svg | null) => void;
 }
 
-export function TicketCard({ ticket, visitDate, qrRef }: TicketCardProps): ReactElement {
+export function TicketCard({
+  ticket,
+  visitDate,
+  width,
+  isCompact,
+  qrRef,
+}: TicketCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -70,10 +83,13 @@ export function TicketCard({ ticket, visitDate, qrRef }: TicketCardProps): React
   const parks = findParks(useAppSelector(selectParks), ticket.parkIds);
   const gatesOpenTime = getGatesOpenTime(parks, visitDate);
   const codeText = formatTicketCode(ticket.code);
+  const qrSize = Math.min(width, MAX_QR_SIZE);
+  const spareHeight = Math.min(useWindowDimensions().height - RESERVED_HEIGHT, MAX_PHOTO_HEIGHT);
+  const photoHeight = Math.max(isCompact ? 0 : spareHeight, MIN_PHOTO_HEIGHT);
 
   return (
     <View style={styles.card}>
-      <Photo path={parks[0]?.photos[0]} style={styles.photo} />
+      <Photo path={parks[0]?.photos[0]} style={[styles.photo, { height: photoHeight }]} />
       <View style={styles.details}>
         <View style={styles.row}>
           <AppText variant="heading" style={styles.title}>
@@ -96,8 +112,8 @@ export function TicketCard({ ticket, visitDate, qrRef }: TicketCardProps): React
       >
         <QRCode
           value={ticket.code}
-          size={QR_SIZE}
-          quietZone={QR_QUIET_ZONE}
+          size={qrSize}
+          quietZone={qrSize * QUIET_ZONE_RATIO}
           color={colors.black}
           backgroundColor={colors.white}
           getRef={qrRef}
@@ -118,7 +134,7 @@ const useStyles = createThemedStyles(({ colors, radius, shadows, spacing }) => (
     backgroundColor: colors.surface,
     boxShadow: shadows.raised,
   },
-  photo: { height: 132, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  photo: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
   details: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.sm },
   title: { flexShrink: 1 },
@@ -132,5 +148,5 @@ const useStyles = createThemedStyles(({ colors, radius, shadows, spacing }) => (
     backgroundColor: colors.panel,
   },
   qrCode: { alignSelf: 'center', borderRadius: radius.card, overflow: 'hidden' },
-  code: { letterSpacing: 2, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  code: { letterSpacing: 2, paddingTop: spacing.xxs, paddingBottom: spacing.lg },
 }));

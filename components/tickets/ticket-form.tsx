@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -8,7 +9,7 @@ import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Sheet } from '@/components/ui/sheet';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
-import { radius } from '@/constants/theme';
+import { radius, spacing } from '@/constants/theme';
 import type { TicketQuantities } from '@/domain/bookings/tickets';
 import { toggleValue } from '@/domain/poi/filters';
 import { useErrorText } from '@/hooks/use-error-text';
@@ -43,6 +44,7 @@ export function TicketForm({
   const hasParks = parkIds.length > 0;
   const availability = useListTicketAvailabilityQuery({ parkIds }, { skip: !hasParks });
   const days = hasParks ? availability.currentData : undefined;
+  const calendarDays = days ?? (availability.isFetching ? availability.data : undefined);
   const selectedDay = days?.find((day) => day.date === date);
 
   const parkPicker = (
@@ -54,10 +56,15 @@ export function TicketForm({
   );
 
   function renderFields(): ReactElement {
-    if (days) {
+    if (calendarDays) {
       return (
         <>
-          <TicketCalendar days={days} selectedDate={date} onSelectDate={setDate} />
+          <TicketCalendar
+            days={calendarDays}
+            isLoading={!days}
+            selectedDate={date}
+            onSelectDate={setDate}
+          />
           <TicketCounters
             quantities={quantities}
             prices={selectedDay?.prices ?? null}
@@ -98,7 +105,17 @@ export function TicketForm({
   return (
     <Screen
       title={t('tickets.title')}
-      footer={days && <SelectionFooter {...{ parkIds, days, selectedDay, quantities }} />}
+      contentStyle={styles.content}
+      footer={
+        calendarDays && (
+          <SelectionFooter
+            parkIds={parkIds}
+            days={days ?? []}
+            selectedDay={selectedDay}
+            quantities={quantities}
+          />
+        )
+      }
     >
       <SectionHeader
         title={t('tickets.chooseParks')}
@@ -118,3 +135,5 @@ export function TicketForm({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { gap: spacing.sm } });

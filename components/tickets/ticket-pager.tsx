@@ -22,7 +22,7 @@ interface TicketPagerProps {
   tickets: Ticket[];
   activeIndex: number;
   onIndexChange: (index: number) => void;
-  renderTicket: (ticket: Ticket) => ReactNode;
+  renderTicket: (ticket: Ticket, width: number) => ReactNode;
 }
 
 /** One ticket per page, with the next one's edge showing. Buttons do the same as the swipe. */
@@ -64,7 +64,7 @@ export function TicketPager({
       >
         {tickets.map((ticket) => (
           <View key={ticket.code} style={{ width: pageWidth }}>
-            {renderTicket(ticket)}
+            {renderTicket(ticket, pageWidth)}
           </View>
         ))}
       </ScrollView>

@@ -43,6 +43,15 @@ export function TicketsView({ order, isJustPaid }: TicketsViewProps): ReactEleme
     });
   }
 
+  const addDayButton = (
+    <Button
+      label={t('tickets.addDay')}
+      icon="calendar"
+      variant="secondary"
+      onPress={() => navigation.navigate('Tickets', { templateOrderId: order.id })}
+    />
+  );
+
   return (
     <Screen
       title={t('tickets.yourTickets')}
@@ -51,6 +60,7 @@ export function TicketsView({ order, isJustPaid }: TicketsViewProps): ReactEleme
         <IconButton icon="share" label={t('tickets.share')} onPress={shareActiveTicket} />
       }
       banner={<BookingsNotice />}
+      footer={isJustPaid && addDayButton}
     >
       {isJustPaid && (
         <SuccessBanner title={t('tickets.success.title')} message={t('tickets.success.message')} />
@@ -59,20 +69,18 @@ export function TicketsView({ order, isJustPaid }: TicketsViewProps): ReactEleme
         tickets={order.tickets}
         activeIndex={activeIndex}
         onIndexChange={setActiveIndex}
-        renderTicket={(ticket) => (
+        renderTicket={(ticket, width) => (
           <TicketCard
             ticket={ticket}
             visitDate={order.visitDate}
+            width={width}
+            isCompact={isJustPaid}
             qrRef={(svg) => void qrSvgsByCode.current.set(ticket.code, svg)}
           />
         )}
       />
       <SavedOfflineNote />
-      <Button
-        label={t('tickets.addDay')}
-        icon="calendar"
-        onPress={() => navigation.navigate('Tickets', { templateOrderId: order.id })}
-      />
+      {!isJustPaid && addDayButton}
       <OrderSummary order={order} />
       <RefundTerms kind="tickets" purchase={order} />
     </Screen>
