@@ -77,9 +77,9 @@ export const lightMapPalette: MapPalette = {
 };
 
 export const darkMapPalette: MapPalette = {
-  land: '#12282A',
-  lawn: '#183433',
-  hedge: '#24504A',
+  land: '#1A3835',
+  lawn: '#20433C',
+  hedge: '#2E5F52',
   sand: '#3D4245',
   water: '#17518A',
   shallows: '#2468A6',
@@ -121,5 +121,5 @@ export const darkMapPalette: MapPalette = {
     wood: '#9A6A40',
     yellow: '#CB9D33',
   },
-  foliage: { jade: '#1F5748', lime: '#2C6A50', pink: '#74486B', yellow: '#62633C' },
+  foliage: { jade: '#28644F', lime: '#357659', pink: '#74486B', yellow: '#62633C' },
 };

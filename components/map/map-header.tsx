@@ -23,11 +23,18 @@ interface MapHeaderProps {
   park: Park;
   /** The POI that the AR view points to. */
   selectedPoiId?: string;
+  /** A route hides the filtered pins, so the chips give way to the map. */
+  hasRoute: boolean;
   onParkChange: (park: Park) => void;
 }
 
 /** The controls and banners that float over the top of the map. */
-export function MapHeader({ park, selectedPoiId, onParkChange }: MapHeaderProps): ReactElement {
+export function MapHeader({
+  park,
+  selectedPoiId,
+  hasRoute,
+  onParkChange,
+}: MapHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -49,14 +56,14 @@ export function MapHeader({ park, selectedPoiId, onParkChange }: MapHeaderProps)
           onPress={() => navigation.navigate('Ar', { poiId: selectedPoiId })}
         />
       </View>
-      <TypeChipRow />
+      {!hasRoute && <TypeChipRow />}
       <ConnectionBanner />
       <View style={styles.banners}>
         {notices.map((notice) => (
           <Notice key={notice.id} tone="warning" message={notice.text} />
         ))}
         <LocationBanner />
-        {!hasMatches && (
+        {!hasMatches && !hasRoute && (
           <Notice
             message={t('map.noMatches')}
             action={{

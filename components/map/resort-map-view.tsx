@@ -90,7 +90,12 @@ export function ResortMapView({
         onRequest={setRequest}
         onPress={handleMapPress}
       />
-      <MapHeader park={park} selectedPoiId={request.poiId} onParkChange={showPark} />
+      <MapHeader
+        park={park}
+        selectedPoiId={request.poiId}
+        hasRoute={focus.route !== null}
+        onParkChange={showPark}
+      />
       <View style={[styles.footer, { paddingBottom: clearance }]}>
         <View style={styles.buttons}>
           <Button

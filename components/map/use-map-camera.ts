@@ -20,7 +20,7 @@ import type { MapViewHandle } from '@/services/map-view';
 const ANIMATION_MS = 450;
 /** The usual heights of the header with one banner, and of the card. */
 const HEADER_HEIGHT = 150;
-const CARD_HEIGHT = 170;
+const CARD_HEIGHT = 190;
 const DETAIL_ZOOM = 16.5;
 const ROUTE_FIT = { padding: 48, maxZoom: 17.5 };
 /** Crops the park's empty rim, which leaves more room between the pins. */

@@ -49,7 +49,9 @@ export function fitCamera(
   const center = { lat: (bounds.south + bounds.north) / 2, lng: (bounds.west + bounds.east) / 2 };
   const scale = getDegreesPerPoint(center.lat, 0);
   const width = Math.max(1, frame.width - 2 * padding);
-  const height = Math.max(1, frame.height - frame.topInset - frame.bottomInset - 2 * padding);
+  const uncoveredHeight = frame.height - frame.topInset - frame.bottomInset;
+  // On a short screen the padding would leave no room at all.
+  const height = Math.max(1, uncoveredHeight * 0.7, uncoveredHeight - 2 * padding);
   const zoom = Math.log2(
     Math.min(
       (width * scale.lng) / (bounds.east - bounds.west),

@@ -2,6 +2,9 @@ import type CheapRuler from 'cheap-ruler';
 
 import { createRuler, toLngLat, type Coordinates, type LngLat } from './geometry';
 
+/** The length of a degree of latitude at the equator, where it is shortest. */
+const MIN_METRES_PER_DEGREE = 110_574;
+
 /** The wire format: `[lng, lat]` nodes and `[fromIndex, toIndex]` edges, walkable both ways. */
 export interface Walkways {
   nodes: readonly (readonly number[])[];
@@ -22,7 +25,7 @@ export interface GraphEdge {
 
 export interface WalkwayGraph {
   nodes: GraphNode[];
-  edges: GraphEdge[];
+  edges: [GraphEdge, ...GraphEdge[]];
   ruler: CheapRuler;
 }
 
@@ -55,22 +58,26 @@ export function buildWalkwayGraph(walkways: Walkways): WalkwayGraph | null {
     end.links.push({ node: start, metres });
     edges.push({ start, end, metres });
   }
-  return edges.length > 0 ? { nodes, edges, ruler } : null;
+  const [firstEdge, ...otherEdges] = edges;
+  return firstEdge ? { nodes, edges: [firstEdge, ...otherEdges], ruler } : null;
 }
 
 export function snapToWalkway(graph: WalkwayGraph, coordinates: Coordinates): SnappedPoint {
   const { ruler, edges } = graph;
   const location = toLngLat(coordinates);
-  const { edge, approachMetres } = edges
-    .map((candidate) => ({
-      edge: candidate,
-      approachMetres: ruler.pointToSegmentDistance(
-        location,
-        candidate.start.point,
-        candidate.end.point,
-      ),
-    }))
-    .reduce((nearest, next) => (next.approachMetres < nearest.approachMetres ? next : nearest));
+  let [edge] = edges;
+  let approachMetres = Infinity;
+  for (const candidate of edges) {
+    const { start, end } = candidate;
+    // A cheap lower bound of the distance, which rules out most edges.
+    const latitudeMetres = Math.abs(start.point[1] - coordinates.lat) * MIN_METRES_PER_DEGREE;
+    if (latitudeMetres - candidate.metres > approachMetres) continue;
+    const metres = ruler.pointToSegmentDistance(location, start.point, end.point);
+    if (metres < approachMetres) {
+      edge = candidate;
+      approachMetres = metres;
+    }
+  }
   const { point, t } = ruler.pointOnLine([edge.start.point, edge.end.point], location);
   return { location, point, edge, offsetMetres: t * edge.metres, approachMetres };
 }
