@@ -11,6 +11,17 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "change_log_entries",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("author", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("description", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_change_log_entries")),
+    )
+    op.create_index(
+        op.f("ix_change_log_entries_created_at"), "change_log_entries", ["created_at"], unique=False
+    )
+    op.create_table(
         "email_codes",
         sa.Column("purpose", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -110,6 +121,20 @@ def upgrade() -> None:
         sa.Column("request_count", sa.Integer(), nullable=False),
         sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_table(
+        "staff_users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("administrator", "operator", name="staffrole", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("last_sign_in_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_staff_users_email")),
     )
     op.create_table(
         "ticket_prices",
@@ -340,6 +365,22 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_room_types")),
     )
     op.create_index(op.f("ix_room_types_hotel_id"), "room_types", ["hotel_id"], unique=False)
+    op.create_table(
+        "staff_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("staff_user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["staff_user_id"],
+            ["staff_users.id"],
+            name=op.f("fk_staff_sessions_staff_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_sessions")),
+    )
+    op.create_index(
+        op.f("ix_staff_sessions_staff_user_id"), "staff_sessions", ["staff_user_id"], unique=False
+    )
     op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -947,6 +988,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_index(op.f("ix_user_sessions_expires_at"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_index(op.f("ix_staff_sessions_staff_user_id"), table_name="staff_sessions")
+    op.drop_table("staff_sessions")
     op.drop_index(op.f("ix_room_types_hotel_id"), table_name="room_types")
     op.drop_table("room_types")
     op.drop_index(
@@ -966,6 +1009,7 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_table("transport_connections")
     op.drop_table("ticket_prices")
+    op.drop_table("staff_users")
     op.drop_table("rate_limit_counters")
     op.drop_table("photos")
     op.drop_table("parks")
@@ -973,3 +1017,5 @@ def downgrade() -> None:
     op.drop_table("job_runs")
     op.drop_table("hotels")
     op.drop_table("email_codes")
+    op.drop_index(op.f("ix_change_log_entries_created_at"), table_name="change_log_entries")
+    op.drop_table("change_log_entries")
