@@ -24,6 +24,7 @@ def create_dev_settings(options: DevOptions, database_url: str) -> Settings:
             "database_url": database_url,
             "secret_key": "dev-secret-key-that-production-refuses",
             "feed_token": FEED_TOKEN,
+            "staff_requires_https": False,
             "smtp_host": "127.0.0.1",
             "smtp_port": options.smtp_port,
             "smtp_security": "none",

@@ -14,11 +14,13 @@ from marvento.jobs import JOBS
 from marvento.middleware import BodySizeLimitMiddleware, ResponseHeadersMiddleware
 from marvento.scheduler import create_scheduler
 from marvento.services import ServerServices, create_services
+from marvento.staff.console import CONSOLE_PATH, create_console
 
 
 def create_app(settings: Settings, services: ServerServices) -> FastAPI:
     app = create_api(lifespan=run_lifespan)
     app.state.context = create_context(settings, services)
+    app.mount(CONSOLE_PATH, create_console(app.state.context))
     register_error_handlers(app, services.clock)
     app.add_middleware(BodySizeLimitMiddleware)
     app.add_middleware(ResponseHeadersMiddleware, clock=services.clock)

@@ -33,6 +33,8 @@ class Settings(DatabaseSettings):
     secret_key: SecretStr
     feed_token: SecretStr
     jobs_enabled: bool = True
+    # Browsers send the staff session cookie over plain HTTP only if this is false.
+    staff_requires_https: bool = True
 
     payment_gateway_url: str = Field(pattern=r"^https?://[^/\s]+")
     payment_gateway_secret: SecretStr

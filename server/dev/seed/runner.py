@@ -7,6 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from dev.seed.catalogue import seed_calendar, seed_promotion_dates
 from dev.seed.forecasts import seed_wait_history
 from dev.seed.sales import seed_park_capacity, seed_room_rates, seed_ticket_prices
+from dev.seed.staff import seed_staff_users
 from dev.wait_simulator import seed_readings
 from marvento.catalogue.models import CATALOGUE_TOPIC, RESORT_ID, Resort
 from marvento.database import notify_change
@@ -23,6 +24,7 @@ SEED_STEPS: list[Callable[[AsyncSession, datetime], Awaitable[None]]] = [
     seed_room_rates,
     seed_readings,
     seed_wait_history,
+    seed_staff_users,
 ]
 
 

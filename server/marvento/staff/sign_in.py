@@ -1,0 +1,108 @@
+"""Sign-in by email code. These routes hold no `SessionDep`, because `email_codes` commits."""
+
+from fastapi import APIRouter, Request, Response
+from wtforms import StringField
+
+from marvento.auth import email_codes
+from marvento.auth.dependencies import ClientIp
+from marvento.auth.email_codes import CODE_LENGTH, CodePurpose
+from marvento.auth.schemas import normalize_code
+from marvento.dependencies import ContextDep, NowDep, SessionDep
+from marvento.errors import RateLimitedError
+from marvento.i18n import Locale
+from marvento.staff.accounts import find_staff_user
+from marvento.staff.dependencies import CurrentStaffUser
+from marvento.staff.error_pages import RETURN_PATH_KEY, SIGN_IN_PATH
+from marvento.staff.forms import StaffForm, create_email_field, normalize_with
+from marvento.staff.navigation import list_navigation_items
+from marvento.staff.pages import redirect_to, render_page
+from marvento.staff.sessions import end_session, start_session
+
+PENDING_EMAIL_KEY = "pending_email"
+# Also covers an expired code: a distinct message would reveal which addresses are staff.
+REFUSED_CODE_MESSAGE = "That code is wrong or has expired. Check it, or send a new one."
+
+public_router = APIRouter(prefix="/sign-in")
+router = APIRouter()
+
+
+class EmailForm(StaffForm):
+    email = create_email_field("Work email")
+
+
+class CodeForm(StaffForm):
+    code = StringField(
+        "Code",
+        [normalize_with(normalize_code, f"Enter the {CODE_LENGTH} digits from the email.")],
+        render_kw={"autocomplete": "one-time-code", "inputmode": "numeric"},
+    )
+
+
+@public_router.get("")
+async def show_email_form(request: Request) -> Response:
+    return render_page(request, "sign_in/email.html", form=EmailForm())
+
+
+@public_router.post("")
+async def request_code(request: Request, ip_address: ClientIp, context: ContextDep) -> Response:
+    """Shows the code form whether or not the address belongs to a staff user."""
+    form = await EmailForm.from_body(request)
+    if not form.validate():
+        return render_page(request, "sign_in/email.html", status_code=422, form=form)
+    email = form.email.data
+    try:
+        await email_codes.enforce_code_limits(context, CodePurpose.STAFF, email, ip_address)
+        async with context.database.begin() as session:
+            staff_user = await find_staff_user(session, email)
+        if staff_user is not None:
+            await email_codes.send_email_code(context, CodePurpose.STAFF, email, Locale.EN)
+    except RateLimitedError:
+        form.add_error("email", "Too many codes were requested. Try again later.")
+        return render_page(request, "sign_in/email.html", status_code=429, form=form)
+    except email_codes.MailUnavailableError:
+        form.add_error("email", "The email couldn’t be sent. Try again in a moment.")
+        return render_page(request, "sign_in/email.html", status_code=503, form=form)
+    request.session[PENDING_EMAIL_KEY] = email
+    return redirect_to(request, f"{SIGN_IN_PATH}/code")
+
+
+@public_router.get("/code")
+async def show_code_form(request: Request) -> Response:
+    email = request.session.get(PENDING_EMAIL_KEY)
+    if email is None:
+        return redirect_to(request, SIGN_IN_PATH)
+    return render_page(request, "sign_in/code.html", form=CodeForm(), email=email)
+
+
+@public_router.post("/code")
+async def verify_code(request: Request, context: ContextDep, now: NowDep) -> Response:
+    email = request.session.get(PENDING_EMAIL_KEY)
+    if email is None:
+        return redirect_to(request, SIGN_IN_PATH)
+    form = await CodeForm.from_body(request)
+    if form.validate():
+        try:
+            await email_codes.consume_email_code(context, CodePurpose.STAFF, email, form.code.data)
+        except (email_codes.IncorrectCodeError, email_codes.ExpiredCodeError):
+            form.add_error("code", REFUSED_CODE_MESSAGE)
+    if form.errors:
+        return render_page(request, "sign_in/code.html", status_code=422, form=form, email=email)
+
+    return_path = request.session.get(RETURN_PATH_KEY, "/staff/")
+    async with context.database.begin() as session:
+        staff_user = await find_staff_user(session, email)
+        if staff_user is None:
+            return redirect_to(request, SIGN_IN_PATH, "This account was removed.", "danger")
+        await start_session(session, request, staff_user, now)
+    return redirect_to(request, return_path)
+
+
+@router.get("/")
+async def open_start_page(request: Request, staff_user: CurrentStaffUser) -> Response:
+    return redirect_to(request, list_navigation_items(staff_user)[0].path)
+
+
+@router.post("/sign-out")
+async def sign_out(request: Request, session: SessionDep) -> Response:
+    await end_session(session, request)
+    return redirect_to(request, SIGN_IN_PATH, "You’re signed out.")

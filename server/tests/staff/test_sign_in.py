@@ -1,0 +1,87 @@
+from marvento.staff.console import COOKIE_NAME
+from tests.factories.staff import create_staff_user
+from tests.staff.console_client import read_code, read_text
+
+
+def is_signed_in(console):
+    response = console.get("/staff/", follow_redirects=False)
+    return response.headers["location"] != "/staff/sign-in"
+
+
+def test_signs_in_with_a_spaced_code_and_an_address_in_any_case(anonymous, db, mailer):
+    create_staff_user(db, email="ana@marvento.example")
+    anonymous.request_code("  Ana@Marvento.Example ")
+    code = read_code(mailer.sent_mails[0])
+
+    anonymous.post("/staff/sign-in/code", {"code": f"{code[:3]} {code[3:]}"})
+
+    assert is_signed_in(anonymous)
+
+
+def test_an_unknown_address_sees_the_code_form_but_gets_no_mail(anonymous, mailer):
+    response = anonymous.request_code("stranger@example.com")
+
+    assert "Check your email" in read_text(response)
+    assert mailer.sent_mails == []
+
+
+def test_a_wrong_code_is_refused(anonymous, db, mailer):
+    anonymous.request_code(create_staff_user(db).email)
+    wrong_code = f"{(int(read_code(mailer.sent_mails[0])) + 1) % 10**6:06d}"
+
+    response = anonymous.post("/staff/sign-in/code", {"code": wrong_code})
+
+    assert "That code is wrong or has expired" in read_text(response)
+    assert not is_signed_in(anonymous)
+
+
+def test_a_visitor_code_does_not_open_the_console(anonymous, client, db, mailer):
+    email = create_staff_user(db, email="ana@example.com").email
+    anonymous.request_code(email)
+    client.post("/auth/code", json={"email": email})
+
+    anonymous.post("/staff/sign-in/code", {"code": read_code(mailer.sent_mails[-1])})
+
+    assert not is_signed_in(anonymous)
+
+
+def test_an_invalid_address_is_kept_beside_its_error(anonymous):
+    response = anonymous.request_code("ana@")
+
+    assert 'value="ana@"' in response.text
+    assert "Enter an address such as" in read_text(response)
+
+
+def test_a_mail_outage_is_reported(anonymous, db, mailer):
+    mailer.is_available = False
+
+    response = anonymous.request_code(create_staff_user(db).email)
+
+    assert "The email couldn’t be sent" in read_text(response)
+
+
+def test_the_cookie_is_secure_and_hidden_from_scripts(anonymous):
+    cookie = anonymous.get("/staff/sign-in").headers["set-cookie"].lower()
+
+    assert {"secure", "httponly", "samesite=lax", "path=/staff"} <= set(cookie.split("; "))
+
+
+def test_signing_out_revokes_a_copy_of_the_cookie(operator, anonymous):
+    anonymous.http.cookies.set(COOKIE_NAME, operator.http.cookies[COOKIE_NAME])
+
+    operator.post("/staff/sign-out")
+
+    assert not is_signed_in(anonymous)
+
+
+def test_a_session_expires_after_sixteen_hours(operator, clock):
+    clock.advance(hours=16)
+
+    assert not is_signed_in(operator)
+
+
+def test_an_unknown_path_gets_an_html_page_with_security_headers(anonymous):
+    response = anonymous.get("/staff/unknown")
+
+    assert (response.status_code, "Page not found" in read_text(response)) == (404, True)
+    assert "default-src 'self'" in response.headers["content-security-policy"]
