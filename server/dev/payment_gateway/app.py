@@ -8,7 +8,7 @@ from dataclasses import dataclass, field
 from typing import Annotated
 
 import httpx
-from fastapi import APIRouter, BackgroundTasks, Depends, FastAPI, Form, HTTPException, Request
+from fastapi import APIRouter, Depends, FastAPI, Form, HTTPException, Request
 from fastapi.responses import RedirectResponse, Response
 from pydantic import BaseModel
 
@@ -29,6 +29,7 @@ class GatewayState:
     is_available: bool = True
     charges: dict[str, Charge] = field(default_factory=dict)
     refunded_references: set[str] = field(default_factory=set)
+    delayed_webhooks: list[asyncio.Task[None]] = field(default_factory=list)
 
 
 class CardSubmission(BaseModel):
@@ -65,9 +66,7 @@ async def verify_request(request: Request, state: State) -> None:
 
 
 @router.post("/charges")
-async def create_charge(
-    form: Annotated[CardSubmission, Form()], state: State, background_tasks: BackgroundTasks
-) -> Response:
+async def create_charge(form: Annotated[CardSubmission, Form()], state: State) -> Response:
     expected_signature = sign_form(state.secret, form.model_dump())
     if not hmac.compare_digest(form.signature.encode(), expected_signature.encode()):
         raise HTTPException(401, "The form signature is invalid.")
@@ -87,8 +86,7 @@ async def create_charge(
     )
     state.charges[charge.reference] = charge
     if behavior.is_webhook_delayed:
-        background_tasks.add_task(asyncio.sleep, state.webhook_delay_seconds)
-        background_tasks.add_task(send_webhook, state, charge)
+        state.delayed_webhooks.append(asyncio.create_task(send_delayed_webhook(state, charge)))
     else:
         for _ in range(behavior.webhook_count):
             await send_webhook(state, charge)
@@ -104,6 +102,11 @@ async def get_charge(reference: str, state: State) -> Charge | Response:
 async def refund_charge(reference: str, state: State) -> None:
     # Charges do not survive a restart, so an unknown reference is accepted too.
     state.refunded_references.add(reference)
+
+
+async def send_delayed_webhook(state: GatewayState, charge: Charge) -> None:
+    await asyncio.sleep(state.webhook_delay_seconds)
+    await send_webhook(state, charge)
 
 
 async def send_webhook(state: GatewayState, charge: Charge) -> None:

@@ -70,6 +70,6 @@ async def get_booking(session: AsyncSession, user_id: UUID, booking_id: UUID) ->
 async def list_bookings(
     session: AsyncSession, *conditions: ColumnElement[bool]
 ) -> Sequence[HotelBooking]:
-    """Return the bookings that match `conditions` on `HotelBooking` and `Purchase`, newest first."""
+    """Return the bookings matching `conditions` on `HotelBooking` and `Purchase`, newest first."""
     statement = select(HotelBooking).join(Purchase).where(*conditions)
     return (await session.exec(statement.order_by(col(Purchase.created_at).desc()))).all()

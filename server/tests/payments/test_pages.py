@@ -1,3 +1,4 @@
+import asyncio
 import re
 import time
 from datetime import timedelta
@@ -81,7 +82,6 @@ def test_assets_of_the_page_are_served(client, order):
     [
         (APPROVED_CARD, "Payment complete", "paid"),
         (APPROVED_CARD.replace(" ", ""), "Payment complete", "paid"),
-        (DELAYED_WEBHOOK_CARD, "Payment complete", "paid"),
         (DECLINED_CARD, "Card declined", "failed"),
         (DROPPED_WEBHOOK_CARD, "Still checking your payment", "pending"),
     ],
@@ -90,6 +90,14 @@ def test_result_page_shows_what_the_webhook_decided(visitor, order, card_number,
     page = visitor.submit_card(order, card_number)
 
     assert (read_heading(page), visitor.reload(order)["status"]) == (heading, status)
+
+
+def test_delayed_webhook_confirms_the_order(visitor, order, gateway, run_async):
+    visitor.submit_card(order, DELAYED_WEBHOOK_CARD)
+
+    run_async(asyncio.wait, gateway.delayed_webhooks)
+
+    assert visitor.reload(order)["status"] == "paid"
 
 
 def test_result_page_links_back_to_the_app(visitor, order):
