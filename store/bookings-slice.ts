@@ -21,7 +21,7 @@ interface BookingsState {
 type State = { bookings: BookingsState };
 
 const initialState: BookingsState = {
-  lists: { tickets: [], hotel: [] },
+  lists: { tickets: [], hotel: [], table: [] },
   hasLoaded: false,
   isRefreshing: false,
   errorCode: null,
@@ -85,6 +85,7 @@ export const { bookingListReceived, bookingReceived, refreshEnded, refreshStarte
 export const selectBookingLists = (state: State) => state.bookings.lists;
 export const selectOrders = (state: State) => state.bookings.lists.tickets;
 export const selectStays = (state: State) => state.bookings.lists.hotel;
+export const selectTables = (state: State) => state.bookings.lists.table;
 export const selectHasLoadedBookings = (state: State) => state.bookings.hasLoaded;
 export const selectIsRefreshingBookings = (state: State) => state.bookings.isRefreshing;
 export const selectBookingsErrorCode = (state: State) => state.bookings.errorCode;

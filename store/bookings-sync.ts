@@ -15,6 +15,7 @@ import type { AppThunk } from './types';
 const LIST_ENDPOINTS = {
   tickets: api.endpoints.listOrders,
   hotel: api.endpoints.listHotelBookings,
+  table: api.endpoints.listTableBookings,
 } satisfies Record<BookingKind, unknown>;
 
 interface ListResult {

@@ -1,53 +1,17 @@
-import { nanoid } from '@reduxjs/toolkit';
-
 import type { Purchase, PurchaseKind, PurchaseSelection } from '@/domain/bookings/purchase';
 
 import { REFETCH } from './api/base-api';
 import { api } from './api/generated';
+import { getIdempotencyKey, storeReply } from './booking-requests';
 import { bookingReceived, selectOrders, selectStays } from './bookings-slice';
-import { refreshBookings, storeBooking } from './bookings-sync';
 import {
   browserVisibilityChanged,
   selectIsPaymentBrowserOpen,
-  selectSubmission,
   submissionSettled,
-  submissionStarted,
 } from './payment-slice';
 import type { AppThunk, RootState } from './types';
 
 const { endpoints } = api;
-
-/**
- * Stores the reply to `request`, or rejects with an ApiError. A failed request may have reached
- * the server, or been refused because the stored purchase is out of date, so it refreshes them.
- */
-function storeReply(
-  kind: PurchaseKind,
-  request: { unwrap(): Promise<Purchase> },
-): AppThunk<Promise<Purchase>> {
-  return async (dispatch) => {
-    try {
-      const purchase = await request.unwrap();
-      dispatch(storeBooking(kind, purchase));
-      dispatch(submissionSettled());
-      return purchase;
-    } catch (error) {
-      void dispatch(refreshBookings());
-      throw error;
-    }
-  };
-}
-
-/** Returns the key of the unanswered submission with the same `fingerprint`, or a new key. */
-function getIdempotencyKey(fingerprint: string): AppThunk<string> {
-  return (dispatch, getState) => {
-    const submission = selectSubmission(getState());
-    if (submission?.fingerprint === fingerprint) return submission.idempotencyKey;
-    const idempotencyKey = nanoid();
-    dispatch(submissionStarted({ fingerprint, idempotencyKey }));
-    return idempotencyKey;
-  };
-}
 
 export function createPurchase(
   { kind, body }: PurchaseSelection,

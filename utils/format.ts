@@ -10,6 +10,10 @@ export const DATE_LOCALES = { es, en: enGB, ca, fr };
 const LANGUAGE_TAGS = { es: 'es-ES', en: 'en-GB', ca: 'ca-ES', fr: 'fr-FR' };
 
 const DATE_OPTIONS = {
+  /** Sat */
+  weekday: { weekday: 'short' },
+  /** Jul */
+  month: { month: 'short' },
   /** 17 Jul */
   dayMonth: { day: 'numeric', month: 'short' },
   /** Sat 17 Jul */

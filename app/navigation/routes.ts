@@ -2,7 +2,9 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Stay } from '@/domain/bookings/stays';
 import type { TicketSelection } from '@/domain/bookings/tickets';
+import type { RoomOffer } from '@/store/api/generated';
 
 export type TabRoutes = {
   Home: undefined;
@@ -35,10 +37,14 @@ export type StackRoutes = {
   Order: { orderId: string };
   Hotels: undefined;
   HotelDetail: { hotelId: string };
+  /** `stay` prefills the form. */
+  RoomSearch: { hotelId: string; stay?: Stay };
+  RoomOffers: { hotelId: string; stay: Stay };
+  StayCheckout: { offer: RoomOffer; stay: Stay };
   HotelBooking: { bookingId: string };
   Dining: undefined;
   TableBookingForm: { restaurantId: string };
-  TableBooking: { bookingId: string };
+  TableBooking: { bookingId: string; isJustBooked?: boolean };
   Transport: undefined;
   Ar: { poiId?: string } | undefined;
 };

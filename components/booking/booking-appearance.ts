@@ -6,6 +6,7 @@ import type { BookingStatus } from '@/domain/bookings/summary';
 export const KIND_SYMBOLS: Record<BookingKind, { icon: IconName; accent: Accent }> = {
   tickets: { icon: 'ticket', accent: 'blue' },
   hotel: { icon: 'bed', accent: 'violet' },
+  table: { icon: 'dining', accent: 'green' },
 };
 
 export const STATUS_TONES: Record<BookingStatus, Tone> = {

@@ -1,5 +1,7 @@
 import { useMemo } from 'react';
 
+import { summarizeTable } from '@/components/dining/summarize-table';
+import { summarizeStay } from '@/components/hotels/summarize-stay';
 import { summarizeOrder } from '@/components/tickets/summarize-order';
 import type { BookingSummary } from '@/domain/bookings/summary';
 import { useAppSelector } from '@/hooks/use-store';
@@ -16,6 +18,8 @@ export function useBookingSummaries(): BookingSummary[] {
     () => [
       // Each kind has its own mapper.
       ...lists.tickets.map((order) => summarizeOrder(order, context)),
+      ...lists.hotel.map((stay) => summarizeStay(stay, context)),
+      ...lists.table.map((booking) => summarizeTable(booking, context)),
     ],
     [context, lists],
   );

@@ -4,19 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { PartyFilter } from '@/components/party/party-filter';
 import { INTENSITY_SYMBOLS } from '@/components/poi/poi-appearance';
 import { Chip, ChipGroup } from '@/components/ui/chip';
-import {
-  CUISINES,
-  DIETARY_OPTIONS,
-  INTENSITIES,
-  POI_TYPES,
-  SERVICE_TYPES,
-  SHOP_CATEGORIES,
-  SHOW_CATEGORIES,
-} from '@/domain/poi/attributes';
+import { INTENSITIES, POI_TYPES, SHOP_CATEGORIES, SHOW_CATEGORIES } from '@/domain/poi/attributes';
 import { setFilterTypes, updateFilters, type PoiFilters } from '@/domain/poi/filters';
 
 import { HeightFilter } from './height-filter';
 import { OptionChips } from './option-chips';
+import { RestaurantFilterChips } from './restaurant-filter-chips';
 
 interface FilterFormProps {
   filters: PoiFilters;
@@ -96,27 +89,7 @@ export function FilterForm({ filters, onChange }: FilterFormProps): ReactElement
         getLabel={(category) => t(`poi.shopCategory.${category}`)}
         onChange={(shopCategories) => applyChanges({ shopCategories })}
       />
-      <OptionChips
-        title={t('poi.facts.cuisine')}
-        options={CUISINES}
-        selection={filters.cuisines}
-        getLabel={(cuisine) => t(`poi.cuisine.${cuisine}`)}
-        onChange={(cuisines) => applyChanges({ cuisines })}
-      />
-      <OptionChips
-        title={t('explore.filters.serviceType')}
-        options={SERVICE_TYPES}
-        selection={filters.serviceTypes}
-        getLabel={(serviceType) => t(`poi.serviceType.${serviceType}`)}
-        onChange={(serviceTypes) => applyChanges({ serviceTypes })}
-      />
-      <OptionChips
-        title={t('explore.filters.diet')}
-        options={DIETARY_OPTIONS}
-        selection={filters.dietaryOptions}
-        getLabel={(option) => t(`poi.dietaryOption.${option}`)}
-        onChange={(dietaryOptions) => applyChanges({ dietaryOptions })}
-      />
+      <RestaurantFilterChips filters={filters} onChange={applyChanges} />
     </>
   );
 }

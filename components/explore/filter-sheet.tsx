@@ -1,15 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
-import { spacing } from '@/constants/theme';
-import { clearFilters, countActiveFilters } from '@/domain/poi/filters';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { filtersChanged, parkSelected, selectFilters } from '@/store/filters-slice';
 import { selectCurrentPark, selectMatchCount } from '@/store/poi-selectors';
 
+import { FilterActions } from './filter-actions';
 import { FilterForm } from './filter-form';
 import { ParkTabs } from './park-tabs';
 
@@ -37,25 +34,12 @@ export function FilterSheet({ onClose }: FilterSheetProps): ReactElement {
       onClose={onClose}
       title={t('explore.filters.title')}
       footer={
-        <View style={styles.actions}>
-          <Button
-            label={t('explore.filters.clear')}
-            variant="neutral"
-            isDisabled={countActiveFilters(filters) === 0}
-            onPress={() => setFilters(clearFilters(filters))}
-            style={styles.clearButton}
-          />
-          <Button
-            label={
-              matchCount === 0
-                ? t('explore.filters.noResults')
-                : t('explore.filters.showResults', { count: matchCount })
-            }
-            isDisabled={matchCount === 0}
-            onPress={applyDraft}
-            style={styles.applyButton}
-          />
-        </View>
+        <FilterActions
+          filters={filters}
+          matchCount={matchCount}
+          onChange={setFilters}
+          onApply={applyDraft}
+        />
       }
     >
       <ParkTabs parkId={parkId} onChange={setParkId} />
@@ -63,9 +47,3 @@ export function FilterSheet({ onClose }: FilterSheetProps): ReactElement {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  clearButton: { maxWidth: '42%' },
-  applyButton: { flex: 1 },
-});

@@ -16,8 +16,8 @@ import { useOnlineAction } from './use-online-action';
 
 export function BookTableButton({
   restaurantId,
-  style,
-}: { restaurantId: string } & Pick<ButtonProps, 'style'>): ReactElement {
+  ...buttonProps
+}: { restaurantId: string } & Partial<Omit<ButtonProps, 'onPress'>>): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const runOnline = useOnlineAction();
@@ -26,7 +26,7 @@ export function BookTableButton({
     <Button
       label={t('poi.bookTable')}
       onPress={() => runOnline(() => navigate('TableBookingForm', { restaurantId }))}
-      style={style}
+      {...buttonProps}
     />
   );
 }

@@ -2,6 +2,7 @@ import type {
   HotelBooking,
   HotelBookingRequest,
   OrderRequest,
+  TableBooking,
   TicketOrder,
 } from '@/store/api/generated';
 
@@ -9,6 +10,7 @@ import type {
 export interface BookingsByKind {
   tickets: TicketOrder;
   hotel: HotelBooking;
+  table: TableBooking;
 }
 
 export type BookingKind = keyof BookingsByKind;
