@@ -1,16 +1,21 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
+import { createOrder } from '../support/booking-factories';
+import { createTableBooking } from '../support/dining-factories';
 import { createLive, createPoi, TOMORROW } from '../support/factories';
 import { sendLiveMessage } from '../support/fake-web-socket';
 import { listScheduledNotifications } from '../support/native-modules/notifications';
 import { advanceTime, renderApp, restartApp } from '../support/render-app';
+import { storeSession } from '../support/session';
+import { stubBookings } from '../support/stub-bookings';
 import { stubResort } from '../support/stub-resort';
 
 // On one line from the entrance, so the best order is Tramontana, Abismo, Galerna.
 const POIS = [
   createPoi({ id: 'tramontana', name: 'Tramontana', lat: 41.1, minHeightCm: 140 }),
   createPoi({ id: 'abismo', name: 'Abismo', lat: 41.102 }),
+  createPoi({ id: 'la-barca', name: 'La Barca', type: 'restaurant' }),
   createPoi({ id: 'galerna', name: 'Galerna', lat: 41.104 }),
   createPoi({
     id: 'circo',
@@ -143,6 +148,52 @@ describe('Add to my day', () => {
     expect(
       within(await screen.findByTestId('timeline-stop')).getByText('Galerna'),
     ).toBeOnTheScreen();
+  });
+});
+
+describe('bookings', () => {
+  const table = createTableBooking({ slotStart: '2027-07-10T14:15:00+02:00' });
+
+  beforeEach(() => storeSession());
+
+  it('prefill the date of a new plan from the tickets', async () => {
+    stubBookings({ orders: [createOrder({ visitDate: TOMORROW })] });
+    await renderApp('my-day');
+
+    await press('button', 'Plan my day');
+
+    expect(screen.getByRole('button', { name: /^Date/ })).toHaveTextContent(/11 Jul/);
+  });
+
+  it('put a table in the timeline at its time', async () => {
+    stubBookings({ tables: [table] });
+
+    await createPlan('Abismo');
+
+    expect(screen.getByTestId('timeline-stop')).toHaveTextContent(/14:15.*La Barca/);
+  });
+
+  it('take a cancelled table out of the plan', async () => {
+    stubBookings({ tables: [table] });
+    await createPlan('Abismo');
+    stubBookings({ tables: [{ ...table, status: 'cancelled' }] });
+
+    await restartApp('my-day');
+
+    expect(await screen.findByText('La Barca is no longer in your plan.')).toBeOnTheScreen();
+  });
+
+  it('leave no trace in the plan after signing out', async () => {
+    stubBookings({ tables: [table] });
+    await createPlan('Abismo');
+    await restartApp('account');
+
+    await press('button', 'Sign out');
+    fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!);
+    await restartApp('my-day');
+
+    expect(getNextStop()).toHaveTextContent('Abismo');
+    expect(screen.queryByText(/La Barca/)).toBeNull();
   });
 });
 

@@ -8,7 +8,7 @@ import { API_URL } from '../support/environment';
 import { sendReadings } from '../support/feed';
 import { createPlan, submitPlan } from '../support/itinerary';
 import { addMembers } from '../support/party';
-import { expect, setOffline, test, waitUntilStored } from '../support/phone';
+import { expect, setOffline, setUpPhone, test, waitUntilStored } from '../support/phone';
 import { getServerDate } from '../support/tickets';
 
 const STOPS = [
@@ -136,7 +136,10 @@ test('offline without a forecast', async ({ page }) => {
   await capture(page, 'offline');
 });
 
-test('loading and errors', async ({ page }) => {
+test('loading and errors', async ({ context }) => {
+  // The `page` fixture would fail on the crash report that this test provokes.
+  const page = await context.newPage();
+  await setUpPhone(page);
   await page.route('**/catalogue?*', () => undefined);
   await page.goto('/my-day');
   await page.getByRole('progressbar').waitFor();
