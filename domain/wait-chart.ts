@@ -57,41 +57,45 @@ function getPhase(startMinute: number, endMinute: number, nowMinute: number): Ho
   return nowMinute >= startMinute ? 'current' : 'upcoming';
 }
 
-/** Returns the run of short waits around the shortest one still to come; null if no hour is left. */
+/** Returns the earliest run of short waits still to come; null if no hour is left. */
 export function findBestTime(hours: readonly HourlyWait[], isOpenNow: boolean): BestTime | null {
   const remaining = hours.filter(
     ({ phase }) => phase === 'upcoming' || (phase === 'current' && isOpenNow),
   );
-  if (remaining.length === 0) return null;
-
-  const quietestHour = remaining.reduce((a, b) => (b.waitMinutes < a.waitMinutes ? b : a));
-  const busiestHour = remaining.reduce((a, b) => (b.waitMinutes > a.waitMinutes ? b : a));
-  const shortestWaitMinutes = quietestHour.waitMinutes;
-  const spread = busiestHour.waitMinutes - shortestWaitMinutes;
-  const maxShortWait = shortestWaitMinutes + spread * BEST_SPREAD_FRACTION;
-
-  const longHours = remaining.filter(({ waitMinutes }) => waitMinutes > maxShortWait);
-  const previousLong = longHours
-    .filter((hour) => hour.startMinute < quietestHour.startMinute)
-    .pop();
-  const nextLong = longHours.find((hour) => hour.startMinute > quietestHour.startMinute);
-  const firstHour = remaining[0] ?? quietestHour;
-  const lastHour = remaining.at(-1) ?? quietestHour;
+  const shortestWait = getShortestWait(remaining);
+  const spread = Math.max(...remaining.map((hour) => hour.waitMinutes)) - shortestWait;
+  const run = findFirstRun(remaining, shortestWait + spread * BEST_SPREAD_FRACTION);
+  const firstHour = run[0];
+  const lastHour = run.at(-1);
+  if (!firstHour || !lastHour) return null;
 
   function getKind(): BestTime['kind'] {
     if (spread < MIN_NOTABLE_SPREAD_MINUTES) return 'any';
-    if (!previousLong && firstHour.phase === 'current') return 'now';
-    if (!previousLong && firstHour === hours[0]) return 'before';
-    return nextLong ? 'between' : 'after';
+    if (firstHour?.phase === 'current') return 'now';
+    if (firstHour === hours[0]) return 'before';
+    return lastHour === hours.at(-1) ? 'after' : 'between';
   }
 
   return {
     kind: getKind(),
-    startMinute: previousLong?.endMinute ?? firstHour.startMinute,
-    endMinute: nextLong?.startMinute ?? lastHour.endMinute,
-    shortestWaitMinutes,
-    busiestHour,
+    startMinute: firstHour.startMinute,
+    endMinute: lastHour.endMinute,
+    shortestWaitMinutes: getShortestWait(run),
+    busiestHour: remaining.reduce((a, b) => (b.waitMinutes > a.waitMinutes ? b : a)),
   };
+}
+
+function getShortestWait(hours: readonly HourlyWait[]): number {
+  return Math.min(...hours.map((hour) => hour.waitMinutes));
+}
+
+function findFirstRun(hours: readonly HourlyWait[], maxWaitMinutes: number): HourlyWait[] {
+  const run: HourlyWait[] = [];
+  for (const hour of hours) {
+    if (hour.waitMinutes <= maxWaitMinutes) run.push(hour);
+    else if (run.length > 0) break;
+  }
+  return run;
 }
 
 export function isInBestTime(hour: HourlyWait, bestTime: BestTime | null): boolean {

@@ -52,6 +52,10 @@ describe('best time', () => {
     expect(findBestTime(createHours([5, 8, 6], 610), true)?.kind).toBe('any');
   });
 
+  test('is now when a later hour is hardly shorter', () => {
+    expect(findBestTime(createHours([65, 110, 61], 610), true)?.kind).toBe('now');
+  });
+
   test('is never in the past', () => {
     expect(findBestTime(createHours([5, 60, 30], 670), true)?.startMinute).toBe(720);
   });

@@ -13,8 +13,18 @@ export interface FakeRequest {
 
 const handlersByRoute = new Map<string, (request: FakeRequest) => unknown>();
 let requests: FakeRequest[] = [];
+let serverClockOffsetMs = 0;
 
-export function createJsonResponse(body: unknown, status = 200, serverTime = new Date()) {
+/** Puts the server's clock ahead of the phone's by `offsetMs`. */
+export function setServerClockOffset(offsetMs: number) {
+  serverClockOffsetMs = offsetMs;
+}
+
+export function createJsonResponse(
+  body: unknown,
+  status = 200,
+  serverTime = new Date(Date.now() + serverClockOffsetMs),
+) {
   return new Response(status === 204 ? null : JSON.stringify(body ?? null), {
     status,
     headers: { 'Content-Type': 'application/json', 'X-Server-Time': serverTime.toISOString() },
@@ -47,6 +57,7 @@ export function getRequests(route: string) {
 
 export function installFakeApi() {
   handlersByRoute.clear();
+  serverClockOffsetMs = 0;
   requests = [];
   globalThis.fetch = async (input: Request) => {
     if (!device.isConnected) throw new TypeError('Network request failed');

@@ -7,7 +7,7 @@ import { formatMinute } from '@/domain/resort-time';
 import { type BestTime, type HourlyWait, isInBestTime } from '@/domain/wait-chart';
 import { createThemedStyles } from '@/hooks/use-theme';
 
-const BARS_HEIGHT = 84;
+const MAX_BAR_HEIGHT = 84;
 const MIN_BAR_HEIGHT = 6;
 /** The top of the scale is at least this, so that short waits look short. */
 const MIN_SCALE_MINUTES = 30;
@@ -40,7 +40,12 @@ export function WaitBars({ hours, bestTime }: WaitBarsProps): ReactElement {
               styles.bar,
               styles[hour.phase],
               hour.phase === 'upcoming' && isInBestTime(hour, bestTime) && styles.best,
-              { height: Math.max(MIN_BAR_HEIGHT, (BARS_HEIGHT * hour.waitMinutes) / scaleMinutes) },
+              {
+                height: Math.max(
+                  MIN_BAR_HEIGHT,
+                  (MAX_BAR_HEIGHT * hour.waitMinutes) / scaleMinutes,
+                ),
+              },
             ]}
           />
         ))}
@@ -72,12 +77,12 @@ export function WaitBars({ hours, bestTime }: WaitBarsProps): ReactElement {
 const TICK_WIDTH = 48;
 
 const useStyles = createThemedStyles(({ colors, spacing, tones }) => ({
-  bars: { height: BARS_HEIGHT, flexDirection: 'row', alignItems: 'flex-end' },
+  bars: { flexDirection: 'row', alignItems: 'flex-end' },
   bar: { flex: 1, marginHorizontal: spacing.xxs, borderRadius: 6 },
   past: { backgroundColor: colors.border },
   current: { backgroundColor: colors.primary },
   upcoming: { backgroundColor: colors.primarySoft },
   best: { backgroundColor: tones.success.solid, opacity: 0.7 },
-  axis: { height: spacing.xl },
+  axis: { height: spacing.xl, marginBottom: spacing.xs },
   tick: { position: 'absolute', top: spacing.xs, width: TICK_WIDTH, marginLeft: -TICK_WIDTH / 2 },
 }));
