@@ -11,8 +11,8 @@ import { refreshBookings } from '@/store/bookings-sync';
 import { selectIsOffline } from '@/store/connectivity-slice';
 import { selectIsSessionExpired } from '@/store/session-slice';
 
-/** A screen's banner that says why the stored bookings on display may be out of date. */
-export function BookingsNotice(): ReactElement | null {
+/** Says why the stored bookings on display may be out of date. Pinned, it is a screen's banner. */
+export function BookingsNotice({ isPinned = true }: { isPinned?: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -32,9 +32,9 @@ export function BookingsNotice(): ReactElement | null {
   }
 
   const notice = getNotice();
-  return notice && <Notice tone="warning" {...notice} style={styles.notice} />;
+  return notice && <Notice tone="warning" {...notice} style={isPinned && styles.pinned} />;
 }
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
+  pinned: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
 });

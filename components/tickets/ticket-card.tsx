@@ -148,5 +148,5 @@ const useStyles = createThemedStyles(({ colors, radius, shadows, spacing }) => (
     backgroundColor: colors.panel,
   },
   qrCode: { alignSelf: 'center', borderRadius: radius.card, overflow: 'hidden' },
-  code: { letterSpacing: 2, paddingTop: spacing.xxs, paddingBottom: spacing.lg },
+  code: { letterSpacing: 2, paddingTop: spacing.sm, paddingBottom: spacing.md },
 }));

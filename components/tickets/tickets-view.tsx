@@ -59,7 +59,6 @@ export function TicketsView({ order, isJustPaid }: TicketsViewProps): ReactEleme
       headerRight={
         <IconButton icon="share" label={t('tickets.share')} onPress={shareActiveTicket} />
       }
-      banner={<BookingsNotice />}
       footer={isJustPaid && addDayButton}
     >
       {isJustPaid && (
@@ -80,6 +79,7 @@ export function TicketsView({ order, isJustPaid }: TicketsViewProps): ReactEleme
         )}
       />
       <SavedOfflineNote />
+      <BookingsNotice isPinned={false} />
       {!isJustPaid && addDayButton}
       <OrderSummary order={order} />
       <RefundTerms kind="tickets" purchase={order} />
