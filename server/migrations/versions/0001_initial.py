@@ -18,9 +18,6 @@ def upgrade() -> None:
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_change_log_entries")),
     )
-    op.create_index(
-        op.f("ix_change_log_entries_created_at"), "change_log_entries", ["created_at"], unique=False
-    )
     op.create_table(
         "email_codes",
         sa.Column("purpose", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -1017,5 +1014,4 @@ def downgrade() -> None:
     op.drop_table("job_runs")
     op.drop_table("hotels")
     op.drop_table("email_codes")
-    op.drop_index(op.f("ix_change_log_entries_created_at"), table_name="change_log_entries")
     op.drop_table("change_log_entries")
