@@ -16,6 +16,9 @@ import { FavouritesScreen } from '@/app/favourites/favourites-screen';
 import { HotelBookingScreen } from '@/app/hotels/hotel-booking-screen';
 import { HotelDetailScreen } from '@/app/hotels/hotel-detail-screen';
 import { HotelsScreen } from '@/app/hotels/hotels-screen';
+import { RoomOffersScreen } from '@/app/hotels/room-offers-screen';
+import { RoomSearchScreen } from '@/app/hotels/room-search-screen';
+import { StayCheckoutScreen } from '@/app/hotels/stay-checkout-screen';
 import { ItineraryEditorScreen } from '@/app/itinerary/itinerary-editor-screen';
 import { PartyScreen } from '@/app/party/party-screen';
 import { MenuScreen } from '@/app/poi/menu-screen';
@@ -53,6 +56,9 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="Order" component={OrderScreen} />
       <Stack.Screen name="Hotels" component={HotelsScreen} />
       <Stack.Screen name="HotelDetail" component={HotelDetailScreen} />
+      <Stack.Screen name="RoomSearch" component={RoomSearchScreen} />
+      <Stack.Screen name="RoomOffers" component={RoomOffersScreen} />
+      <Stack.Screen name="StayCheckout" component={StayCheckoutScreen} />
       <Stack.Screen name="HotelBooking" component={HotelBookingScreen} />
       <Stack.Screen name="Dining" component={DiningScreen} />
       <Stack.Screen name="TableBookingForm" component={TableBookingFormScreen} />

@@ -1,0 +1,29 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createHotel } from '../support/factories';
+import { renderApp } from '../support/render-app';
+import { stubResort } from '../support/stub-resort';
+import { pressButton } from '../support/ticket-steps';
+
+const ROOM_TYPE = {
+  id: 'lagoon-double',
+  name: 'Lagoon double',
+  description: 'Faces the lagoon.',
+  photos: [],
+  maxAdults: 2,
+  maxChildren: 1,
+  maxGuests: 3,
+  sizeSquareMetres: 28,
+};
+
+test('check 12: a check-out before the check-in shows an error and blocks the search', async () => {
+  stubResort({ hotels: [createHotel({ roomTypes: [ROOM_TYPE] })] });
+  await renderApp('hotels/hotel-laguna');
+  await pressButton('Choose dates');
+
+  fireEvent.press(screen.getByTestId('calendar-day-2027-07-20'));
+  fireEvent.press(screen.getByTestId('calendar-day-2027-07-18'));
+
+  expect(screen.getByText('Check-out must be after check-in.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Search rooms' })).toBeDisabled();
+});

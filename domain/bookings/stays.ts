@@ -1,0 +1,54 @@
+import { countDaysBetween } from '@/domain/resort-time';
+import type { RoomType } from '@/store/api/generated';
+
+export const MAX_NIGHT_COUNT = 14;
+export const MAX_ADULT_COUNT = 4;
+export const MAX_CHILD_COUNT = 3;
+export const BOOKING_HORIZON_DAYS = 365;
+
+export interface Stay {
+  checkIn: string;
+  checkOut: string;
+  adults: number;
+  children: number;
+}
+
+/** A stay whose dates may not be chosen yet. */
+export type StayDraft = Pick<Stay, 'adults' | 'children'> & Partial<Stay>;
+
+export interface StayErrors {
+  dates?: 'date_in_past' | 'check_out_not_after_check_in' | 'stay_too_long';
+  guests?: 'occupancy_exceeded';
+}
+
+export function getStay({ checkIn, checkOut, adults, children }: Stay): Stay {
+  return { checkIn, checkOut, adults, children };
+}
+
+export function countNights({ checkIn, checkOut }: Pick<Stay, 'checkIn' | 'checkOut'>): number {
+  return countDaysBetween(checkIn, checkOut);
+}
+
+function canAccommodate(roomType: RoomType, { adults, children }: StayDraft): boolean {
+  return (
+    adults <= roomType.maxAdults &&
+    children <= roomType.maxChildren &&
+    adults + children <= roomType.maxGuests
+  );
+}
+
+function getDatesError({ checkIn, checkOut }: StayDraft, today: string): StayErrors['dates'] {
+  if (checkIn && checkIn < today) return 'date_in_past';
+  if (!checkIn || !checkOut) return undefined;
+  if (checkOut <= checkIn) return 'check_out_not_after_check_in';
+  return countNights({ checkIn, checkOut }) > MAX_NIGHT_COUNT ? 'stay_too_long' : undefined;
+}
+
+/** The values are the error codes with which the server refuses the same stay. */
+export function validateStay(draft: StayDraft, roomTypes: RoomType[], today: string): StayErrors {
+  const hasFittingRoom = roomTypes.some((roomType) => canAccommodate(roomType, draft));
+  return {
+    dates: getDatesError(draft, today),
+    guests: hasFittingRoom ? undefined : 'occupancy_exceeded',
+  };
+}
