@@ -18,7 +18,7 @@ from marvento.forecasts.history import get_first_retained_date
 from marvento.forecasts.intervals import INTERVAL_COUNT
 from marvento.forecasts.models import FORECAST_TOPIC, ForecastWeights, WaitHistory, WaitProfile
 
-HistoryRow = tuple[str, date, list[int | None]]
+HistoryRow = tuple[str, date, Sequence[int | None]]
 
 
 async def train_forecasts(context: AppContext) -> None:
