@@ -23,7 +23,7 @@ interface ConfirmFooterProps {
 
 /** The chosen table and the confirm button, below whatever stopped the latest submission. */
 export function ConfirmFooter({
-  selection: { slot, partySize },
+  selection: { date, slot, partySize },
   isSubmitting,
   error,
   onConfirm,
@@ -33,6 +33,7 @@ export function ConfirmFooter({
   const { formatDate } = useFormat();
   const getErrorText = useErrorText();
   const isOffline = useAppSelector(selectIsOffline);
+  const dateText = date === undefined ? t('dining.form.closed') : formatDate(date);
   const partyText = t('dining.tableFor', { partySize });
 
   function renderNotice(): ReactElement | null {
@@ -54,7 +55,7 @@ export function ConfirmFooter({
     <>
       {renderNotice()}
       <PriceFooter
-        price={slot ? getSlotTime(slot) : '––:––'}
+        price={slot ? getSlotTime(slot) : dateText}
         caption={
           slot ? `${formatDate(getSlotDate(slot))} · ${partyText}` : t('dining.form.chooseTime')
         }

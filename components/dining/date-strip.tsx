@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { type LayoutChangeEvent, ScrollView } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
@@ -11,11 +11,15 @@ import { useAppSelector } from '@/hooks/use-store';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { selectToday } from '@/store/clock-slice';
 
+/** How much of the strip stays visible before the selected day: about two days. */
+const SELECTION_OFFSET = 152;
+
 interface DayTileProps {
   day: BookingDay;
   isSelected: boolean;
   isBooked: boolean;
   onPress: () => void;
+  onLayout: (event: LayoutChangeEvent) => void;
 }
 
 function DayTile({
@@ -23,6 +27,7 @@ function DayTile({
   isSelected,
   isBooked,
   onPress,
+  onLayout,
 }: DayTileProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -45,6 +50,7 @@ function DayTile({
       disabled={!isOpen}
       haptic="selection"
       onPress={onPress}
+      onLayout={onLayout}
       style={[styles.tile, !isOpen && styles.closed, isSelected && styles.selected]}
     >
       <AppText variant="small" color={getColor('textSecondary')}>
@@ -76,9 +82,17 @@ export function DateStrip({
 }: DateStripProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const offsetsByDate = useRef(new Map<string | undefined, number>());
+
+  useEffect(() => {
+    const offset = offsetsByDate.current.get(selectedDate) ?? 0;
+    scrollRef.current?.scrollTo({ x: Math.max(0, offset - SELECTION_OFFSET) });
+  }, [selectedDate]);
 
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="radiogroup"
       aria-label={t('dining.date')}
@@ -94,6 +108,7 @@ export function DateStrip({
           isSelected={day.date === selectedDate}
           isBooked={bookedDates.includes(day.date)}
           onPress={() => onSelect(day.date)}
+          onLayout={({ nativeEvent }) => offsetsByDate.current.set(day.date, nativeEvent.layout.x)}
         />
       ))}
     </ScrollView>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BookTableButton } from '@/components/poi/poi-actions';
+import { joinDetails } from '@/components/poi/poi-appearance';
 import { PoiRow } from '@/components/poi/poi-row';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
@@ -18,25 +19,29 @@ export const RestaurantRow = memo(function RestaurantRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const { navigate } = useNavigation();
-  const { id: restaurantId, serviceType } = restaurant;
+  const { id: restaurantId, serviceType, openTime, closeTime, tableService } = restaurant;
+  const details = joinDetails([
+    serviceType && t(`poi.serviceType.${serviceType}`),
+    openTime && `${openTime}–${closeTime}`,
+  ]);
 
   const footer = (
     <View style={styles.footer}>
-      <Button
-        icon="menu"
-        label={t('poi.menu.title')}
-        variant="neutral"
-        size="small"
-        onPress={() => navigate('Menu', { restaurantId })}
-      />
-      {restaurant.tableService ? (
-        <BookTableButton restaurantId={restaurantId} size="small" style={styles.action} />
-      ) : (
-        <AppText variant="caption" color="textSecondary" align="right" style={styles.service}>
-          {serviceType && `${t(`poi.serviceType.${serviceType}`)} · `}
-          {t('dining.form.walkInTitle')}
-        </AppText>
-      )}
+      <AppText variant="caption" color="textSecondary" style={styles.details}>
+        {details}
+      </AppText>
+      <View style={[styles.actions, tableService && styles.fullWidth]}>
+        <Button
+          icon="menu"
+          label={t('poi.menu.title')}
+          variant="neutral"
+          size="small"
+          onPress={() => navigate('Menu', { restaurantId })}
+        />
+        {tableService && (
+          <BookTableButton restaurantId={restaurantId} size="small" style={styles.bookButton} />
+        )}
+      </View>
     </View>
   );
 
@@ -47,6 +52,7 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   row: { marginBottom: spacing.md },
   footer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
@@ -54,6 +60,8 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  action: { flex: 1 },
-  service: { flex: 1 },
+  details: { flexGrow: 1 },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  fullWidth: { width: '100%' },
+  bookButton: { flex: 1 },
 }));

@@ -27,6 +27,7 @@ export function TableChooser({ restaurant, selection }: TableChooserProps): Reac
 
   return (
     <>
+      {date !== undefined && <ParkAccessNotice restaurant={restaurant} date={date} />}
       <DateStrip
         days={days}
         selectedDate={date}
@@ -46,7 +47,6 @@ export function TableChooser({ restaurant, selection }: TableChooserProps): Reac
         onChange={selection.selectPartySize}
       />
       <SlotPicker selection={selection} />
-      {date !== undefined && <ParkAccessNotice restaurant={restaurant} date={date} />}
     </>
   );
 }

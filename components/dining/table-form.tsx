@@ -42,6 +42,7 @@ export function TableForm({ restaurant, onBooked }: TableFormProps): ReactElemen
   const [notes, setNotes] = useState('');
   const [bookingId, setBookingId] = useState<string | null>(null);
   const { slot, partySize } = selection;
+  const hasSlot = slot !== undefined;
   const isCancellable = useAppSelector(
     (state) => !slot || isSlotCancellable(slot, selectNow(state)),
   );
@@ -50,6 +51,11 @@ export function TableForm({ restaurant, onBooked }: TableFormProps): ReactElemen
   useEffect(() => {
     if (bookingId !== null) onBooked(bookingId);
   }, [bookingId, onBooked]);
+
+  // The name, notes and terms are below the slots, and must be seen before confirming.
+  useEffect(() => {
+    if (hasSlot) scrollRef.current?.scrollToEnd();
+  }, [hasSlot]);
 
   useEffect(() => {
     if (SLOT_ERROR_CODES.includes(getErrorCode(error))) scrollRef.current?.scrollTo({ y: 0 });

@@ -87,6 +87,14 @@ async def find_opening_period(
     return get_opening_period(restaurant, service_date, park_day)
 
 
+def find_service_period(service: TableService, service_date: date) -> Period | None:
+    """Return the hours in which sittings start, or None if `service` does not run that day."""
+    weekday = list(Weekday)[service_date.weekday()]
+    if weekday not in service.weekdays or service_date in service.closed_dates:
+        return None
+    return create_period(service_date, service.open_time, service.close_time)
+
+
 def generate_sittings(
     service: TableService, service_date: date, opening_period: Period
 ) -> Iterator[Period]:
@@ -94,10 +102,9 @@ def generate_sittings(
 
     The grid advances in UTC, so a daylight-saving change neither repeats nor invents an instant.
     """
-    weekday = list(Weekday)[service_date.weekday()]
-    if weekday not in service.weekdays or service_date in service.closed_dates:
+    service_period = find_service_period(service, service_date)
+    if service_period is None:
         return
-    service_period = create_period(service_date, service.open_time, service.close_time)
     start = service_period.start
     while start in service_period:
         end = start + timedelta(minutes=service.sitting_minutes)

@@ -16,7 +16,12 @@ from marvento.clock import Period, create_period, get_service_date
 from marvento.dining.errors import SeatsBelowBookedError
 from marvento.dining.locks import lock_restaurant
 from marvento.dining.models import TableBooking, TableService
-from marvento.dining.slots import count_peak_seats, list_active_services, list_seated_bookings
+from marvento.dining.slots import (
+    count_peak_seats,
+    find_service_period,
+    list_active_services,
+    list_seated_bookings,
+)
 from marvento.errors import InvalidInputError, NotFoundError
 
 
@@ -91,6 +96,12 @@ def are_overlapping(first: TableService, second: TableService, day: date) -> boo
     return share_weekday and first_period.intersect(second_period) is not None
 
 
+def is_served_by(booking: TableBooking, service: TableService) -> bool:
+    """A service also inherits the bookings that an earlier one took during its hours."""
+    period = find_service_period(service, booking.service_date)
+    return booking.service_id == service.id or (period is not None and booking.slot_start in period)
+
+
 async def count_peak_seats_by_date(
     session: AsyncSession, service: TableService, now: datetime
 ) -> dict[date, int]:
@@ -99,7 +110,7 @@ async def count_peak_seats_by_date(
     for booking in await list_seated_bookings(
         session, service.restaurant_id, get_service_date(now)
     ):
-        if booking.service_id == service.id and booking.slot_end > now:
+        if booking.slot_end > now and is_served_by(booking, service):
             bookings_by_date[booking.service_date].append(booking)
     return {
         day: count_peak_seats(bookings, Period(now, max(item.slot_end for item in bookings)))

@@ -102,6 +102,14 @@ def test_seats_can_go_down_to_the_booked_peak(db, update_lunch):
     assert update_lunch(seat_count=4).seat_count == 4
 
 
+def test_replacement_service_must_seat_the_existing_bookings(db, call_service):
+    factories.create_table_service(db, is_archived=True)
+    factories.create_table_booking(db, party_size=4)
+
+    with pytest.raises(SeatsBelowBookedError):
+        call_service(create_table_service, build_dinner(open_time=time(13), seat_count=3), NOW)
+
+
 def test_archiving_a_service_keeps_its_bookings(db, update_lunch):
     booking = factories.create_table_booking(db)
 
