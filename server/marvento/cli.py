@@ -15,12 +15,17 @@ from sqlalchemy.exc import OperationalError, ProgrammingError
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from marvento.api import create_api
+from marvento.auth.schemas import normalize_email
 from marvento.clock import SystemClock
 from marvento.config import DatabaseSettings, ProductionSettings
 from marvento.database import Database
 from marvento.importing.runner import ImportFailedError, import_directory
+from marvento.logs import create_log_config
 from marvento.migrations import migrate_database
 from marvento.server import UVICORN_OPTIONS
+from marvento.staff.accounts import DuplicateStaffUserError, add_staff_user
+from marvento.staff.change_log import ChangeLog
+from marvento.staff.models import StaffRole
 
 ResultT = TypeVar("ResultT")
 
@@ -69,11 +74,18 @@ def run_in_transaction(function: Callable[[AsyncSession], Awaitable[ResultT]]) -
 
 @app.command()
 def serve(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
-    """Run the API and the staff console. Refuses to start with a missing or weak secret."""
+    """Run the API and the staff console. Refuses to start with a missing setting or weak secret."""
     with explain_setup_errors():
-        ProductionSettings.model_validate({})
-    factory = "marvento.app:create_production_app"
-    uvicorn.run(factory, factory=True, host=host, port=port, workers=workers, **UVICORN_OPTIONS)
+        settings = ProductionSettings.model_validate({})
+    uvicorn.run(
+        "marvento.app:create_production_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        log_config=create_log_config(settings.log_level),
+        **UVICORN_OPTIONS,
+    )
 
 
 @app.command()
@@ -96,6 +108,26 @@ def import_catalogue(
         raise SystemExit(f"{error}\nNothing was imported. Errors: {len(error.issues)}.") from None
     counts = (f"{table}: {len(ids)}" for table, ids in source.declared_ids.items() if ids)
     typer.echo(f"Imported {', '.join(counts)}.")
+
+
+@app.command()
+def create_staff_user(email: str, role: StaffRole = StaffRole.ADMINISTRATOR) -> None:
+    """Create an account for the staff console, which signs in with a code sent to EMAIL."""
+    try:
+        address = normalize_email(email)
+    except ValueError as error:
+        raise SystemExit(f"Invalid EMAIL {email!r}: {error}") from None
+
+    async def add_and_log(session: AsyncSession) -> None:
+        now = SystemClock().now()
+        await add_staff_user(session, address, role, now)
+        ChangeLog(session, "Command line", now).record_change(f"Added {address} as an {role}")
+
+    try:
+        run_in_transaction(add_and_log)
+    except DuplicateStaffUserError as error:
+        raise SystemExit(error.message) from None
+    typer.echo(f"Created the {role} {address}. Sign in at /staff.")
 
 
 @app.command()

@@ -26,11 +26,7 @@ ParkDays = Mapping[tuple[str | None, date], ParkDay]
 
 async def load_poi_live(session: AsyncSession, now: datetime, _key: None = None) -> list[PoiLive]:
     minute = truncate_to_minute(now)
-    today = get_local_date(now)
-    park_days: ParkDays = {
-        (park_day.park_id, park_day.date): park_day
-        for park_day in await list_park_days(session, today - timedelta(days=1), today)
-    }
+    park_days = await load_current_park_days(session, now)
     readings = {row.poi_id: row for row in await session.exec(select(PoiReading))}
     overrides = {row.poi_id: row for row in await session.exec(select(PoiOverride))}
     cancellations = await session.exec(
@@ -48,6 +44,13 @@ async def load_poi_live(session: AsyncSession, now: datetime, _key: None = None)
         starts = list_performance_starts(poi, day, period) if period else []
         entries.append(create_entry(state, starts, cancelled, minute))
     return entries
+
+
+async def load_current_park_days(session: AsyncSession, now: datetime) -> ParkDays:
+    """Return the hours of today and of yesterday, which may run past midnight."""
+    today = get_local_date(now)
+    park_days = await list_park_days(session, today - timedelta(days=1), today)
+    return {(park_day.park_id, park_day.date): park_day for park_day in park_days}
 
 
 def find_current_period(poi: Poi, park_days: ParkDays, now: datetime) -> tuple[date, Period | None]:

@@ -4,12 +4,13 @@ from dataclasses import dataclass
 from datetime import datetime
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request, Response
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from marvento.dependencies import NowDep, SessionDep
 from marvento.staff.dependencies import CurrentStaffUser
 from marvento.staff.models import ChangeLogEntry
+from marvento.staff.pages import redirect_to
 
 
 @dataclass(frozen=True)
@@ -32,3 +33,11 @@ async def provide_change_log(
 
 
 ChangeLogDep = Annotated[ChangeLog, Depends(provide_change_log, scope="function")]
+
+
+def redirect_after_change(
+    request: Request, change_log: ChangeLog, path: str, description: str
+) -> Response:
+    """Record `description`, and show it as the flash message at `path`."""
+    change_log.record_change(description)
+    return redirect_to(request, path, f"{description}.")

@@ -4,20 +4,38 @@ from fastapi import APIRouter, Depends, FastAPI
 from starlette.middleware.sessions import SessionMiddleware
 
 from marvento.context import AppContext
-from marvento.staff import sign_in
+from marvento.staff import changes, gate, sign_in, users
+from marvento.staff.bookings import arrivals, purchases, search, tables
 from marvento.staff.csrf import verify_csrf_token
 from marvento.staff.dependencies import require_administrator, require_staff_user
 from marvento.staff.error_pages import register_error_pages
+from marvento.staff.live import notices
+from marvento.staff.live.router import router as live_router
+from marvento.staff.sales.router import router as sales_router
 from marvento.staff.security_headers import SecurityHeadersMiddleware
 from marvento.staff.sessions import SESSION_LIFETIME
+from marvento.staff.today.router import router as today_router
 
 CONSOLE_PATH = "/staff"
 COOKIE_NAME = "marvento_staff"
 
 OPERATOR_ROUTERS: list[APIRouter] = [
+    gate.router,
+    live_router,
+    notices.router,
+    search.router,
+    purchases.router,
+    tables.router,
+    arrivals.router,
     sign_in.router,
 ]
 ADMINISTRATOR_ROUTERS: list[APIRouter] = [
+    today_router,
+    purchases.administrator_router,
+    tables.administrator_router,
+    sales_router,
+    users.router,
+    changes.router,
     # administrator routers
 ]
 

@@ -3,8 +3,11 @@ from uuid import UUID
 
 from fastapi import Depends, Request
 
-from marvento.dependencies import ContextDep, NowDep
+from marvento.catalogue.models import Park
+from marvento.catalogue.queries import get_active
+from marvento.dependencies import ContextDep, NowDep, SessionDep
 from marvento.errors import ForbiddenError, UnauthorizedError
+from marvento.schemas import Slug
 from marvento.staff.models import StaffUser
 from marvento.staff.sessions import SESSION_ID_KEY, find_session_user
 
@@ -27,3 +30,10 @@ CurrentStaffUser = Annotated[StaffUser, Depends(require_staff_user)]
 async def require_administrator(staff_user: CurrentStaffUser) -> None:
     if not staff_user.is_administrator:
         raise ForbiddenError("The route requires the administrator role.")
+
+
+async def provide_park(park_id: Slug, session: SessionDep) -> Park:
+    return await get_active(session, Park, park_id)
+
+
+ParkDep = Annotated[Park, Depends(provide_park)]

@@ -4,6 +4,7 @@ from datetime import date, datetime, time
 
 from babel.numbers import format_currency
 
+from marvento.catalogue.photos import get_photo_path
 from marvento.clock import to_local
 from marvento.i18n import Locale, TranslatedText, translate_text
 
@@ -51,4 +52,5 @@ FILTERS = {
     "datetime": format_datetime,
     "label": format_label,
     "english": translate_to_english,
+    "photo_path": get_photo_path,
 }

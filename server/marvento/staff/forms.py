@@ -116,14 +116,10 @@ class TranslatedTextField(FormField):
         **options: Any,
     ) -> None:
         field_class = TextAreaField if is_multiline else StringField
-        fields = {
-            locale.value: field_class(name, [limit_length(max_length)])
-            for locale, name in LANGUAGE_NAMES.items()
-        }
-        if is_required:
-            fields[DEFAULT_LOCALE.value] = field_class(
-                LANGUAGE_NAMES[DEFAULT_LOCALE], [require_value(), limit_length(max_length)]
-            )
+        fields = {}
+        for locale, name in LANGUAGE_NAMES.items():
+            validators = [require_value()] if is_required and locale == DEFAULT_LOCALE else []
+            fields[locale.value] = field_class(name, [*validators, limit_length(max_length)])
         super().__init__(type("TranslationsForm", (Form,), fields), label, **options)
 
     @property

@@ -45,4 +45,4 @@ class ChangeLogEntry(TableModel, table=True):
     id: int | None = Field(default=None, primary_key=True, sa_type=BigInteger)
     author: str
     description: str
-    created_at: datetime = Field(index=True)
+    created_at: datetime

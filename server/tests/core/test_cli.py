@@ -1,10 +1,12 @@
 import json
 
 import pytest
+from sqlmodel import select
 from typer.testing import CliRunner
 
 from dev.databases import create_temporary_database, replace_database_name
 from marvento.cli import app as cli
+from marvento.staff.models import StaffUser
 
 
 @pytest.fixture
@@ -63,3 +65,24 @@ def test_openapi_export_needs_no_database(run_command, tmp_path):
 
     document = json.loads((tmp_path / "openapi.json").read_text(encoding="utf-8"))
     assert document["paths"]["/catalogue"]["get"]["operationId"] == "get_catalogue"
+
+
+def test_create_staff_user_adds_an_administrator(run_command, db):
+    run_command("create-staff-user", " Ana@Marvento.Example ")
+
+    staff_user = db.exec(select(StaffUser)).one()
+    assert (staff_user.email, staff_user.role) == ("ana@marvento.example", "administrator")
+
+
+def test_create_staff_user_refuses_a_repeated_address(run_command):
+    run_command("create-staff-user", "ana@marvento.example")
+
+    result = run_command("create-staff-user", "ana@marvento.example", "--role", "operator")
+
+    assert (result.exit_code, "already exists" in result.output) == (1, True)
+
+
+def test_create_staff_user_refuses_an_invalid_address(run_command):
+    result = run_command("create-staff-user", "ana")
+
+    assert (result.exit_code, "Invalid EMAIL" in result.output) == (1, True)

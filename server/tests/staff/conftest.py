@@ -2,7 +2,9 @@ import pytest
 from sqlmodel import select
 
 from marvento.staff.models import ChangeLogEntry, StaffRole
+from tests.factories.sales import create_room_sale, create_ticket_sale
 from tests.factories.staff import create_staff_user
+from tests.fake_clock import TODAY
 from tests.staff.console_client import ConsoleClient
 
 
@@ -27,3 +29,17 @@ def operator(client, db, mailer):
 def list_changes(db):
     """Return the descriptions in the change log, oldest first."""
     return lambda: list(db.exec(select(ChangeLogEntry.description).order_by(ChangeLogEntry.id)))
+
+
+@pytest.fixture
+def order(db, visitor):
+    """Two paid adult tickets for today, at 10,000 cents in total."""
+    create_ticket_sale(db)
+    return visitor.pay(visitor.create_order(visit_date=TODAY))
+
+
+@pytest.fixture
+def stay(db, visitor):
+    """Two paid nights from today, at 20,000 cents in total."""
+    create_room_sale(db)
+    return visitor.pay(visitor.create_booking(check_in=TODAY))

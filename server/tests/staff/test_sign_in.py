@@ -85,3 +85,18 @@ def test_an_unknown_path_gets_an_html_page_with_security_headers(anonymous):
 
     assert (response.status_code, "Page not found" in read_text(response)) == (404, True)
     assert "default-src 'self'" in response.headers["content-security-policy"]
+
+
+def test_signing_in_returns_to_the_requested_page(anonymous, db, mailer):
+    anonymous.get("/staff/bookings?query=7KQ2M")
+    anonymous.request_code(create_staff_user(db).email)
+
+    response = anonymous.post("/staff/sign-in/code", {"code": read_code(mailer.sent_mails[0])})
+
+    assert response.url == "https://testserver/staff/bookings?query=7KQ2M"
+
+
+def test_a_sixth_code_request_is_refused(anonymous):
+    responses = [anonymous.request_code("stranger@example.com") for _ in range(6)]
+
+    assert "Too many codes were requested" in read_text(responses[-1])

@@ -142,6 +142,28 @@ a.card:hover {
   min-width: 0;
 }
 
+/* Stays in view for a few seconds when a redirect returns to a row further down the page. */
+.flash {
+  position: sticky;
+  z-index: 1;
+  animation: pin-flash 5s;
+}
+
+@keyframes pin-flash {
+  from, to {
+    top: 12px;
+  }
+}
+
+.is-outdated::before {
+  content: 'No connection. What you see here may be out of date.';
+  padding: 12px 16px;
+  border-radius: var(--radius);
+  background: var(--warning-tint);
+  color: var(--warning-text);
+  font-weight: 600;
+}
+
 .empty-state {
   display: grid;
   justify-items: center;
@@ -227,6 +249,39 @@ tbody tr + tr {
 
 td.actions .cluster {
   justify-content: end;
+}
+
+tr:target {
+  background: var(--primary-tint);
+}
+
+/* Makes the whole row the link's target. */
+tr:has(.row-link) {
+  position: relative;
+}
+
+.row-link::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+}
+
+@media (min-width: 700px) {
+  .even-columns, .day-list {
+    table-layout: fixed;
+  }
+
+  .day-list th:is(:nth-child(1), :nth-child(3)) {
+    width: 84px;
+  }
+
+  .day-list th:nth-child(4) {
+    width: 130px;
+  }
+
+  .day-list th:last-child {
+    width: min(264px, 28vw);
+  }
 }
 
 .sheet {

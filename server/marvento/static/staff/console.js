@@ -1,5 +1,7 @@
 // Behaviour shared by every console page. Each page also works without it.
 
+import { fetchFragment } from './fetch-fragment.js';
+
 const confirmationDialog = document.getElementById('confirmation');
 const editedForms = new Set();
 
@@ -15,6 +17,21 @@ function askConfirmation(form, submitter) {
     }
   };
   confirmationDialog.showModal();
+}
+
+/** Keeps `region` current, except while someone is using it. */
+function startRefreshing(region) {
+  const isInUse = () => region.querySelector('details[open], :focus-visible, :active');
+  setInterval(async () => {
+    if (document.hidden || isInUse()) return;
+    try {
+      const fragment = await fetchFragment(location.href, region.id);
+      if (!isInUse()) region.replaceChildren(...fragment.childNodes);
+      region.classList.remove('is-outdated');
+    } catch {
+      region.classList.add('is-outdated');
+    }
+  }, region.dataset.refreshSeconds * 1000);
 }
 
 // Captures, so that a page's own submit listener sees `defaultPrevented`.
@@ -39,7 +56,7 @@ document.addEventListener('input', ({ target }) => {
 });
 
 document.addEventListener('change', ({ target }) => {
-  if (target.form?.hasAttribute('data-submit-on-change')) {
+  if (target.matches('[data-submit-on-change], [data-submit-on-change] *')) {
     target.form.requestSubmit();
   }
 });
@@ -50,4 +67,5 @@ window.addEventListener('beforeunload', (event) => {
   }
 });
 
+document.querySelectorAll('[data-refresh-seconds]').forEach(startRefreshing);
 document.querySelector('[aria-invalid=true]')?.focus();

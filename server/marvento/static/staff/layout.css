@@ -32,9 +32,8 @@
 }
 
 .page {
-  display: grid;
-  grid-template-columns: minmax(0, 1fr);
-  align-content: start;
+  display: flex;
+  flex-direction: column;
   gap: 24px;
   max-width: 1200px;
   margin-left: 248px;

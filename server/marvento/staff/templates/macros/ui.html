@@ -42,9 +42,9 @@
 {% endmacro %}
 
 {# The caller supplies the rows. On a phone each row becomes a block, and a cell shows its data-label. #}
-{% macro table(headings, numeric=()) %}
+{% macro table(headings, numeric=(), class="") %}
   <div class="table-frame">
-    <table>
+    <table class="{{ class }}">
       <thead>
         <tr>
           {% for heading in headings %}

@@ -1,0 +1,51 @@
+import { type Browser, type BrowserContextOptions, expect, type Page } from '@playwright/test';
+
+import { readSignInCode } from './auth';
+import { API_URL } from './environment';
+
+const STAFF_EMAILS = {
+  administrator: 'admin@marvento.example',
+  operator: 'operator@marvento.example',
+};
+
+type StaffRole = keyof typeof STAFF_EMAILS;
+
+export const DESKTOP_VIEWPORT = { width: 1280, height: 860 };
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+
+/** Each role signs in once per worker, because an address gets five codes in 15 minutes. */
+const storageStates: Partial<Record<StaffRole, BrowserContextOptions['storageState']>> = {};
+
+async function signIn(page: Page, email: string) {
+  await page.goto('/staff/sign-in');
+  await page.getByLabel('Work email').fill(email);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await page.getByLabel('Code').fill(await readSignInCode(email));
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await expect(page.getByRole('link', { name: 'Live board', exact: true })).toBeVisible();
+}
+
+/** Returns a signed-in page in its own context, on which `goto('/staff/…')` works. */
+export async function openConsole(
+  browser: Browser,
+  role: StaffRole,
+  contextOptions: BrowserContextOptions = {},
+) {
+  const page = await browser.newPage({
+    baseURL: API_URL,
+    viewport: DESKTOP_VIEWPORT,
+    storageState: storageStates[role],
+    ...contextOptions,
+  });
+  if (!storageStates[role]) {
+    await signIn(page, STAFF_EMAILS[role]);
+    storageStates[role] = await page.context().storageState();
+  }
+  return page;
+}
+
+/** Types `code` and Enter into whatever has the focus, as a keyboard-style scanner does. */
+export async function scanCode(gatePage: Page, code: string) {
+  await expect(gatePage.getByLabel('Ticket code')).toBeFocused();
+  await gatePage.keyboard.type(`${code}\n`);
+}

@@ -1,0 +1,45 @@
+{% extends "layout.html" %}
+{% import "macros/ui.html" as ui %}
+{% import "macros/forms.html" as forms with context %}
+{% set path = "/staff/gate/" ~ park.id %}
+
+{% block title %}{{ park.name | english }}{% endblock %}
+{% block back %}{{ ui.back_link("/staff/gate", "All gates") }}{% endblock %}
+{% block head %}
+  <link rel="stylesheet" href="/static/staff/gate.css">
+  <script type="module" src="/static/staff/gate.js"></script>
+{% endblock %}
+
+{% block actions %}
+  {{ ui.chip(path, "Entry", not reentry) }}
+  {{ ui.chip(path ~ "?reentry=true", "Re-entry", reentry) }}
+{% endblock %}
+
+{% block content %}
+  {% call forms.post_form(path ~ ("?reentry=true" if reentry else ""), class="scan-form", id="scan-form") %}
+    <div class="field">
+      <label class="field-label" for="code">Ticket code</label>
+      <input id="code" name="code" class="code-input" autofocus autocomplete="off" autocapitalize="characters" spellcheck="false" enterkeyhint="go">
+    </div>
+    <button class="button primary">Check</button>
+  {% endcall %}
+
+  <div id="scan-result" role="status">
+    {% if result %}
+      {% include "gate/result.html" %}
+    {% else %}
+      {{ ui.empty_state("scanner", "Ready to scan", "Tickets already used here today are let back in." if reentry else "Scan the QR code, or type the code under it.") }}
+    {% endif %}
+  </div>
+
+  <template id="scan-pending">
+    <div class="scan-result is-pending">{{ ui.icon("scanner") }}<h2>Checking…</h2></div>
+  </template>
+  <template id="scan-failed">
+    <div class="scan-result is-failed">
+      {{ ui.icon("warning") }}
+      <h2>No answer</h2>
+      <p>Check the connection and scan again. If it then shows as used a moment ago, this scan counted.</p>
+    </div>
+  </template>
+{% endblock %}
