@@ -1,4 +1,5 @@
 import asyncio
+import logging
 from collections.abc import AsyncIterator, Coroutine
 from contextlib import AsyncExitStack, asynccontextmanager, suppress
 from typing import Any
@@ -12,18 +13,22 @@ from marvento.context import AppContext, create_context
 from marvento.error_handlers import register_error_handlers
 from marvento.jobs import JOBS
 from marvento.middleware import BodySizeLimitMiddleware, ResponseHeadersMiddleware
-from marvento.scheduler import create_scheduler
+from marvento.request_log import RequestLogMiddleware
+from marvento.scheduler import run_scheduler
 from marvento.services import ServerServices, create_services
 from marvento.staff.console import CONSOLE_PATH, create_console
+
+logger = logging.getLogger(__name__)
 
 
 def create_app(settings: Settings, services: ServerServices) -> FastAPI:
     app = create_api(lifespan=run_lifespan)
     app.state.context = create_context(settings, services)
     app.mount(CONSOLE_PATH, create_console(app.state.context))
-    register_error_handlers(app, services.clock)
+    register_error_handlers(app)
     app.add_middleware(BodySizeLimitMiddleware)
-    app.add_middleware(ResponseHeadersMiddleware, clock=services.clock)
+    app.add_middleware(ResponseHeadersMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     return app
 
 
@@ -47,10 +52,10 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
         await listener.first_attempt_finished.wait()
         await stack.enter_async_context(run_in_background(context.broadcaster.run()))
         if context.settings.jobs_enabled:
-            scheduler = create_scheduler(JOBS, context)
-            scheduler.start()
-            stack.callback(scheduler.shutdown)
+            await stack.enter_async_context(run_scheduler(JOBS, context))
+        logger.info("Worker started")
         yield
+    logger.info("Worker stopped")
 
 
 @asynccontextmanager

@@ -5,6 +5,7 @@ from typing import Self
 from pydantic import Field, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from marvento.logs import LogLevel
 from marvento.mail.mailer import SmtpSecurity
 
 DEFAULT_DATABASE_URL = "postgresql://marvento:marvento@localhost:5432/marvento"
@@ -33,6 +34,7 @@ class Settings(DatabaseSettings):
     secret_key: SecretStr
     feed_token: SecretStr
     jobs_enabled: bool = True
+    log_level: LogLevel = "INFO"
     # Browsers send the staff session cookie over plain HTTP only if this is false.
     staff_requires_https: bool = True
 
@@ -49,7 +51,10 @@ class Settings(DatabaseSettings):
 
 
 class ProductionSettings(Settings):
-    """Refuses every `SecretStr` setting that is short or looks like a placeholder."""
+    """Requires a mail server, and refuses a `SecretStr` that is short or a placeholder."""
+
+    smtp_host: str = Field()
+    mail_sender: str = Field(pattern=r"\S@\S")
 
     @model_validator(mode="after")
     def reject_placeholder_secrets(self) -> Self:

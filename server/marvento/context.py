@@ -1,5 +1,7 @@
 from dataclasses import dataclass
 
+from sqlalchemy.ext.asyncio import AsyncEngine
+
 from marvento.config import Settings
 from marvento.database import Database
 from marvento.poi_live.broadcaster import LiveBroadcaster
@@ -18,8 +20,10 @@ class AppContext:
     broadcaster: LiveBroadcaster
 
 
-def create_context(settings: Settings, services: ServerServices) -> AppContext:
-    database = Database(settings)
+def create_context(
+    settings: Settings, services: ServerServices, engine: AsyncEngine | None = None
+) -> AppContext:
+    database = Database(settings, engine)
     snapshots = SnapshotCache(database, services.clock)
     broadcaster = LiveBroadcaster(snapshots, services.clock)
     return AppContext(settings, services, database, snapshots, broadcaster)

@@ -6,7 +6,7 @@ from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager
 
 from sqlalchemy import URL, func, make_url
-from sqlalchemy.ext.asyncio import create_async_engine
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -24,19 +24,25 @@ def create_sqlalchemy_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
+    return create_async_engine(
+        create_sqlalchemy_url(settings.database_url),
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_pre_ping=True,
+        hide_parameters=True,
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "options": f"-c timezone=UTC -c lock_timeout={LOCK_TIMEOUT_MILLISECONDS}",
+        },
+    )
+
+
 class Database:
-    def __init__(self, settings: DatabaseSettings) -> None:
-        self.engine = create_async_engine(
-            create_sqlalchemy_url(settings.database_url),
-            pool_size=settings.database_pool_size,
-            max_overflow=0,
-            pool_pre_ping=True,
-            hide_parameters=True,
-            connect_args={
-                "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-                "options": f"-c timezone=UTC -c lock_timeout={LOCK_TIMEOUT_MILLISECONDS}",
-            },
-        )
+    def __init__(self, settings: DatabaseSettings, engine: AsyncEngine | None = None) -> None:
+        """An `engine` that is passed in belongs to the caller, and `close` leaves it open."""
+        self.engine = engine or create_database_engine(settings)
+        self._owns_engine = engine is None
         # Called with each topic that this process changed, so it reads its own writes at once.
         self.change_callbacks: list[Callable[[str], None]] = []
         # Sent with each notification, so that this process can skip its own.
@@ -64,7 +70,8 @@ class Database:
                 callback(topic)
 
     async def close(self) -> None:
-        await self.engine.dispose()
+        if self._owns_engine:
+            await self.engine.dispose()
 
     async def _acquire_semaphore(self) -> None:
         try:

@@ -11,7 +11,7 @@ from pydantic import BaseModel, Field
 from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
 
-from marvento.clock import Clock
+from marvento.dependencies import get_context
 from marvento.errors import (
     ApiError,
     InternalError,
@@ -19,6 +19,7 @@ from marvento.errors import (
     PayloadTooLargeError,
     ServiceUnavailableError,
 )
+from marvento.middleware import add_standard_headers
 
 logger = logging.getLogger(__name__)
 
@@ -69,7 +70,7 @@ def convert_validation_error(error: RequestValidationError) -> InvalidInputError
     )
 
 
-def register_error_handlers(app: FastAPI, clock: Clock) -> None:
+def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
         return create_error_response(error)
@@ -93,9 +94,8 @@ def register_error_handlers(app: FastAPI, clock: Clock) -> None:
         )
 
     @app.exception_handler(Exception)
-    async def handle_unexpected_error(_: Request, error: Exception) -> JSONResponse:
+    async def handle_unexpected_error(request: Request, _: Exception) -> JSONResponse:
         # Starlette runs this handler outside the middleware that adds these headers.
         response = create_error_response(InternalError("Unexpected server error."))
-        response.headers["X-Server-Time"] = clock.now().isoformat(timespec="milliseconds")
-        response.headers["Cache-Control"] = "no-store"
+        response.raw_headers = add_standard_headers(response.raw_headers, get_context(request))
         return response

@@ -4,33 +4,41 @@ from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from marvento.clock import Clock
+from marvento.context import AppContext
 from marvento.errors import PayloadTooLargeError
+from marvento.logs import request_id_var
 
 MAX_BODY_BYTES = 256 * 1024
 MAX_STAFF_BODY_BYTES = 64 * 1024 * 1024
 STAFF_PATH_PREFIX = "/staff/"
 
+RawHeaders = list[tuple[bytes, bytes]]
+
+
+def add_standard_headers(headers: RawHeaders, context: AppContext) -> RawHeaders:
+    """Return `headers` and those of every reply; `no-store` unless the route chose a policy."""
+    server_time = context.services.clock.now().isoformat(timespec="milliseconds")
+    all_headers = [
+        *headers,
+        (b"x-server-time", server_time.encode()),
+        (b"x-request-id", (request_id_var.get() or "").encode()),
+        (b"x-content-type-options", b"nosniff"),
+    ]
+    if b"cache-control" not in dict(headers):
+        all_headers.append((b"cache-control", b"no-store"))
+    return all_headers
+
 
 class ResponseHeadersMiddleware:
-    """Adds `X-Server-Time`, and `Cache-Control: no-store` unless the route chose a policy."""
-
-    def __init__(self, app: ASGIApp, clock: Clock) -> None:
+    def __init__(self, app: ASGIApp) -> None:
         self.app = app
-        self.clock = clock
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        context: AppContext = scope["app"].state.context
+
         async def send_with_headers(message: Message) -> None:
             if message["type"] == "http.response.start":
-                server_time = self.clock.now().isoformat(timespec="milliseconds")
-                headers = [
-                    *message.get("headers", ()),
-                    (b"x-server-time", server_time.encode()),
-                    (b"x-content-type-options", b"nosniff"),
-                ]
-                if b"cache-control" not in dict(headers):
-                    headers.append((b"cache-control", b"no-store"))
-                message["headers"] = headers
+                message["headers"] = add_standard_headers(message.get("headers", []), context)
             await send(message)
 
         await self.app(scope, receive, send_with_headers)

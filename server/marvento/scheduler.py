@@ -1,7 +1,8 @@
 """Runs each job once per interval across all workers."""
 
 import asyncio
-from collections.abc import Awaitable, Callable, Iterable
+from collections.abc import AsyncIterator, Awaitable, Callable, Iterable
+from contextlib import asynccontextmanager, suppress
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
@@ -13,6 +14,7 @@ from marvento.context import AppContext
 from marvento.tables import TableModel
 
 EPOCH = datetime(2000, 1, 1, tzinfo=UTC)
+SHUTDOWN_TIMEOUT_SECONDS = 5
 
 
 @dataclass(frozen=True)
@@ -51,11 +53,16 @@ async def run_job_once(job: Job, context: AppContext) -> None:
         await session.merge(JobRun(name=job.name, interval_start=interval_start))
 
 
-def create_scheduler(jobs: Iterable[Job], context: AppContext) -> AsyncIOScheduler:
-    """Schedule `jobs`, with a first run at start-up to cover an interval missed while down."""
+@asynccontextmanager
+async def run_scheduler(jobs: Iterable[Job], context: AppContext) -> AsyncIterator[None]:
+    """Run `jobs`, first at start-up to cover an interval missed while down.
+
+    On exit, running jobs get SHUTDOWN_TIMEOUT_SECONDS to finish and are then cancelled.
+    """
     scheduler = AsyncIOScheduler(timezone=UTC)
     # Each running job holds one connection for its lock and needs another for its work.
-    semaphore = asyncio.Semaphore(max(1, context.settings.database_pool_size // 3))
+    slot_count = max(1, context.settings.database_pool_size // 3)
+    semaphore = asyncio.Semaphore(slot_count)
 
     async def run_when_free(job: Job) -> None:
         async with semaphore:
@@ -71,4 +78,13 @@ def create_scheduler(jobs: Iterable[Job], context: AppContext) -> AsyncIOSchedul
             next_run_time=datetime.now(UTC),
             misfire_grace_time=None,
         )
-    return scheduler
+    scheduler.start()
+    try:
+        yield
+    finally:
+        scheduler.pause()
+        with suppress(TimeoutError):
+            async with asyncio.timeout(SHUTDOWN_TIMEOUT_SECONDS):
+                for _ in range(slot_count):
+                    await semaphore.acquire()
+        scheduler.shutdown()

@@ -8,7 +8,7 @@ UVICORN_OPTIONS: dict[str, Any] = {
     "ws_per_message_deflate": False,
     "server_header": False,
     "access_log": False,
-    "timeout_graceful_shutdown": 5,
+    "timeout_graceful_shutdown": 10,
     # On a busy host a worker needs more than the default 5 s to import the app, and is killed.
     "timeout_worker_healthcheck": 60,
 }

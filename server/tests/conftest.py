@@ -1,4 +1,8 @@
+import asyncio
+import gc
+
 import pytest
+from fastapi import FastAPI
 from fastapi.testclient import TestClient
 from httpx import ASGITransport
 from sqlalchemy import create_engine, event, text
@@ -8,7 +12,8 @@ from dev.databases import create_temporary_database
 from dev.payment_gateway.app import GatewayState, create_gateway_app
 from marvento.app import create_app
 from marvento.config import DatabaseSettings, Settings
-from marvento.database import create_sqlalchemy_url
+from marvento.context import create_context
+from marvento.database import create_database_engine, create_sqlalchemy_url
 from marvento.importing.runner import ImportFailedError, import_directory
 from marvento.mail.outbox import deliver_outbox_mails
 from marvento.migrations import migrate_database
@@ -16,12 +21,17 @@ from marvento.models import metadata
 from marvento.payments.gateway import HttpPaymentGateway
 from marvento.payments.reconciliation import reconcile_payments
 from marvento.payments.refunds import send_outbox_refunds
-from marvento.services import ServerServices
+from marvento.services import ServerServices, create_services
 from tests.factories.accounts import create_auth_headers, create_user
 from tests.factories.import_directory import create_import_directory
 from tests.fake_clock import FakeClock
 from tests.fakes.mailer import FakeMailer
 from tests.payments.visitor import Visitor
+
+
+def pytest_collection_finish():
+    # Otherwise each full garbage collection scans every object of the imported libraries.
+    gc.freeze()
 
 
 @pytest.fixture(scope="session")
@@ -44,6 +54,14 @@ def engine(database_url):
     engine.dispose()
 
 
+@pytest.fixture(scope="session")
+def app_engine(shared_settings, engine):
+    """The connections and compiled statements that the apps of all tests share."""
+    app_engine = create_database_engine(shared_settings)
+    yield app_engine
+    asyncio.run(app_engine.dispose())
+
+
 @pytest.fixture
 def db(engine):
     """A sync session on an empty database, to arrange rows and inspect results."""
@@ -59,8 +77,8 @@ def clock():
     return FakeClock()
 
 
-@pytest.fixture
-def settings(database_url):
+@pytest.fixture(scope="session")
+def shared_settings(database_url):
     return Settings(
         database_url=database_url,
         secret_key="test-secret-key-0123456789abcdefghij",
@@ -69,6 +87,11 @@ def settings(database_url):
         payment_gateway_url="http://gateway.test",
         payment_gateway_secret="test-gateway-secret",
     )
+
+
+@pytest.fixture
+def settings(shared_settings):
+    return shared_settings.model_copy()
 
 
 @pytest.fixture
@@ -105,9 +128,22 @@ def services(settings, mailer, clock, gateway):
     )
 
 
+@pytest.fixture(scope="session")
+def shared_app(shared_settings):
+    return create_app(shared_settings, create_services(shared_settings))
+
+
 @pytest.fixture
-def app(settings, services, db):
-    return create_app(settings, services)
+def app(shared_app, settings, services, app_engine, db):
+    """The shared routes, which are slow to build, with a new context, which holds all state.
+
+    A module that adds routes overrides this fixture with `create_app(settings, services)`.
+    """
+    context = create_context(settings, services, app_engine)
+    for application in (shared_app, *(getattr(route, "app", None) for route in shared_app.routes)):
+        if isinstance(application, FastAPI):
+            application.state.context = context
+    return shared_app
 
 
 @pytest.fixture
@@ -196,8 +232,10 @@ def sql_statements(context):
     """Every statement that the app executes; call `.clear()` before the part under test."""
     statements = []
 
-    @event.listens_for(context.database.engine.sync_engine, "before_cursor_execute")
     def record_statement(_connection, _cursor, statement, *_):
         statements.append(statement)
 
-    return statements
+    engine = context.database.engine.sync_engine
+    event.listen(engine, "before_cursor_execute", record_statement)
+    yield statements
+    event.remove(engine, "before_cursor_execute", record_statement)

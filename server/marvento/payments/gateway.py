@@ -33,7 +33,10 @@ class CardForm:
 
 
 class GatewayError(Exception):
-    """The gateway was unreachable or gave an unusable reply. The call can be repeated."""
+    """The gateway was unreachable or gave an unusable reply. The call can be repeated.
+
+    The message is logged, so it omits the reference, which opens the payment page.
+    """
 
 
 class PaymentGateway(Protocol):
@@ -78,9 +81,9 @@ class HttpPaymentGateway:
         try:
             charge = Charge.model_validate_json(response.content)
         except ValidationError as error:
-            raise GatewayError(f"Invalid status reply for reference {reference}") from error
+            raise GatewayError("Invalid status reply") from error
         if charge.reference != reference:
-            raise GatewayError(f"Status reply for {reference} has reference {charge.reference}")
+            raise GatewayError("The status reply has another charge's reference")
         return charge
 
     async def refund_charge(self, reference: str) -> None:
@@ -97,5 +100,7 @@ class HttpPaymentGateway:
             ) as client:
                 response = await client.request(method, path, headers={SIGNATURE_HEADER: signature})
                 return response.raise_for_status()
+        except httpx.HTTPStatusError as error:
+            raise GatewayError(f"{method} got status {error.response.status_code}") from error
         except httpx.HTTPError as error:
-            raise GatewayError(f"{method} {path} failed: {error!r}") from error
+            raise GatewayError(f"{method} failed: {type(error).__name__}") from error

@@ -36,6 +36,15 @@ def test_production_refuses_a_placeholder_secret(values, secret):
         ProductionSettings(**values | {"feed_token": secret})
 
 
+@pytest.mark.parametrize("name", ["smtp_host", "mail_sender"])
+def test_production_refuses_a_missing_mail_setting(values, name, monkeypatch):
+    monkeypatch.delenv(name.upper(), raising=False)
+    del values[name]
+
+    with pytest.raises(ValidationError, match=name):
+        ProductionSettings(**values)
+
+
 def test_database_url_must_name_postgresql():
     with pytest.raises(ValidationError, match="must start with postgresql://"):
         DatabaseSettings(database_url="sqlite:///marvento.db")

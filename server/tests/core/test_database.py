@@ -7,6 +7,7 @@ from sqlalchemy import create_engine, inspect
 from sqlmodel import select
 
 from dev.databases import create_temporary_database
+from marvento.app import create_app
 from marvento.catalogue.models import Notice
 from marvento.database import create_sqlalchemy_url
 from marvento.dependencies import SessionDep
@@ -19,6 +20,11 @@ from tests.fake_clock import NOW
 def settings(settings):
     settings.database_queue_timeout_seconds = 0.05
     return settings
+
+
+@pytest.fixture
+def app(settings, services, db):
+    return create_app(settings, services)
 
 
 def build_notice(park_id=None):

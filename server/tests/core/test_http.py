@@ -3,6 +3,7 @@ from datetime import datetime
 import pytest
 from fastapi.testclient import TestClient
 
+from marvento.app import create_app
 from marvento.middleware import MAX_BODY_BYTES
 from tests.fake_clock import NOW
 
@@ -49,7 +50,9 @@ def test_oversized_body_without_a_declared_length_is_refused(client, feed_header
     assert client.put("/poi-live", content=chunks, headers=feed_headers).status_code == 413
 
 
-def test_unexpected_error_reveals_no_details(app):
+def test_unexpected_error_reveals_no_details(settings, services):
+    app = create_app(settings, services)
+
     @app.get("/failure")
     async def raise_error():
         raise RuntimeError("private detail")

@@ -70,3 +70,20 @@ def test_jobs_run_at_start_up(app, context, job, runs, monkeypatch):
         wait_until(lambda: runs)
 
     assert runs == [context]
+
+
+def test_shutdown_lets_a_running_job_finish(app, context, monkeypatch):
+    steps = []
+
+    async def run_slowly(_context):
+        steps.append("started")
+        await asyncio.sleep(0.3)
+        steps.append("finished")
+
+    monkeypatch.setattr("marvento.app.JOBS", [Job(run_slowly, INTERVAL)])
+    context.settings.jobs_enabled = True
+
+    with TestClient(app):
+        wait_until(lambda: steps)
+
+    assert steps == ["started", "finished"]
