@@ -18,6 +18,8 @@ from marvento.tickets.models import ParkCapacity, TicketOrder, TicketPrice, get_
 from marvento.tickets.schemas import TicketPrices
 from marvento.tickets.service import list_orders
 
+AFFECTED_STATUSES = (PurchaseStatus.PENDING, PurchaseStatus.PAID)
+
 
 async def set_ticket_prices(
     session: AsyncSession, park_ids: Sequence[str], dates: Iterable[date], prices: TicketPrices
@@ -59,22 +61,30 @@ async def list_affected_orders(
     session: AsyncSession, park_id: str, dates: Iterable[date]
 ) -> Sequence[TicketOrder]:
     """Return the pending and paid orders that closing the park on `dates` would cancel."""
-    return await list_orders(session, _match_affected_orders(park_id, dates))
+    is_affected = col(Purchase.status).in_(AFFECTED_STATUSES)
+    return await list_orders(session, _match_visits(park_id, dates), is_affected)
 
 
 async def cancel_affected_orders(
     session: AsyncSession, park_id: str, dates: Iterable[date], now: datetime
 ) -> int:
-    """Cancel those orders, with a refund and a mail for the paid ones. Return their number."""
-    is_affected = _match_affected_orders(park_id, dates)
-    purchases = await lock_purchases(session, col(Purchase.id) == TicketOrder.id, is_affected)
+    """Cancel those orders, with a refund and a mail for the paid ones. Return their number.
+
+    Failed orders are cancelled too, but not counted: a concurrent late payment could confirm one.
+    """
+    purchases = await lock_purchases(
+        session,
+        col(Purchase.id) == TicketOrder.id,
+        _match_visits(park_id, dates),
+        col(Purchase.status).in_([*AFFECTED_STATUSES, PurchaseStatus.FAILED]),
+    )
+    affected_count = sum(purchase.status in AFFECTED_STATUSES for purchase in purchases)
     await cancel_purchases(session, purchases, FailureReason.DATE_UNAVAILABLE, now)
-    return len(purchases)
+    return affected_count
 
 
-def _match_affected_orders(park_id: str, dates: Iterable[date]) -> ColumnElement[bool]:
+def _match_visits(park_id: str, dates: Iterable[date]) -> ColumnElement[bool]:
     return and_(
         col(TicketOrder.visit_date).in_(list(dates)),
         literal(park_id) == any_(col(TicketOrder.park_ids)),
-        col(Purchase.status).in_([PurchaseStatus.PENDING, PurchaseStatus.PAID]),
     )

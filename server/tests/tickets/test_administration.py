@@ -2,7 +2,10 @@ from datetime import timedelta
 
 import pytest
 
+from marvento.catalogue.editing import close_park
+from marvento.payments.charges import apply_charge
 from marvento.payments.errors import CapacityBelowSoldError
+from marvento.payments.gateway import Charge
 from marvento.tickets.administration import (
     cancel_affected_orders,
     list_affected_orders,
@@ -19,6 +22,8 @@ from tests.factories.sales import (
     get_reserved_count,
 )
 from tests.fake_clock import NOW
+from tests.payments.concurrency import run_interleaved
+from tests.payments.visitor import build_charge
 
 NEW_PRICES = TicketPrices(adult_cents=6000, child_cents=5000, senior_cents=4500)
 
@@ -69,3 +74,24 @@ def test_closure_refunds_paid_orders_and_cancels_pending_ones(db, visitor, order
         "refunded",
     ]
     assert get_reserved_count(db) == 0
+
+
+def test_late_success_racing_behind_a_closure_is_refunded(visitor, order, context, run_async):
+    visitor.decline(order)
+    charge = Charge.model_validate(build_charge(order))
+
+    async def close_day(session):
+        await close_park(session, PARK_ID, [VISIT_DATE])
+        await cancel_affected_orders(session, PARK_ID, [VISIT_DATE], NOW)
+
+    run_async(
+        run_interleaved, context, close_day, lambda session: apply_charge(session, charge, NOW)
+    )
+
+    assert visitor.reload(order)["status"] == "refunded"
+
+
+def test_closure_does_not_count_failed_orders(visitor, order, call_service):
+    visitor.decline(visitor.create_order())
+
+    assert call_service(cancel_affected_orders, PARK_ID, [VISIT_DATE], NOW) == 1
