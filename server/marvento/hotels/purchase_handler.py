@@ -5,12 +5,12 @@ from uuid import UUID
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from marvento.clock import get_service_date
 from marvento.hotels.descriptions import build_booking_confirmation, build_booking_summary
 from marvento.hotels.inventory import release_nights, reserve_nights
 from marvento.hotels.models import HotelBooking
 from marvento.hotels.offers import price_stay
 from marvento.hotels.schemas import Stay
-from marvento.hotels.stays import validate_stay_dates
 from marvento.i18n import Locale
 from marvento.mail.layout import MailContent
 from marvento.payments.errors import DateUnavailableError
@@ -22,7 +22,9 @@ class HotelPurchaseHandler:
 
     async def validate_date(self, session: AsyncSession, purchase_id: UUID, now: datetime) -> None:
         booking = await session.get_one(HotelBooking, purchase_id)
-        validate_stay_dates(booking.check_in, booking.check_out, now)
+        # The first night is still usable when its payment arrives just after midnight.
+        if booking.check_in < get_service_date(now):
+            raise DateUnavailableError(f"checkIn {booking.check_in} is past.", code="date_in_past")
         if booking.hotel.is_archived or booking.room_type.is_archived:
             raise DateUnavailableError(
                 f"roomType {booking.room_type_id} is archived.", code="not_on_sale"

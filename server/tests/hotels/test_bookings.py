@@ -127,3 +127,11 @@ def test_room_count_cannot_drop_below_the_number_sold(visitor, call_service):
         call_service(set_room_rates, ROOM_TYPE_ID, SALE_DATES, price_cents=9000, room_count=0)
 
     assert error.value.sold_counts == {VISIT_DATE: 1, SECOND_NIGHT: 1}
+
+
+def test_room_reserved_for_tonight_can_be_paid_after_midnight(visitor, clock):
+    clock.set_local("23:50", VISIT_DATE)
+    booking = visitor.create_booking()
+    clock.advance(minutes=15)
+
+    assert visitor.pay(booking)["status"] == "confirmed"
