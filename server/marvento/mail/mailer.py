@@ -3,12 +3,18 @@
 import asyncio
 import smtplib
 import ssl
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass, field
 from typing import Literal, Protocol
 
 from marvento.mail.message import Mail, build_mime_message
 
 SMTP_TIMEOUT_SECONDS = 8
+MAX_CONNECTION_COUNT = 16
+
+# Not the default executor: an unresponsive SMTP server would occupy all its threads, and stall
+# code verification and the payment webhook, which renders QR codes there.
+smtp_executor = ThreadPoolExecutor(MAX_CONNECTION_COUNT, thread_name_prefix="smtp")
 
 SmtpSecurity = Literal["starttls", "tls", "none"]
 
@@ -34,8 +40,9 @@ class SmtpMailer:
     password: str = field(default="", repr=False)
 
     async def send_mail(self, mail: Mail) -> None:
+        loop = asyncio.get_running_loop()
         try:
-            await asyncio.to_thread(self._send_blocking, mail)
+            await loop.run_in_executor(smtp_executor, self._send_blocking, mail)
         except OSError as error:  # The base class of SMTP, TLS and socket errors.
             # SMTP replies quote the recipient, so only the error type is kept for logs.
             raise MailDeliveryError(

@@ -1,7 +1,9 @@
 import asyncio
+import socket
 import ssl
 import subprocess
 from base64 import b64encode
+from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
@@ -83,3 +85,18 @@ def test_default_refuses_a_server_without_starttls():
         pytest.raises(MailDeliveryError, match="SMTPNotSupportedError"),
     ):
         send_mail(server)
+
+
+def test_unresponsive_server_does_not_block_the_default_executor():
+    async def run_in_thread_during_delivery():
+        asyncio.get_running_loop().set_default_executor(ThreadPoolExecutor(1))
+        with socket.create_server(("127.0.0.1", 0)) as listener:
+            mailer = SmtpMailer("127.0.0.1", listener.getsockname()[1], "hola@example.com")
+            delivery = asyncio.create_task(mailer.send_mail(MAIL))
+            await asyncio.sleep(0)
+            result = await asyncio.wait_for(asyncio.to_thread(str, "done"), timeout=4)
+        with pytest.raises(MailDeliveryError):
+            await delivery
+        return result
+
+    assert asyncio.run(run_in_thread_during_delivery()) == "done"
