@@ -46,7 +46,8 @@ export function stubHangingRoute(route: string) {
     route,
     ({ signal }) =>
       new Promise((_resolve, reject) => {
-        signal.addEventListener('abort', () => reject(signal.reason));
+        // Like expo/fetch, which rejects with its own error and not with `signal.reason`.
+        signal.addEventListener('abort', () => reject(new Error('fetch failed: cancelled')));
       }),
   );
 }

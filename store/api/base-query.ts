@@ -30,7 +30,8 @@ export const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiError> = async (reque
   })(request, api, {});
 
   if (api.signal.aborted) return { error: { code: 'unknown' } };
-  if (error?.status === 'TIMEOUT_ERROR') return { error: { code: 'timeout' } };
+  // expo/fetch drops the abort reason, so on a phone a timeout has the status FETCH_ERROR.
+  if (error && meta?.request.signal.aborted) return { error: { code: 'timeout' } };
 
   // A reply without this header came from a captive portal or a proxy, not from the API.
   const serverTime = Date.parse(meta?.response?.headers.get('X-Server-Time') ?? '');
