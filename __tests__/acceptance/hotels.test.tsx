@@ -1,23 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createRoomType } from '../support/booking-factories';
 import { createHotel } from '../support/factories';
 import { renderApp } from '../support/render-app';
 import { stubResort } from '../support/stub-resort';
 import { pressButton } from '../support/ticket-steps';
 
-const ROOM_TYPE = {
-  id: 'lagoon-double',
-  name: 'Lagoon double',
-  description: 'Faces the lagoon.',
-  photos: [],
-  maxAdults: 2,
-  maxChildren: 1,
-  maxGuests: 3,
-  sizeSquareMetres: 28,
-};
-
 test('check 12: a check-out before the check-in shows an error and blocks the search', async () => {
-  stubResort({ hotels: [createHotel({ roomTypes: [ROOM_TYPE] })] });
+  stubResort({ hotels: [createHotel({ roomTypes: [createRoomType()] })] });
   await renderApp('hotels/hotel-laguna');
   await pressButton('Choose dates');
 

@@ -1,4 +1,10 @@
-import type { TicketDay, TicketOrder } from '@/store/api/generated';
+import type {
+  HotelBooking,
+  RoomOffer,
+  RoomType,
+  TicketDay,
+  TicketOrder,
+} from '@/store/api/generated';
 
 import { TOMORROW } from './factories';
 
@@ -55,6 +61,54 @@ export function createFailedOrder(fields: Partial<TicketOrder> = {}): TicketOrde
     cancellableUntil: null,
     ...fields,
   });
+}
+
+export function createRoomType(): RoomType {
+  return {
+    id: 'lagoon-double',
+    name: 'Lagoon double',
+    description: 'Faces the lagoon.',
+    photos: [],
+    maxAdults: 2,
+    maxChildren: 1,
+    maxGuests: 3,
+    sizeSquareMetres: 28,
+  };
+}
+
+/** The night of 20 July in the room of `createRoomType`. */
+export function createRoomOffer(fields: Partial<RoomOffer> = {}): RoomOffer {
+  return {
+    hotelId: 'hotel-laguna',
+    roomType: 'lagoon-double',
+    totalCents: 23600,
+    nights: [{ date: '2027-07-20', priceCents: 23600 }],
+    remainingCount: 10,
+    cancellableUntil: '2027-07-18T15:00:00+02:00',
+    ...fields,
+  };
+}
+
+/** The offer of `createRoomOffer`, paid. */
+export function createStay(fields: Partial<HotelBooking> = {}): HotelBooking {
+  const { visitDate, lines, tickets, ...purchaseFields } = createOrder();
+  const { remainingCount, ...offerFields } = createRoomOffer();
+  return {
+    ...purchaseFields,
+    ...offerFields,
+    id: 'stay-1',
+    status: 'confirmed',
+    hotelName: 'Hotel Laguna',
+    roomName: 'Lagoon double',
+    checkIn: '2027-07-20',
+    checkOut: '2027-07-21',
+    checkInAt: '2027-07-20T15:00:00+02:00',
+    checkOutAt: '2027-07-21T11:00:00+02:00',
+    adults: 2,
+    children: 0,
+    guestName: 'Ana Puig',
+    ...fields,
+  };
 }
 
 export function createTicketDay(fields: Partial<TicketDay> = {}): TicketDay {

@@ -14,9 +14,10 @@ import { PriceFooter } from '@/components/ui/price-footer';
 import { Screen } from '@/components/ui/screen';
 import {
   countNights,
+  createDraft,
   MAX_ADULT_COUNT,
   MAX_CHILD_COUNT,
-  type StayDraft,
+  type Stay,
   validateStay,
 } from '@/domain/bookings/stays';
 import { useAppSelector } from '@/hooks/use-store';
@@ -24,20 +25,18 @@ import type { Hotel } from '@/store/api/generated';
 import { selectToday } from '@/store/clock-slice';
 import { selectIsOffline } from '@/store/connectivity-slice';
 
-const DEFAULT_DRAFT: StayDraft = { adults: 2, children: 0 };
-
 function RoomSearchForm({
   hotel,
-  initialDraft,
+  initialStay,
 }: {
   hotel: Hotel;
-  initialDraft: StayDraft;
+  initialStay?: Stay;
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
   const isOffline = useAppSelector(selectIsOffline);
-  const [draft, setDraft] = useState(initialDraft);
+  const [draft, setDraft] = useState(() => createDraft(initialStay, today));
 
   const errors = validateStay(draft, hotel.roomTypes, today);
   const { checkIn, checkOut } = draft;
@@ -91,10 +90,10 @@ function RoomSearchForm({
 }
 
 export function RoomSearchScreen({ route }: StackScreenProps<'RoomSearch'>): ReactElement {
-  const { hotelId, stay = DEFAULT_DRAFT } = route.params;
+  const { hotelId, stay } = route.params;
   return (
     <HotelGate hotelId={hotelId}>
-      {(hotel) => <RoomSearchForm hotel={hotel} initialDraft={stay} />}
+      {(hotel) => <RoomSearchForm hotel={hotel} initialStay={stay} />}
     </HotelGate>
   );
 }

@@ -16,6 +16,8 @@ export interface Stay {
 /** A stay whose dates may not be chosen yet. */
 export type StayDraft = Pick<Stay, 'adults' | 'children'> & Partial<Stay>;
 
+const DEFAULT_DRAFT: StayDraft = { adults: 2, children: 0 };
+
 export interface StayErrors {
   dates?: 'date_in_past' | 'check_out_not_after_check_in' | 'stay_too_long';
   guests?: 'occupancy_exceeded';
@@ -23,6 +25,12 @@ export interface StayErrors {
 
 export function getStay({ checkIn, checkOut, adults, children }: Stay): Stay {
   return { checkIn, checkOut, adults, children };
+}
+
+/** Starts a search from an earlier `stay`, without its dates once the check-in has passed. */
+export function createDraft(stay: Stay | undefined, today: string): StayDraft {
+  if (!stay) return DEFAULT_DRAFT;
+  return stay.checkIn < today ? { adults: stay.adults, children: stay.children } : stay;
 }
 
 export function countNights({ checkIn, checkOut }: Pick<Stay, 'checkIn' | 'checkOut'>): number {
