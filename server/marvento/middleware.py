@@ -9,8 +9,8 @@ from marvento.errors import PayloadTooLargeError
 from marvento.logs import request_id_var
 
 MAX_BODY_BYTES = 256 * 1024
-MAX_STAFF_BODY_BYTES = 64 * 1024 * 1024
-STAFF_PATH_PREFIX = "/staff/"
+MAX_UPLOAD_BODY_BYTES = 64 * 1024 * 1024
+UPLOAD_PATH_PREFIX = "/staff/catalogue/"
 
 RawHeaders = list[tuple[bytes, bytes]]
 
@@ -45,7 +45,7 @@ class ResponseHeadersMiddleware:
 
 
 class BodySizeLimitMiddleware:
-    """Refuses an oversized body as it is read. The staff console may upload photos.
+    """Refuses an oversized body as it is read. Staff may upload photos to the catalogue.
 
     Starlette's own limiter answers in plain text instead of the API's error format.
     """
@@ -58,8 +58,8 @@ class BodySizeLimitMiddleware:
             await self.app(scope, receive, send)
             return
 
-        is_staff_path = scope["path"].startswith(STAFF_PATH_PREFIX)
-        max_bytes = MAX_STAFF_BODY_BYTES if is_staff_path else MAX_BODY_BYTES
+        is_upload_path = scope["path"].startswith(UPLOAD_PATH_PREFIX)
+        max_bytes = MAX_UPLOAD_BODY_BYTES if is_upload_path else MAX_BODY_BYTES
         content_length = Headers(scope=scope).get("content-length", "")
         declared_bytes = int(content_length) if content_length.isdecimal() else 0
         received_bytes = 0

@@ -40,4 +40,4 @@ def redirect_after_change(
 ) -> Response:
     """Record `description`, and show it as the flash message at `path`."""
     change_log.record_change(description)
-    return redirect_to(request, path, f"{description}.")
+    return redirect_to(request, path, description)

@@ -44,7 +44,7 @@ def create_console(context: AppContext) -> FastAPI:
     console = FastAPI(openapi_url=None)
     console.state.context = context
 
-    # The role check comes first, so that a refused request's body is never read.
+    # The role check precedes the CSRF check, which reads the body.
     csrf_check = Depends(verify_csrf_token)
     console.include_router(sign_in.public_router, dependencies=[csrf_check])
     for router in OPERATOR_ROUTERS:

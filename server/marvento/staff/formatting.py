@@ -5,7 +5,7 @@ from datetime import date, datetime, time
 from babel.numbers import format_currency
 
 from marvento.catalogue.photos import get_photo_path
-from marvento.clock import to_local
+from marvento.clock import get_local_date, to_local
 from marvento.i18n import Locale, TranslatedText, translate_text
 
 
@@ -34,6 +34,12 @@ def format_datetime(instant: datetime) -> str:
     return f"{format_date(to_local(instant))}, {format_time(instant)}"
 
 
+def format_recent(instant: datetime, now: datetime) -> str:
+    """Omit the date if it is today."""
+    is_today = get_local_date(instant) == get_local_date(now)
+    return format_time(instant) if is_today else format_datetime(instant)
+
+
 def format_label(enum_value: str) -> str:
     """Return "No show" for "no_show"."""
     return enum_value.replace("_", " ").capitalize()
@@ -50,6 +56,7 @@ FILTERS = {
     "date": format_date,
     "time": format_time,
     "datetime": format_datetime,
+    "recent": format_recent,
     "label": format_label,
     "english": translate_to_english,
     "photo_path": get_photo_path,

@@ -7,8 +7,8 @@ from fastapi.testclient import TestClient
 class ConsoleClient:
     """A browser with its own cookies. It follows redirects and adds the CSRF token to a POST."""
 
-    def __init__(self, api_client):
-        self.http = TestClient(api_client.app, base_url="https://testserver")
+    def __init__(self, api_client, **options):
+        self.http = TestClient(api_client.app, base_url="https://testserver", **options)
         # Shares the event loop on which the app's connection pool runs.
         self.http.portal = api_client.portal
         self.csrf_token = ""

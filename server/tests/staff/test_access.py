@@ -6,8 +6,9 @@ from uuid import uuid4
 import pytest
 from fastapi.routing import iter_route_contexts
 
+from marvento.staff import sign_in
 from marvento.staff.console import COOKIE_NAME, create_console
-from tests.staff.console_client import read_text
+from tests.staff.console_client import ConsoleClient, read_text
 
 PUBLIC_PATHS = {"/staff/sign-in", "/staff/sign-in/code"}
 OPERATOR_PATH = re.compile(r"/staff/($|sign-out|live|gate|bookings|tables|arrivals)")
@@ -118,3 +119,19 @@ def test_a_malformed_link_gets_a_page(administrator, path, expected_status):
     response = administrator.get(f"/staff/{path}")
 
     assert (response.status_code, "<h1>" in response.text) == (expected_status, True)
+
+
+def test_an_oversized_sign_in_form_is_refused(anonymous):
+    response = anonymous.request_code("a" * 300_000)
+
+    assert (response.status_code, "too large" in read_text(response)) == (413, True)
+
+
+def test_an_unexpected_failure_gets_a_page_with_security_headers(client, monkeypatch):
+    console = ConsoleClient(client, raise_server_exceptions=False)
+    monkeypatch.setattr(sign_in, "EmailForm", None)
+
+    response = console.get("/staff/sign-in")
+
+    assert (response.status_code, "Something went wrong" in read_text(response)) == (500, True)
+    assert "content-security-policy" in response.headers

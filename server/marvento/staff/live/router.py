@@ -67,6 +67,7 @@ async def show_board(
     return render_page(
         request,
         "live/board.html",
+        now=now,
         parks=parks.values(),
         park_id=park_id,
         poi_type=poi_type,

@@ -41,9 +41,12 @@
   <nav class="tab-bar" aria-label="Console">
     {% for item in navigation_items[:primary_item_count] %}{{ navigation_link(item) }}{% endfor %}
     <button class="navigation-link" type="button" popovertarget="more-menu">{{ ui.icon("menu") }}<span>More</span></button>
-    <div id="more-menu" class="sheet" popover>
-      {% for item in navigation_items[primary_item_count:] %}{{ navigation_link(item) }}{% endfor %}
-      {{ account() }}
+    <div id="more-menu" class="more-menu" popover>
+      <button type="button" popovertarget="more-menu" aria-label="Close the menu"></button>
+      <div class="sheet">
+        {% for item in navigation_items[primary_item_count:] %}{{ navigation_link(item) }}{% endfor %}
+        {{ account() }}
+      </div>
     </div>
   </nav>
 

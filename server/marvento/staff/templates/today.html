@@ -87,7 +87,7 @@
             {% for row in stale_feeds %}
               <li>
                 <a href="{{ build_row_path(row.poi) }}">{{ row.poi.name | english }}</a>
-                <span class="secondary">{{ row.reading.confirmed_at | datetime if row.reading else "Never reported" }}</span>
+                <span class="secondary">{{ "Since " ~ row.reading.confirmed_at | recent(now) if row.reading else "Never reported" }}</span>
               </li>
             {% else %}
               <li class="secondary">Every open ride reported in the last 10 minutes.</li>

@@ -45,7 +45,14 @@ a.card:hover {
   cursor: default;
 }
 
-.button.primary, .chip[aria-current], .chip:has(:checked) {
+.chip:has(:checked) {
+  border-color: var(--primary-text);
+  background: var(--primary-tint);
+  box-shadow: inset 0 0 0 1px var(--primary-text);
+  color: var(--primary-text);
+}
+
+.button.primary, .chip[aria-current] {
   border-color: var(--primary);
   background: var(--primary);
   color: var(--on-fill);
@@ -58,7 +65,7 @@ a.card:hover {
 }
 
 .button.plain {
-  padding-inline: 8px;
+  padding-inline: 0;
   border-color: transparent;
   background: none;
   color: var(--primary-text);
@@ -248,6 +255,7 @@ tbody tr + tr {
 }
 
 td.actions .cluster {
+  position: relative;
   justify-content: end;
 }
 
@@ -295,7 +303,7 @@ tr:has(.row-link) {
   box-shadow: var(--shadow);
 }
 
-.sheet::backdrop {
+dialog.sheet::backdrop {
   background: var(--scrim);
 }
 

@@ -39,6 +39,13 @@ input:not([type='checkbox'], [type='radio']), select, textarea {
   font-size: 1rem;
 }
 
+select:not([multiple]) {
+  padding-right: 40px;
+  background: var(--card) url('select-arrow.svg') right 12px center / 18px no-repeat;
+  text-overflow: ellipsis;
+  appearance: none;
+}
+
 textarea {
   min-height: 96px;
   resize: vertical;
@@ -117,4 +124,15 @@ textarea {
 
 .form-row > .button {
   margin-top: 29px;
+}
+
+@media (max-width: 699px) {
+  .form-row > .field {
+    flex-basis: 136px;
+  }
+
+  .form-row > .field + .field + .button {
+    flex-basis: 100%;
+    margin-top: 0;
+  }
 }

@@ -148,7 +148,7 @@
   color: var(--text);
 }
 
-.navigation-link[aria-current] {
+.navigation-link[aria-current], .navigation-link:has(+ .more-menu [aria-current]) {
   background: var(--primary-tint);
   color: var(--primary-text);
 }
@@ -207,6 +207,29 @@
     padding: 0;
     font-size: 0.6875rem;
     white-space: nowrap;
+  }
+
+  /* Fills the screen, so that a tap outside the sheet cannot reach a button under the scrim. */
+  .more-menu:popover-open {
+    display: flex;
+    flex-direction: column;
+    width: 100%;
+    height: 100%;
+    padding: 0;
+    border: 0;
+    background: var(--scrim);
+    color: inherit;
+  }
+
+  .more-menu > button {
+    flex: 1 0 var(--control-height);
+    border: 0;
+    background: none;
+  }
+
+  .more-menu .sheet {
+    margin-inline: auto;
+    overflow-y: auto;
   }
 
   .tab-bar .account {

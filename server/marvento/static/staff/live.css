@@ -1,6 +1,6 @@
 .tabs {
   display: flex;
-  gap: 24px;
+  gap: clamp(14px, 3.6vw, 24px);
   overflow-x: auto;
   box-shadow: inset 0 -1px var(--border);
   scrollbar-width: none;
@@ -21,9 +21,8 @@
 
 .board {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(400px, 100%), 1fr));
-  align-items: start;
-  gap: 8px 16px;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 8px;
 }
 
 .board-row {
@@ -57,7 +56,7 @@
 }
 
 .board-row summary .pill {
-  max-width: 104px;
+  max-width: 27vw;
   border-radius: 12px;
   text-align: center;
   white-space: normal;
@@ -93,7 +92,7 @@
 
 .wait-choices {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(48px, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(clamp(44px, 12vw, 88px), 1fr));
   gap: 6px;
 }
 

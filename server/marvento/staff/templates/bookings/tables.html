@@ -21,7 +21,7 @@
           <tr id="table-{{ booking.id }}">
             <td><strong>{{ booking.slot_start | time }}</strong></td>
             <td>
-              <a href="/staff/tables/{{ booking.id }}">{{ booking.guest_name or booking.reference }}</a>
+              <a class="row-link" href="/staff/tables/{{ booking.id }}">{{ booking.guest_name or booking.reference }}</a>
               <p class="hint">{{ booking.notes }}</p>
             </td>
             <td data-label="Guests">{{ booking.party_size }}</td>

@@ -10,7 +10,7 @@
     {% for park in parks %}
       <a class="card park-choice" href="/staff/gate/{{ park.id }}">
         {% if park.photo_ids %}<img src="{{ park.photo_ids[0] | photo_path }}" alt="">{% endif %}
-        <span class="cluster spread"><h2>{{ park.name | english }}</h2>{{ ui.icon("chevron-right") }}</span>
+        <div class="cluster spread"><h2>{{ park.name | english }}</h2>{{ ui.icon("chevron-right") }}</div>
       </a>
     {% else %}
       {{ ui.empty_state("scanner", "No parks yet", "An administrator adds them in the catalogue.") }}

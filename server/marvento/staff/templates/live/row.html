@@ -11,11 +11,11 @@
     <span class="board-name">
       <strong>{{ row.poi.name | english }}</strong>
       {% if row.override %}
-        <span class="hint is-overridden">Set by staff, {{ row.override.confirmed_at | datetime }}</span>
+        <span class="hint is-overridden">Set by staff, {{ row.override.confirmed_at | recent(now) }}</span>
       {% elif not row.is_within_hours %}
         <span class="hint">Outside opening hours</span>
       {% elif row.is_feed_stale %}
-        <span class="hint is-stale">{{ "No feed since " ~ row.reading.confirmed_at | datetime if row.reading else "No feed yet" }}</span>
+        <span class="hint is-stale">{{ "No feed since " ~ row.reading.confirmed_at | recent(now) if row.reading else "No feed yet" }}</span>
       {% elif row.poi.show_times %}
         <span class="hint">{{ row.live.next_show_times | map("time") | join(" · ") or "No more shows today" }}</span>
       {% else %}
