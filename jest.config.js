@@ -13,7 +13,6 @@ const ESM_PACKAGES = [
   '@reduxjs',
   'immer',
   'react-redux',
-  'supercluster',
   'kdbush',
   'cheap-ruler',
   'tinyqueue',

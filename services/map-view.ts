@@ -28,7 +28,7 @@ export interface MapMarker {
   key: string;
   coordinates: Coordinates;
   anchor: 'center' | 'bottom';
-  /** `selected` and `position` lie above the others. `label` and `position` take no touches. */
+  /** `selected` and `position` lie above the others. `label` and `position` have no action. */
   role: 'label' | 'pin' | 'selected' | 'position';
   element: ReactElement;
 }

@@ -109,6 +109,27 @@ export function buildGroundLayers(palette: MapPalette): MapLayer[] {
   ];
 }
 
+export const POSITION_KIND = 'position';
+
+/** The halo is a layer: on iOS a marker takes the touches of every pin under it. */
+export function buildPositionLayers(palette: MapPalette): MapLayer[] {
+  const circleRadius = scaleByZoom((scale) => ['*', ['get', 'accuracyMetres'], scale]);
+  return [
+    {
+      id: 'position-halo',
+      kinds: [POSITION_KIND],
+      type: 'circle',
+      style: { circleColor: palette.positionHalo, circleRadius: 18 },
+    },
+    {
+      id: 'position-accuracy',
+      kinds: [POSITION_KIND],
+      type: 'circle',
+      style: { circleColor: palette.positionHalo, circleOpacity: 0.5, circleRadius },
+    },
+  ];
+}
+
 export const ROUTE_KIND = 'route';
 
 export function buildRouteLayers(palette: MapPalette): MapLayer[] {

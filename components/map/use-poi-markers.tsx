@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { quantizeZoom } from '@/domain/map/camera';
 import { clusterItems, type Cluster } from '@/domain/map/clustering';
+import { sortPoisByKey } from '@/domain/poi/sorting';
 import type { MapFocus, MapRequest } from '@/hooks/use-map-focus';
 import { useAppSelector } from '@/hooks/use-store';
 import { useTheme } from '@/hooks/use-theme';
@@ -23,6 +24,10 @@ interface PoiMarkerOptions {
   onClusterPress: (cluster: Cluster<Poi>) => void;
 }
 
+function isHeadlineRide(poi: Poi): boolean {
+  return poi.isHeadline && poi.type === 'attraction';
+}
+
 /**
  * The selected POI and the filtered ones, clustered; a cluster with a headline ride shows its wait.
  * A route hides the unselected POIs, and an itinerary shows only its numbered stops.
@@ -41,7 +46,10 @@ export function usePoiMarkers({
   const selectPoi = useCallback((poiId: string) => onRequest({ poiId }), [onRequest]);
   const clusters = useMemo(() => {
     const unselectedPois = pois.filter((poi) => poi !== selectedPoi);
-    return clusterItems(unselectedPois, layoutZoom);
+    const headlineRidesFirst = sortPoisByKey(unselectedPois, (poi) =>
+      isHeadlineRide(poi) ? 0 : 1,
+    );
+    return clusterItems(headlineRidesFirst, layoutZoom);
   }, [layoutZoom, pois, selectedPoi]);
 
   function createPoiMarker(poi: Poi): MapMarker {
@@ -60,12 +68,12 @@ export function usePoiMarkers({
     const [firstPoi] = cluster.items;
     const count = cluster.items.length;
     if (firstPoi && count === 1) return createPoiMarker(firstPoi);
-    const headlineRide = cluster.items.find((poi) => poi.isHeadline && poi.type === 'attraction');
+    const headlineRide = cluster.items.find(isHeadlineRide);
     const onPress = () => onClusterPress(cluster);
     return {
       key: `cluster-${firstPoi?.id}`,
       coordinates: cluster,
-      anchor: headlineRide ? 'bottom' : 'center',
+      anchor: 'bottom',
       role: 'pin',
       element: headlineRide ? (
         <PoiPin poi={headlineRide} clusterSize={count} onPress={onPress} />

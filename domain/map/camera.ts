@@ -28,7 +28,7 @@ export function getMetresPerPoint(lat: number, zoom: number): number {
 }
 
 /** Web Mercator scale at `lat`; constant enough over the extent of a resort. */
-function getDegreesPerPoint(lat: number, zoom: number): Coordinates {
+export function getDegreesPerPoint(lat: number, zoom: number): Coordinates {
   const lng = 360 / (TILE_SIZE * 2 ** zoom);
   return { lng, lat: lng * Math.cos((lat * Math.PI) / 180) };
 }

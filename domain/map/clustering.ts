@@ -1,10 +1,17 @@
-import Supercluster from 'supercluster';
+import KDBush from 'kdbush';
 
-import { fitCamera, MAX_ZOOM, centerCamera, type MapCamera, type MapFrame } from './camera';
-import { getBounds, toLngLat, type Coordinates } from './geometry';
+import {
+  centerCamera,
+  fitCamera,
+  getDegreesPerPoint,
+  MAX_ZOOM,
+  type MapCamera,
+  type MapFrame,
+} from './camera';
+import { getBounds, type Coordinates } from './geometry';
 
-/** About the width of a pin, in points. */
-const CLUSTER_RADIUS = 50;
+/** The size of a pin with a wait and a count badge, in points. */
+export const PIN_SIZE = { width: 72, height: 44 };
 const EXPANSION_PADDING = 72;
 const MIN_EXPANSION_ZOOM_STEP = 1;
 const MAX_EXPANSION_ZOOM_STEP = 2;
@@ -12,11 +19,14 @@ const MAX_EXPANSION_ZOOM_STEP = 2;
 const UNCLUSTERED_ZOOM = MAX_ZOOM - 0.5;
 
 export interface Cluster<Item> extends Coordinates {
-  /** Never empty. */
+  /** Never empty. The cluster has the coordinates of the first item. */
   items: Item[];
 }
 
-/** Groups the `items` whose pins would overlap at `zoom`, which may be fractional. */
+/**
+ * Groups the `items` whose pins would overlap at `zoom`. Each item, in order, takes the unclustered
+ * ones under its pin, so earlier items stay visible and no two clusters overlap.
+ */
 export function clusterItems<Item extends Coordinates>(
   items: readonly Item[],
   zoom: number,
@@ -24,23 +34,22 @@ export function clusterItems<Item extends Coordinates>(
   if (zoom >= UNCLUSTERED_ZOOM) {
     return items.map((item) => ({ lat: item.lat, lng: item.lng, items: [item] }));
   }
-  // Supercluster has whole zoom levels only, so the fraction scales the radius.
-  const level = Math.floor(zoom);
-  const radius = CLUSTER_RADIUS / 2 ** (zoom - level);
-  const index = new Supercluster<{ item: Item }>({ minZoom: level, maxZoom: level, radius }).load(
-    items.map((item) => ({
-      type: 'Feature',
-      properties: { item },
-      geometry: { type: 'Point', coordinates: toLngLat(item) },
-    })),
-  );
-  return index.getClusters([-180, -85, 180, 85], level).map(({ geometry, properties }) => {
-    const [lng = 0, lat = 0] = geometry.coordinates;
-    if ('item' in properties && !('cluster_id' in properties)) {
-      return { lat, lng, items: [properties.item] };
-    }
-    const leaves = index.getLeaves(properties.cluster_id, Infinity);
-    return { lat, lng, items: leaves.map((leaf) => leaf.properties.item) };
+  const spatialIndex = new KDBush(items.length);
+  for (const { lng, lat } of items) spatialIndex.add(lng, lat);
+  spatialIndex.finish();
+
+  const clusteredIndexes = new Set<number>();
+  return items.flatMap(({ lat, lng }, itemIndex) => {
+    if (clusteredIndexes.has(itemIndex)) return [];
+    const scale = getDegreesPerPoint(lat, zoom);
+    const lngSpan = PIN_SIZE.width * scale.lng;
+    const latSpan = PIN_SIZE.height * scale.lat;
+    const indexes = spatialIndex
+      .range(lng - lngSpan, lat - latSpan, lng + lngSpan, lat + latSpan)
+      .filter((index) => !clusteredIndexes.has(index))
+      .sort((first, second) => first - second);
+    for (const index of indexes) clusteredIndexes.add(index);
+    return { lat, lng, items: indexes.flatMap((index) => items[index] ?? []) };
   });
 }
 
