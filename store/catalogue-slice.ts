@@ -1,6 +1,8 @@
 import { createSelector, createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 
+import { removeUnknownValues } from '@/domain/poi/unknown-values';
+
 import { getErrorCode } from './api/api-error';
 import { REFETCH } from './api/base-api';
 import { api, type Catalogue } from './api/generated';
@@ -45,7 +47,7 @@ export function refreshCatalogue(): AppThunk<Promise<void>> {
     );
     if (locale !== selectLocale(getState())) return;
     if (error) dispatch(catalogueFailed(getErrorCode(error)));
-    else if (data) dispatch(catalogueReceived(data));
+    else if (data) dispatch(catalogueReceived(removeUnknownValues(data)));
   };
 }
 

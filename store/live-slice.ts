@@ -1,6 +1,8 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 
+import { replaceUnknownStatus } from '@/domain/poi/unknown-values';
+
 import type { PoiLive } from './api/generated';
 
 interface LiveState {
@@ -21,7 +23,7 @@ const initialState: LiveState = {
 };
 
 function indexByPoiId(entries: PoiLive[]): Record<string, PoiLive> {
-  return Object.fromEntries(entries.map((entry) => [entry.poiId, entry]));
+  return Object.fromEntries(entries.map((entry) => [entry.poiId, replaceUnknownStatus(entry)]));
 }
 
 export const liveSlice = createSlice({

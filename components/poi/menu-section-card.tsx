@@ -1,19 +1,30 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { ListGroup } from '@/components/ui/list-row';
-import { Pill } from '@/components/ui/pill';
+import { Pill, type PillProps } from '@/components/ui/pill';
 import { SectionHeader } from '@/components/ui/section-header';
 import { spacing } from '@/constants/theme';
+import { ALLERGENS, type Allergen } from '@/domain/poi/attributes';
 import { useFormat } from '@/hooks/use-format';
 import type { MenuItem, MenuSection } from '@/store/api/generated';
+
+/** A newer server may send an allergen that is not in `ALLERGENS`. */
+function getAllergenAppearance(allergen: Allergen, t: TFunction): PillProps {
+  return ALLERGENS.includes(allergen)
+    ? { icon: allergen, label: t(`poi.allergen.${allergen}`) }
+    : { icon: 'warning', label: t('poi.menu.otherAllergen') };
+}
 
 function Dish({ dish }: { dish: MenuItem }): ReactElement {
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
-  const allergenNames = dish.allergens.map((allergen) => t(`poi.allergen.${allergen}`)).join(', ');
+  const allergenNames = dish.allergens
+    .map((allergen) => getAllergenAppearance(allergen, t).label)
+    .join(', ');
 
   return (
     <View style={styles.dish}>
@@ -38,7 +49,7 @@ function Dish({ dish }: { dish: MenuItem }): ReactElement {
           style={styles.allergens}
         >
           {dish.allergens.map((allergen) => (
-            <Pill key={allergen} icon={allergen} label={t(`poi.allergen.${allergen}`)} />
+            <Pill key={allergen} {...getAllergenAppearance(allergen, t)} />
           ))}
         </View>
       )}

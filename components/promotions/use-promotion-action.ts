@@ -39,7 +39,7 @@ export function usePromotionAction({ targetType, targetId }: Promotion): ButtonA
             label: t('home.promotions.viewRestaurant'),
             onPress: () => navigate('PoiDetail', { poiId: restaurant.id }),
           };
-    case 'none':
+    default:
       return null;
   }
 }

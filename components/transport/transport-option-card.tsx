@@ -19,6 +19,11 @@ const ACCENTS: Record<TransportMode, Accent> = {
   plane: 'violet',
 };
 
+/** False for a mode from a newer server, which has no label or icon here. */
+export function hasKnownMode(option: TransportOption): boolean {
+  return option.mode in ACCENTS;
+}
+
 export function TransportOptionCard({ option }: { option: TransportOption }): ReactElement {
   const { t } = useTranslation();
   const { formatDistance, formatDuration } = useFormat();
@@ -30,7 +35,7 @@ export function TransportOptionCard({ option }: { option: TransportOption }): Re
         <View style={styles.recommendation}>
           <Pill tone="success" icon="checkCircle" label={t('transport.recommended')} />
           <AppText variant="caption" color="textSecondary">
-            {t(`transport.reason.${option.reason}`)}
+            {t(`transport.reason.${option.reason}`, '')}
           </AppText>
         </View>
       )}

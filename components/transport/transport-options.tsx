@@ -12,7 +12,7 @@ import { useListTransportOptionsQuery } from '@/store/api/generated';
 import { selectIsOffline } from '@/store/connectivity-slice';
 import { selectTrip, type TripOrigin } from '@/store/transport-slice';
 
-import { TransportOptionCard } from './transport-option-card';
+import { hasKnownMode, TransportOptionCard } from './transport-option-card';
 
 export function TransportOptions({ origin }: { origin: TripOrigin }): ReactElement {
   const { t } = useTranslation();
@@ -46,7 +46,7 @@ export function TransportOptions({ origin }: { origin: TripOrigin }): ReactEleme
           action={{ label: t('common.retry'), onPress: refetch }}
         />
       )}
-      {options.map((option) => (
+      {options.filter(hasKnownMode).map((option) => (
         <TransportOptionCard key={option.mode} option={option} />
       ))}
       <AppText variant="caption" color="textSecondary" align="center">

@@ -3,7 +3,9 @@ import type {
   Cuisine,
   DietaryOption,
   Intensity,
+  PoiStatus,
   PoiType,
+  ServiceKind,
   ServiceType,
   ShopCategory,
   ShowCategory,
@@ -59,6 +61,26 @@ export const CUISINES: readonly Cuisine[] = [
   'desserts',
 ];
 export const SERVICE_TYPES: readonly ServiceType[] = ['table', 'buffet', 'counter', 'kiosk'];
+export const SERVICE_KINDS: readonly ServiceKind[] = [
+  'toilets',
+  'first_aid',
+  'lockers',
+  'baby_care',
+  'information',
+  'lost_children',
+  'atm',
+  'water_fountain',
+  'rental',
+  'changing_rooms',
+  'parking',
+  'entrance',
+];
+export const POI_STATUSES: readonly PoiStatus[] = [
+  'open',
+  'closed',
+  'temp_closed',
+  'weather_closed',
+];
 export const DIETARY_OPTIONS: readonly DietaryOption[] = [
   'vegetarian',
   'vegan',
