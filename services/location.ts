@@ -54,6 +54,8 @@ async function requestAccess(): Promise<LocationAccess> {
 }
 
 function subscribeToAccessChanges(listener: () => void): () => void {
+  // iOS has no `focus` event, and logs an error for a listener of it.
+  if (Platform.OS !== 'android') return () => undefined;
   // Android's quick settings panel blurs the window without changing the app state.
   const subscription = AppState.addEventListener('focus', listener);
   return () => subscription.remove();

@@ -1,4 +1,4 @@
-import { Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 
 import { createLocationService } from '@/services/location';
 
@@ -47,6 +47,12 @@ it('gives the current position', async () => {
   deviceLocation.position = { lat: 41.39, lng: 2.17 };
 
   expect(await location.getCurrentPosition()).toEqual({ lat: 41.39, lng: 2.17, accuracyMetres: 5 });
+});
+
+it('listens for the focus event only on Android', () => {
+  location.subscribeToAccessChanges(jest.fn());
+
+  expect(AppState.addEventListener).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });
 
 it('rejects when no position arrives within the timeout', async () => {
