@@ -42,5 +42,10 @@ def create_temporary_database(server_url: str, prefix: str) -> Iterator[str]:
         yield database_url
     finally:
         with connect_to_server(server_url) as connection:
-            statement = "DROP DATABASE {} WITH (FORCE)"
-            connection.execute(sql.SQL(statement).format(sql.Identifier(name)))
+            # WITH (FORCE) fails for an ordinary role while autovacuum works on the database.
+            connection.execute(
+                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+                " WHERE datname = %s AND usename = current_user",
+                [name],
+            )
+            connection.execute(sql.SQL("DROP DATABASE {}").format(sql.Identifier(name)))
