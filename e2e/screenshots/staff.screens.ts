@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Page, test } from '@playwright/test';
 
 import { createSession } from '../support/auth';
+import { captureScreen } from '../support/capture-screen';
 import { createTableBooking, getSlotStart } from '../support/dining';
 import { API_URL } from '../support/environment';
 import { sendReadings } from '../support/feed';
@@ -98,7 +99,7 @@ test('Live board and notices', async () => {
   await staffPage.locator('summary').last().click();
   await staffPage.getByRole('button', { name: '45 minutes' }).click();
   await expect(staffPage.locator('.flash')).toBeVisible();
-  await staffPage.screenshot({ path: 'screenshots/staff-live-saved-narrow.png' });
+  await captureScreen(staffPage, 'staff-live-saved-narrow');
   await staffPage.locator('summary').last().click();
   await staffPage.getByRole('button', { name: 'Follow the feed again' }).click();
   await expect(staffPage.getByText('Lifted the staff setting')).toBeVisible();
@@ -163,5 +164,5 @@ test('Gate, bookings and reports', async ({ page, request }) => {
 
   await staffPage.setViewportSize(PHONE_VIEWPORT);
   await staffPage.getByRole('button', { name: 'More' }).click();
-  await staffPage.screenshot({ path: 'screenshots/staff-menu-phone.png' });
+  await captureScreen(staffPage, 'staff-menu-phone');
 });

@@ -181,6 +181,10 @@ a.card:hover {
   text-align: center;
 }
 
+.empty-state .button {
+  margin-top: 8px;
+}
+
 .empty-state .badge {
   width: 64px;
   height: 64px;
