@@ -1,5 +1,7 @@
 """Reads the coordinates of parks, hotels and POIs."""
 
+import math
+from statistics import median
 from typing import Annotated, Any, Literal
 
 from pydantic import BaseModel, BeforeValidator
@@ -8,6 +10,8 @@ from marvento.importing.source import ImportSource, SourceRecord
 from marvento.schemas import Latitude, Longitude, Slug
 
 LOCATIONS_FILE = "map/locations.geojson"
+# About 50 km.
+MAX_DEGREES_FROM_MEDIAN = 0.5
 
 LocationKind = Literal["poi", "hotel", "park_center", "park_entrance"]
 TABLE_BY_KIND = {"poi": "pois", "hotel": "hotels", "park_center": "parks", "park_entrance": "parks"}
@@ -32,6 +36,18 @@ class LocationFeature(BaseModel):
     geometry: PointGeometry
 
 
+def report_distant_points(
+    source: ImportSource, records: list[SourceRecord[LocationFeature]]
+) -> None:
+    """Catch a point with swapped coordinates, which are both within their valid ranges."""
+    points = [record.value.geometry.coordinates for record in records]
+    median_point = [median(values) for values in zip(*points, strict=True)]
+    for record, point in zip(records, points, strict=True):
+        if math.dist(point, median_point) > MAX_DEGREES_FROM_MEDIAN:
+            message = f"{list(point)} is far from the other points; expected [longitude, latitude]"
+            source.report_field(record, "geometry.coordinates", message)
+
+
 class Locations:
     def __init__(self, source: ImportSource) -> None:
         self._source = source
@@ -39,10 +55,10 @@ class Locations:
         document = source.read_json(LOCATIONS_FILE)
         self._is_readable = document is not None
         features = (document or {}).get("features", [])
-        for record in source.validate_records(
-            LOCATIONS_FILE, "features", features, LocationFeature
-        ):
+        records = source.validate_records(LOCATIONS_FILE, "features", features, LocationFeature)
+        for record in records:
             self._add_feature(record)
+        report_distant_points(source, records)
 
     def get_columns(
         self, record: SourceRecord[Any], kind: LocationKind, prefix: str = ""

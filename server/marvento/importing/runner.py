@@ -40,6 +40,8 @@ async def import_directory(session: AsyncSession, directory: Path, now: datetime
     source = ImportSource(directory)
     for step in IMPORT_STEPS:
         await step(session, source, now)
+    if not source.issues:
+        source.report_unopened_files()
     if source.issues:
         raise ImportFailedError(source.issues)
     return source

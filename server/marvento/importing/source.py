@@ -14,6 +14,8 @@ ModelT = TypeVar("ModelT", bound=BaseModel)
 
 Document = dict[str, Any]
 
+DATA_SUFFIXES = {".toml", ".geojson"}
+
 
 @dataclass(frozen=True)
 class ImportIssue:
@@ -42,6 +44,7 @@ class ImportSource:
     # Ids by table name ("parks", "pois"), including those of invalid records, so that one mistake
     # is not reported again for each reference to its record.
     declared_ids: dict[str, set[str]] = field(default_factory=lambda: defaultdict(set))
+    opened_files: set[str] = field(default_factory=set)
 
     def report(self, file: str, record: str, field_name: str, message: str) -> None:
         self.issues.append(ImportIssue(file, record, field_name, message))
@@ -59,6 +62,13 @@ class ImportSource:
         """Return matching relative paths, without hidden files such as macOS's `._name`."""
         paths = (path for path in self.directory.glob(pattern) if not path.name.startswith("."))
         return sorted(path.relative_to(self.directory).as_posix() for path in paths)
+
+    def report_unopened_files(self) -> None:
+        """Report data files that no step read, such as `Promotions.toml` or `menu.toml.txt`."""
+        for file in self.list_files("**/*"):
+            is_data_file = not DATA_SUFFIXES.isdisjoint(Path(file.lower()).suffixes)
+            if is_data_file and file not in self.opened_files:
+                self.report(file, "", "", "unknown file; check its name, case and extension")
 
     def read_toml(self, file: str, *, is_required: bool = True) -> Document | None:
         return self._read_document(file, tomllib.loads, is_required)
@@ -116,6 +126,7 @@ class ImportSource:
     def _read_document(
         self, file: str, parse: Callable[[str], Any], is_required: bool
     ) -> Document | None:
+        self.opened_files.add(file)
         path = self.directory / file
         if not is_required and not path.exists():
             return None

@@ -1,3 +1,5 @@
+import json
+
 import pytest
 from sqlmodel import select
 
@@ -156,6 +158,8 @@ def test_error_names_the_file_record_and_field(
         ("pois/extra.toml", b"# Monta\xf1a", "pois/extra.toml: the file is not UTF-8"),
         ("pois/extra.toml", "[[poi]]", "pois/extra.toml: poi: unknown key; expected [[pois]]"),
         ("pois/extra.toml", "pois = 1", "pois/extra.toml: pois: expected an array"),
+        ("Promotions.toml.txt", PROMOTION, "Promotions.toml.txt: unknown file"),
+        ("menus/bar.TOML", "", "menus/bar.TOML: unknown file"),
         ("photos/coaster.png", "text", "photos/coaster.png: The file is not a JPEG"),
         ("map/locations.geojson", "[]", "map/locations.geojson: expected an object"),
         (
@@ -189,6 +193,16 @@ def test_duplicate_id_is_reported(run_import, import_files):
     assert run_import() == [
         "promotions.toml: promotions['dinner']: id: 'dinner' occurs more than once in promotions"
     ]
+
+
+def test_swapped_coordinates_are_reported(run_import, import_files):
+    document = json.loads((import_files.path / "map/locations.geojson").read_text())
+    document["features"][0]["geometry"]["coordinates"].reverse()
+    import_files.write("map/locations.geojson", json.dumps(document))
+
+    [error] = run_import()
+
+    assert error.startswith("map/locations.geojson: features[0]: geometry.coordinates: [41.")
 
 
 def test_poi_without_coordinates_is_reported(run_import, import_files):
