@@ -1,5 +1,7 @@
-import { MINUTE_MS } from '@/domain/resort-time';
-import type { Poi, PoiLive } from '@/store/api/generated';
+import { getResortMinute, MINUTE_MS, MINUTES_PER_DAY, parseTime } from '@/domain/resort-time';
+import type { Park, Poi, PoiLive } from '@/store/api/generated';
+
+import { getUpcomingOpenTime } from './park-hours';
 
 const STALE_AFTER_MS = 10 * MINUTE_MS;
 const MAX_SHORT_WAIT_MINUTES = 20;
@@ -12,8 +14,10 @@ export interface LiveStatus {
   status: PoiLive['status'];
   waitMinutes: number | null;
   nextShowTime: string | null;
+  /** Set while a closed POI has yet to open today. */
+  openTime: string | null;
   isStale: boolean;
-  /** Age of a stale feed reading; null otherwise. */
+  /** Age of a feed reading older than 10 minutes; null otherwise. */
   ageMinutes: number | null;
 }
 
@@ -26,8 +30,18 @@ export function getVisibleWaitMinutes(live: PoiLive | undefined): number | null 
   return live?.status === 'open' ? (live.waitMinutes ?? null) : null;
 }
 
+/** The first of `nextShowTimes` that has not passed since cached `live` was confirmed. */
+function findUpcomingShowTime(live: PoiLive, ageMs: number): string | undefined {
+  const confirmedMinute = getResortMinute(Date.parse(live.updatedAt));
+  const ageMinutes = Math.floor(ageMs / MINUTE_MS);
+  return live.nextShowTimes.find(
+    (time) => (parseTime(time) - confirmedMinute + MINUTES_PER_DAY) % MINUTES_PER_DAY >= ageMinutes,
+  );
+}
+
 export function getLiveStatus(
-  poi: Pick<Poi, 'hasFeed'>,
+  poi: Pick<Poi, 'hasFeed' | 'openTime' | 'closeTime'>,
+  park: Pick<Park, 'hours'> | undefined,
   live: PoiLive,
   now: number,
   isOffline: boolean,
@@ -35,14 +49,16 @@ export function getLiveStatus(
   const ageMs = Math.max(0, now - Date.parse(live.updatedAt));
   // "Closed" follows from the opening hours, when no readings are expected.
   const isFeedReading = poi.hasFeed && live.status !== 'closed';
-  const isStale = isOffline || (isFeedReading && ageMs > STALE_AFTER_MS);
+  const isOldReading = isFeedReading && ageMs > STALE_AFTER_MS;
+  const showTime = isOffline ? findUpcomingShowTime(live, ageMs) : live.nextShowTimes[0];
   const isSuspended = live.status === 'temp_closed' || live.status === 'weather_closed';
 
   return {
     status: live.status,
     waitMinutes: getVisibleWaitMinutes(live),
-    nextShowTime: isSuspended ? null : (live.nextShowTimes[0] ?? null),
-    isStale,
-    ageMinutes: isStale && isFeedReading ? Math.floor(ageMs / MINUTE_MS) : null,
+    nextShowTime: isSuspended ? null : (showTime ?? null),
+    openTime: live.status === 'closed' ? getUpcomingOpenTime(poi, park, now) : null,
+    isStale: isOffline || isOldReading,
+    ageMinutes: isOldReading ? Math.floor(ageMs / MINUTE_MS) : null,
   };
 }
