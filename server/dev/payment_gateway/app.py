@@ -18,6 +18,8 @@ from marvento.payments.signatures import SIGNATURE_HEADER, sign_form, sign_messa
 
 logger = logging.getLogger(__name__)
 router = APIRouter()
+# Loading the CA bundle takes longer than sending a webhook, so all clients share it.
+SSL_CONTEXT = httpx.create_ssl_context()
 
 
 @dataclass
@@ -116,7 +118,9 @@ async def send_webhook(state: GatewayState, charge: Charge) -> None:
         "Content-Type": "application/json",
     }
     try:
-        async with httpx.AsyncClient(transport=state.webhook_transport, trust_env=False) as client:
+        async with httpx.AsyncClient(
+            transport=state.webhook_transport, verify=SSL_CONTEXT, trust_env=False
+        ) as client:
             response = await client.post(state.webhook_url, content=body, headers=headers)
             response.raise_for_status()
     except httpx.HTTPError as error:
