@@ -37,6 +37,7 @@ def test_each_request_has_its_own_id(client):
         ("/pay/private", "/pay/{reference}"),
         ("/origins?query=private", "/origins"),
         ("/staff/sign-in?email=private", "/staff/sign-in"),
+        ("/static/private", "/static"),
         ("/staff/private", "/staff"),
         ("/private", None),
     ],

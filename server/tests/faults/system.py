@@ -20,7 +20,7 @@ from tests.faults.worker import FileClock
 from tests.mail.smtp_server import run_smtp_server
 from tests.polling import wait_until
 
-FIRST_PORT = int(os.environ.get("FAULT_TEST_PORT", "8200"))
+FIRST_PORT = int(os.environ.get("FAULT_TEST_PORT", "8300"))
 SECRET_KEY = SecretStr("fault-test-secret-key-0123456789abcdef")
 FEED_TOKEN = "fault-test-feed-token"
 GATEWAY_SECRET = "fault-test-gateway-secret"
