@@ -30,8 +30,10 @@ from marvento.importing.fields import (
 )
 from marvento.schemas import BoundedDate, ShortText, Slug
 
+MAX_PHOTO_COUNT = 12
+
 HeightCm = Annotated[int, Field(ge=50, le=250)]
-Photos = Annotated[list[ShortText], Field(max_length=12)]
+Photos = Annotated[list[ShortText], Field(max_length=MAX_PHOTO_COUNT)]
 FieldProblems = Iterator[tuple[str, str]]
 
 REQUIRED_FIELDS_BY_TYPE = {

@@ -6,6 +6,7 @@ from starlette.middleware.sessions import SessionMiddleware
 from marvento.context import AppContext
 from marvento.staff import changes, gate, sign_in, users
 from marvento.staff.bookings import arrivals, purchases, search, tables
+from marvento.staff.catalogue.router import router as catalogue_router
 from marvento.staff.csrf import verify_csrf_token
 from marvento.staff.dependencies import require_administrator, require_staff_user
 from marvento.staff.error_pages import register_error_pages
@@ -36,7 +37,7 @@ ADMINISTRATOR_ROUTERS: list[APIRouter] = [
     sales_router,
     users.router,
     changes.router,
-    # administrator routers
+    catalogue_router,
 ]
 
 

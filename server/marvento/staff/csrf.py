@@ -7,6 +7,8 @@ from fastapi import Request
 from marvento.errors import ForbiddenError
 
 CSRF_TOKEN_KEY = "csrf_token"
+# The check is the first to parse the body. A menu's form has about 12 fields per dish.
+MAX_FORM_FIELD_COUNT = 10_000
 
 
 class InvalidCsrfTokenError(ForbiddenError):
@@ -25,6 +27,7 @@ async def verify_csrf_token(request: Request) -> None:
     expected_token = request.session.get(CSRF_TOKEN_KEY)
     if expected_token is None:
         raise InvalidCsrfTokenError("The session cookie has no CSRF token.")
-    submitted_token = str((await request.form()).get(CSRF_TOKEN_KEY, ""))
+    form_values = await request.form(max_fields=MAX_FORM_FIELD_COUNT)
+    submitted_token = str(form_values.get(CSRF_TOKEN_KEY, ""))
     if not secrets.compare_digest(submitted_token.encode(), expected_token.encode()):
         raise InvalidCsrfTokenError("csrf_token does not match the session cookie.")

@@ -1,0 +1,75 @@
+"""The records that other records refer to, and the select options that are made of them."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass
+from typing import Any
+
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from marvento.catalogue.enums import PoiType
+from marvento.catalogue.models import Hotel, Park, Poi, RoomType, Zone
+from marvento.catalogue.queries import RecordT
+from marvento.staff.formatting import translate_to_english
+
+NamedRecord = Park | Zone | Hotel | RoomType | Poi
+Values = dict[str, Any]
+
+
+@dataclass(frozen=True)
+class References:
+    """Records by id, archived ones included."""
+
+    parks: dict[str, Park]
+    zones: dict[str, Zone]
+    hotels: dict[str, Hotel]
+    room_types: dict[str, RoomType]
+    restaurants: dict[str, Poi]
+    services: dict[str, Poi]
+
+
+@dataclass(frozen=True)
+class Option:
+    """A choice in a select field. Choosing it sets the columns in `values`."""
+
+    key: str
+    label: str
+    values: Values
+    is_archived: bool = False
+
+    def matches_values(self, values: Mapping[str, Any]) -> bool:
+        return self.values.items() <= values.items()
+
+
+async def load_records(
+    session: AsyncSession, model: type[RecordT], **column_values: Any
+) -> dict[str, RecordT]:
+    statement = select(model).filter_by(**column_values)
+    records = await session.exec(statement.order_by(col(model.sort_order), col(model.id)))
+    return {record.id: record for record in records}
+
+
+async def load_references(session: AsyncSession) -> References:
+    return References(
+        parks=await load_records(session, Park),
+        zones=await load_records(session, Zone),
+        hotels=await load_records(session, Hotel),
+        room_types=await load_records(session, RoomType),
+        restaurants=await load_records(session, Poi, type=PoiType.RESTAURANT),
+        services=await load_records(session, Poi, type=PoiType.SERVICE),
+    )
+
+
+def get_name(record: NamedRecord) -> str:
+    return translate_to_english(record.name)
+
+
+def list_record_options(records: Mapping[str, NamedRecord], column: str) -> list[Option]:
+    return [
+        Option(record.id, get_name(record), {column: record.id}, record.is_archived)
+        for record in records.values()
+    ]
+
+
+def list_park_options(references: References) -> list[Option]:
+    return list_record_options(references.parks, "park_id")
