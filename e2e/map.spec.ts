@@ -43,11 +43,11 @@ test('after a refusal the banner opens Settings, and a grant there shows the dot
 test('a cluster opens into pins, and a pin leads to the detail', async ({ page }) => {
   await page.goto('/map');
 
-  await getButton(page, /^Tramontana · .* zoom in$/).click();
-  await getButton(page, /^Tramontana · \d+ min$/).click();
-  await page.getByTestId('poi-row-tramontana').getByText('Tramontana').click();
+  await getButton(page, /^Cañón Bravo · .* zoom in$/).click();
+  await getButton(page, /^Cañón Bravo · \d+ min$/).click();
+  await page.getByTestId('poi-row-canon-bravo').getByText('Cañón Bravo').click();
 
-  await expect(page).toHaveURL(/\/poi\/tramontana/);
+  await expect(page).toHaveURL(/\/poi\/canon-bravo/);
 });
 
 test('a route is computed offline, after a cold start', async ({ page }) => {

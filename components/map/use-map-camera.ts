@@ -23,8 +23,8 @@ const HEADER_HEIGHT = 150;
 const CARD_HEIGHT = 190;
 const DETAIL_ZOOM = 16.5;
 const ROUTE_FIT = { padding: 48, maxZoom: 17.5 };
-/** Crops the park's empty rim, which leaves more room between the pins. */
-const PARK_FIT = { padding: -24, maxZoom: DETAIL_ZOOM };
+/** The park spans the whole width; a tighter crop would cut off its outer pins. */
+const PARK_FIT = { padding: -4, maxZoom: DETAIL_ZOOM };
 
 export interface MapCameraControls {
   mapRef: RefObject<MapViewHandle | null>;
