@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
+from functools import lru_cache
 from typing import Protocol
 from zoneinfo import ZoneInfo
 
@@ -54,6 +55,8 @@ def combine_local(day: date, local_time: time) -> datetime:
     return datetime.combine(day, local_time, RESORT_TIMEZONE).astimezone(UTC)
 
 
+# Most POIs share their park's hours, and each live snapshot asks for those of every POI.
+@lru_cache(maxsize=1024)
 def create_period(day: date, open_time: time, close_time: time) -> Period:
     """Return the hours that start on `day`; `close_time` <= `open_time` ends the next day."""
     close_day = day + timedelta(days=1) if close_time <= open_time else day

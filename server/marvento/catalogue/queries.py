@@ -6,6 +6,7 @@ from typing import TypeVar
 
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
 
 from marvento.catalogue.models import EditableRecord, Hotel, Park, ParkDay, Poi
 from marvento.errors import NotFoundError
@@ -32,8 +33,12 @@ async def list_active(session: AsyncSession, model: type[RecordT]) -> Sequence[R
 
 
 async def list_visible_pois(session: AsyncSession) -> Sequence[Poi]:
-    """Return the active POIs, except those of an archived park or hotel."""
-    statement = (
+    return (await session.exec(select_visible_pois())).all()
+
+
+def select_visible_pois() -> SelectOfScalar[Poi]:
+    """Select the active POIs, except those of an archived park or hotel."""
+    return (
         select(Poi)
         .outerjoin(Park, col(Park.id) == Poi.park_id)
         .outerjoin(Hotel, col(Hotel.id) == Poi.hotel_id)
@@ -44,7 +49,6 @@ async def list_visible_pois(session: AsyncSession) -> Sequence[Poi]:
         )
         .order_by(col(Poi.sort_order), col(Poi.id))
     )
-    return (await session.exec(statement)).all()
 
 
 async def list_park_days(

@@ -1,14 +1,15 @@
 """Combines opening hours, the feed, staff overrides and show schedules into live data."""
 
-from collections.abc import Collection, Mapping
+from collections.abc import Collection, Iterable, Mapping
 from datetime import date, datetime, timedelta
 
+from sqlalchemy.orm import load_only
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from marvento.catalogue.hours import get_opening_period, list_performance_starts
 from marvento.catalogue.models import CATALOGUE_TOPIC, ParkDay, Poi
-from marvento.catalogue.queries import list_park_days, list_visible_pois
+from marvento.catalogue.queries import list_park_days, select_visible_pois
 from marvento.clock import Period, get_local_date, get_service_date, to_local, truncate_to_minute
 from marvento.poi_live.models import (
     LIVE_TOPIC,
@@ -23,8 +24,17 @@ from marvento.snapshots import SnapshotSource
 
 ParkDays = Mapping[tuple[str | None, date], ParkDay]
 
+# Every feed batch rebuilds the snapshot, and decoding the other columns would dominate that.
+LIVE_POI_FIELDS = ("park_id", "open_time", "close_time", "has_feed", "show_times")
+
 
 async def load_poi_live(session: AsyncSession, now: datetime, _key: None = None) -> list[PoiLive]:
+    columns = load_only(*(getattr(Poi, name) for name in LIVE_POI_FIELDS), raiseload=True)
+    pois = (await session.exec(select_visible_pois().options(columns))).all()
+    return await build_entries(session, pois, now)
+
+
+async def build_entries(session: AsyncSession, pois: Iterable[Poi], now: datetime) -> list[PoiLive]:
     minute = truncate_to_minute(now)
     park_days = await load_current_park_days(session, now)
     readings = {row.poi_id: row for row in await session.exec(select(PoiReading))}
@@ -35,7 +45,7 @@ async def load_poi_live(session: AsyncSession, now: datetime, _key: None = None)
     cancelled = {(row.poi_id, row.starts_at) for row in cancellations}
 
     entries = []
-    for poi in await list_visible_pois(session):
+    for poi in pois:
         day, period = find_current_period(poi, park_days, minute)
         is_within_hours = period is not None and minute in period
         state = resolve_state(

@@ -7,7 +7,9 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Form, Request, Response
 
 from marvento.accounts.models import User
-from marvento.catalogue.queries import list_visible_pois
+from marvento.catalogue.enums import ServiceType
+from marvento.catalogue.models import Poi
+from marvento.catalogue.queries import select_visible_pois
 from marvento.clock import get_service_date
 from marvento.dependencies import NowDep, SessionDep
 from marvento.dining import administration
@@ -39,7 +41,8 @@ def build_table_path(booking: TableBooking) -> str:
 @router.get("")
 async def list_tables(request: Request, session: SessionDep, now: NowDep) -> Response:
     today = get_service_date(now)
-    restaurants = [poi for poi in await list_visible_pois(session) if poi.table_service]
+    statement = select_visible_pois().where(Poi.service_type == ServiceType.TABLE)
+    restaurants = (await session.exec(statement)).all()
     form = read_day_filter(request, today, "Restaurant", restaurants)
     bookings = (
         []

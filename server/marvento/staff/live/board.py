@@ -12,7 +12,7 @@ from marvento.catalogue.queries import list_visible_pois
 from marvento.clock import to_local, truncate_to_minute
 from marvento.poi_live.models import PoiOverride, PoiReading, PoiStatus
 from marvento.poi_live.schemas import PoiLive
-from marvento.poi_live.service import find_current_period, load_current_park_days, load_poi_live
+from marvento.poi_live.service import build_entries, find_current_period, load_current_park_days
 
 # The age at which the app greys out a wait.
 STALE_AGE = timedelta(minutes=10)
@@ -56,7 +56,7 @@ class BoardRow:
 
 async def load_board(session: AsyncSession, now: datetime) -> list[BoardRow]:
     minute = truncate_to_minute(now)
-    pois = {poi.id: poi for poi in await list_visible_pois(session)}
+    pois = await list_visible_pois(session)
     park_days = await load_current_park_days(session, now)
     overrides = {row.poi_id: row for row in await session.exec(select(PoiOverride))}
     readings = {row.poi_id: row for row in await session.exec(select(PoiReading))}
@@ -81,5 +81,5 @@ async def load_board(session: AsyncSession, now: datetime) -> list[BoardRow]:
             ],
         )
 
-    entries = await load_poi_live(session, now)
-    return [create_row(pois[live.poi_id], live) for live in entries if live.poi_id in pois]
+    entries = await build_entries(session, pois, now)
+    return [create_row(poi, live) for poi, live in zip(pois, entries, strict=True)]
