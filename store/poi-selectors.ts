@@ -43,7 +43,8 @@ export function selectCurrentPark(state: RootState): Park | undefined {
 
 export function selectLiveStatus(state: RootState, poi: Poi): LiveStatus | null {
   const live = selectPoiLive(state, poi.id);
-  return live ? getLiveStatus(poi, live, selectNow(state), selectIsOffline(state)) : null;
+  const park = selectPark(state, poi.parkId ?? '');
+  return live ? getLiveStatus(poi, park, live, selectNow(state), selectIsOffline(state)) : null;
 }
 
 export function selectRemainingShowTimes(state: RootState, poiId: string): string[] | undefined {

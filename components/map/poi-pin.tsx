@@ -38,7 +38,8 @@ export const PoiPin = memo(function PoiPin({
     }
     if (status && liveStatus.status !== 'open') {
       const icon = poi.type === 'attraction' ? undefined : symbol.icon;
-      return { color: tones.neutral.solid, icon, text: t('poi.status.closed') };
+      const text = liveStatus.openTime === null ? t('poi.status.closed') : status.label;
+      return { color: tones.neutral.solid, icon, text };
     }
     return { color: accents[symbol.accent], icon: symbol.icon };
   }

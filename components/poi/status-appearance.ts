@@ -18,7 +18,7 @@ interface StatusAppearance {
 }
 
 function getFreshAppearance(
-  { status, waitMinutes, nextShowTime }: LiveStatus,
+  { status, waitMinutes, nextShowTime, openTime }: LiveStatus,
   t: TFunction,
 ): StatusAppearance {
   if (waitMinutes !== null) {
@@ -30,6 +30,7 @@ function getFreshAppearance(
   }
   if (nextShowTime !== null)
     return { label: t('poi.nextShow', { time: nextShowTime }), tone: 'primary' };
+  if (openTime !== null) return { label: t('poi.opensAt', { time: openTime }), tone: 'neutral' };
   return { label: t(`poi.status.${status}`), tone: status === 'open' ? 'success' : 'neutral' };
 }
 
@@ -39,7 +40,6 @@ export function getStatusAppearance(liveStatus: LiveStatus, t: TFunction): Statu
 }
 
 export function getAgeLabel(ageMinutes: number, t: TFunction): string {
-  if (ageMinutes < 1) return t('poi.updated.justNow');
   if (ageMinutes < 120) return t('poi.updated.minutes', { minutes: ageMinutes });
   if (ageMinutes < 2 * MINUTES_PER_DAY)
     return t('poi.updated.hours', { hours: Math.floor(ageMinutes / 60) });

@@ -42,6 +42,16 @@ export function getParkSchedule(park: Pick<Park, 'hours'>, now: number): ParkSch
   };
 }
 
+/** The time at which `poi` opens later today; null once it has passed, or without hours. */
+export function getUpcomingOpenTime(
+  poi: Pick<Poi, 'openTime' | 'closeTime'>,
+  park: Pick<Park, 'hours'> | undefined,
+  now: number,
+): string | null {
+  const hours = getPoiHours(poi, park, now);
+  return hours && getResortTime(now) < hours.openTime ? hours.openTime : null;
+}
+
 /** The hours of `poi` on the current service day; null when its park is closed or it has none. */
 export function getPoiHours(
   poi: Pick<Poi, 'openTime' | 'closeTime'>,
