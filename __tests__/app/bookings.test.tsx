@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import type { TicketOrder } from '@/store/api/generated';
+
 import {
   createFailedOrder,
   createOrder,
@@ -65,7 +67,7 @@ describe('My bookings', () => {
 
     await renderApp('bookings');
 
-    expect(screen.getByText('Held for you until 11:50')).toBeOnTheScreen();
+    expect(screen.getByText('Held until 11:50, resort time')).toBeOnTheScreen();
     expect(queryButton('Continue payment')).toBeEnabled();
   });
 
@@ -150,6 +152,20 @@ describe('paid tickets', () => {
     expect(screen.getByText('Ticket 2 of 2')).toBeOnTheScreen();
   });
 
+  test('are shared as a picture that names the park, the date and the ticket', async () => {
+    await stubTicketAccount([createOrder()]);
+    await renderApp('orders/order-1');
+
+    const image = screen.getByTestId('shared-ticket-image', { includeHiddenElements: true });
+    const spans = image.findAll((node) => String(node.type) === 'RNSVGTSpan');
+
+    expect(spans.map((span) => span.props.content)).toEqual([
+      'Marvento Park',
+      '11 July 2027 · Adult',
+      'K7QM 2XHD 9PTA 4WRC',
+    ]);
+  });
+
   test('stay valid when the server refuses to cancel them', async () => {
     stubRoute(CANCEL_ROUTE, () => createErrorResponse(409, 'not_cancellable'));
     await renderApp('orders/order-1');
@@ -170,5 +186,38 @@ describe('paid tickets', () => {
 
     expect(queryButton('Cancel and refund')).toBeNull();
     expect(screen.getByText(/only be cancelled until the day before/)).toBeOnTheScreen();
+  });
+});
+
+describe('a value from a newer server', () => {
+  async function openOrder(order: TicketOrder) {
+    await stubTicketAccount([order]);
+    await renderApp(`orders/${order.id}`);
+  }
+
+  test('as the status asks for an update instead of reporting a cancellation', async () => {
+    await openOrder(createOrder({ status: 'on_hold' as never, tickets: [] }));
+
+    expect(screen.getByText(/^Update the app/)).toBeOnTheScreen();
+  });
+
+  test('as the reason of a failure gets a general explanation', async () => {
+    await openOrder(createFailedOrder({ failureReason: 'card_expired' as never }));
+
+    expect(screen.getByText(/^The payment didn't go through/)).toBeOnTheScreen();
+  });
+
+  test('as the reason of a cancellation gets a general explanation', async () => {
+    await openOrder(createFailedOrder({ failureReason: 'fraud' as never, canRetry: false }));
+
+    expect(screen.getByText(/^This booking is no longer valid/)).toBeOnTheScreen();
+  });
+
+  test('as the ticket type reads as a ticket', async () => {
+    const [line] = createOrder().lines;
+
+    await openOrder(createOrder({ lines: [{ ...line, ticketType: 'student' as never }] }));
+
+    expect(screen.getByText('2 tickets × €56')).toBeOnTheScreen();
   });
 });

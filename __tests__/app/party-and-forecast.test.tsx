@@ -75,7 +75,7 @@ describe('party', () => {
     await createParty({ Pau: '105' });
     await pressButton(/Pau/);
     await pressButton('Remove');
-    expect(screen.getByText('Who’s coming?')).toBeOnTheScreen();
+    expect(screen.getByText("Who's coming?")).toBeOnTheScreen();
 
     await pressButton('Undo');
 

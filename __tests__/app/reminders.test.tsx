@@ -43,7 +43,7 @@ test('a table is announced 30 minutes ahead, with its time at the resort', async
 
   expect(listScheduledNotifications()).toMatchObject([
     {
-      content: { title: 'Your table at La Barca', body: 'We’re expecting you at 14:15.' },
+      content: { title: 'Your table at La Barca', body: "We're expecting you at 14:15." },
       trigger: { date: FIRING_TIME },
     },
   ]);

@@ -69,7 +69,7 @@ function ProfileForm(): ReactElement {
       footer={
         <>
           {error !== null && <Notice tone="danger" message={getErrorText(error)} />}
-          <Button label={t('account.profile.save')} isLoading={isRunning} onPress={handleSubmit} />
+          <Button label={t('common.save')} isLoading={isRunning} onPress={handleSubmit} />
         </>
       }
     >

@@ -42,7 +42,7 @@ export function StayCheckoutScreen({ route }: StackScreenProps<'StayCheckout'>):
     <HotelGate hotelId={hotelId}>
       {(hotel) => (
         <Screen
-          title={t('hotels.checkoutTitle')}
+          title={t('bookings.payment.checkoutTitle')}
           scrollRef={scrollRef}
           footer={<PayFooter payment={payment} onPay={submitPayment} />}
         >

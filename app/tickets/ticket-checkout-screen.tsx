@@ -33,7 +33,7 @@ export function TicketCheckoutScreen({ route }: StackScreenProps<'TicketCheckout
 
   return (
     <Screen
-      title={t('tickets.checkout.title')}
+      title={t('bookings.payment.checkoutTitle')}
       footer={
         <PayFooter
           payment={payment}

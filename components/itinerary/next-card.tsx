@@ -48,7 +48,7 @@ function NextStopSummary({ stop, date }: NextCardProps): ReactElement {
             isRideNow
               ? t('itinerary.next.title')
               : t('itinerary.next.titleAt', { time: formatMinute(minute) }),
-            walkMinutes > 0 && t('itinerary.walk', { minutes: walkMinutes }),
+            walkMinutes > 0 && t('map.walk', { minutes: walkMinutes }),
           ])}
         </AppText>
         <AppText variant="title" testID="next-stop-name">

@@ -22,7 +22,7 @@ export function ScheduleSummary({
     lines.push(t('itinerary.leftOut.count', { count: droppedStops.length }));
   const routePoiIds = stops.flatMap((stop) => stop.poiId ?? []);
   const mapAction = {
-    label: t('itinerary.showRoute'),
+    label: t('common.showOnMap'),
     onPress: () => openTab('Map', { routePoiIds }),
   };
 

@@ -30,7 +30,7 @@ function Leg({ stop }: { stop: ScheduledStop }): ReactElement {
   const { colors } = useTheme();
   const freeMinutes = getFreeMinutes(stop);
   const text = joinDetails([
-    stop.walkMinutes > 0 && t('itinerary.walk', { minutes: stop.walkMinutes }),
+    stop.walkMinutes > 0 && t('map.walk', { minutes: stop.walkMinutes }),
     freeMinutes > 0 && t('itinerary.freeTime', { duration: formatDuration(freeMinutes) }),
   ]);
 

@@ -32,7 +32,7 @@ export function useStopDetails(stop: ItineraryStop, date: string): StopDetails {
   const poi = stop.poiId === null ? undefined : poisById.get(stop.poiId);
 
   if (reservation) {
-    const caption = t('itinerary.tableFor', { partySize: reservation.partySize });
+    const caption = t('dining.tableFor', { partySize: reservation.partySize });
     const openDetails = () => navigation.navigate('TableBooking', { bookingId: reservation.id });
     return { name, caption, poi, reservation, openDetails };
   }
