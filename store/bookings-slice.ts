@@ -2,7 +2,7 @@ import { createSelector, createSlice, original, type PayloadAction } from '@redu
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 
 import type { BookingKind, BookingsByKind } from '@/domain/bookings/purchase';
-import { isOrderValid } from '@/domain/bookings/tickets';
+import { getLineParkIds, isOrderValid } from '@/domain/bookings/tickets';
 
 type Booking = BookingsByKind[BookingKind];
 type BookingLists = { [Kind in BookingKind]: BookingsByKind[Kind][] };
@@ -14,7 +14,7 @@ interface BookingsState {
   isRefreshing: boolean;
   /** The error code of the latest refresh; null while one runs and after a success. */
   errorCode: string | null;
-  /** The phone's time at which each separately received booking was known to be current. */
+  /** The phone's time at which each booking was known to be current. */
   currentAtById: Record<string, number>;
 }
 
@@ -66,6 +66,9 @@ export const bookingsSlice = createSlice({
       const stored: Booking[] = original(state.lists[kind]) ?? [];
       const newer = stored.filter(({ id }) => isStoredNewer(state, id, currentAt));
       mergeList(state, kind, bookings, newer);
+      for (const { id } of bookings) {
+        if (!isStoredNewer(state, id, currentAt)) state.currentAtById[id] = currentAt;
+      }
     },
     bookingReceived(
       state,
@@ -104,3 +107,9 @@ export const selectValidOrdersOnDate = createSelector(
   [selectOrders, (_state: State, date: string) => date],
   (orders, date) => orders.filter((order) => order.visitDate === date && isOrderValid(order)),
 );
+
+export function selectHasParkTickets(state: State, parkId: string, date: string): boolean {
+  return selectValidOrdersOnDate(state, date).some(({ lines }) =>
+    getLineParkIds(lines).includes(parkId),
+  );
+}

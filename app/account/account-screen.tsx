@@ -32,7 +32,7 @@ export function AccountScreen({ navigation }: StackScreenProps<'Account'>): Reac
         />
         <ListRow
           icon="users"
-          accent="green"
+          accent="violet"
           title={t('account.party')}
           onPress={() => navigation.navigate('Party')}
         />

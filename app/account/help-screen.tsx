@@ -62,7 +62,7 @@ export function HelpScreen({ navigation }: StackScreenProps<'Help'>): ReactEleme
             key={poi.id}
             poi={poi}
             icon="firstAid"
-            accent="green"
+            accent="orange"
             title={t('account.help.firstAid')}
           />
         ))}

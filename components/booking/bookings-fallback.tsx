@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PoiListSkeleton } from '@/components/poi/poi-list-skeleton';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
-import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
-import { radius } from '@/constants/theme';
 import { useErrorText } from '@/hooks/use-error-text';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { selectBookingsErrorCode } from '@/store/bookings-slice';
@@ -53,11 +52,5 @@ export function BookingsFallback({ isLoading, children }: BookingsFallbackProps)
     );
   }
   if (!isLoading) return <>{children}</>;
-  return (
-    <SkeletonGroup>
-      <Skeleton height={112} radius={radius.card} />
-      <Skeleton height={112} radius={radius.card} />
-      <Skeleton height={112} radius={radius.card} />
-    </SkeletonGroup>
-  );
+  return <PoiListSkeleton rowCount={3} />;
 }

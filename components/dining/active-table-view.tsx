@@ -51,7 +51,7 @@ export function ActiveTableView({
             />
             <ListRow
               icon="menu"
-              accent="orange"
+              accent="green"
               title={t('poi.viewMenu')}
               onPress={() => navigate('Menu', { restaurantId: restaurant.id })}
             />

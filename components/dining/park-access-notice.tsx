@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/notice';
-import { getLineParkIds } from '@/domain/bookings/tickets';
 import { useAppSelector } from '@/hooks/use-store';
 import type { Poi } from '@/store/api/generated';
-import { selectValidOrdersOnDate } from '@/store/bookings-slice';
+import { selectHasParkTickets } from '@/store/bookings-slice';
 import { selectPark } from '@/store/catalogue-slice';
 
 interface ParkAccessNoticeProps {
@@ -19,10 +18,10 @@ export function ParkAccessNotice({ restaurant, date }: ParkAccessNoticeProps): R
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const park = useAppSelector((state) => selectPark(state, restaurant.parkId ?? ''));
-  const orders = useAppSelector((state) => selectValidOrdersOnDate(state, date));
+  const hasTickets = useAppSelector((state) => selectHasParkTickets(state, park?.id ?? '', date));
 
   if (!park) return <Notice tone="success" message={t('dining.access.noTicket')} />;
-  if (orders.some(({ lines }) => getLineParkIds(lines).includes(park.id))) {
+  if (hasTickets) {
     const message = t('dining.access.hasTickets', { park: park.name });
     return <Notice tone="success" icon="ticket" message={message} />;
   }

@@ -25,7 +25,7 @@ export function RestaurantBanner({ restaurant }: { restaurant: Poi }): ReactElem
 
 const styles = StyleSheet.create({
   photo: {
-    minHeight: 132,
+    minHeight: 168,
     justifyContent: 'flex-end',
     padding: spacing.md,
     borderRadius: radius.image,

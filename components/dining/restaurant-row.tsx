@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BookTableButton } from '@/components/poi/poi-actions';
-import { joinDetails } from '@/components/poi/poi-appearance';
 import { PoiRow } from '@/components/poi/poi-row';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
@@ -20,26 +19,30 @@ export const RestaurantRow = memo(function RestaurantRow({
   const styles = useStyles();
   const { navigate } = useNavigation();
   const { id: restaurantId, serviceType, openTime, closeTime, tableService } = restaurant;
-  const details = joinDetails([
-    serviceType && t(`poi.serviceType.${serviceType}`),
-    openTime && `${openTime}–${closeTime}`,
-  ]);
 
   const footer = (
     <View style={styles.footer}>
-      <AppText variant="caption" color="textSecondary" style={styles.details}>
-        {details}
-      </AppText>
-      <View style={[styles.actions, tableService && styles.fullWidth]}>
+      <View style={styles.details}>
+        {serviceType && (
+          <AppText variant="caption" weight="medium">
+            {t(`poi.serviceType.${serviceType}`)}
+          </AppText>
+        )}
+        {openTime && (
+          <AppText variant="caption" color="textSecondary">
+            {t('poi.timeRange', { openTime, closeTime })}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.actions}>
         <Button
-          icon="menu"
           label={t('poi.menu.title')}
-          variant="neutral"
+          variant="text"
           size="small"
           onPress={() => navigate('Menu', { restaurantId })}
         />
         {tableService && (
-          <BookTableButton restaurantId={restaurantId} size="small" style={styles.bookButton} />
+          <BookTableButton restaurantId={restaurantId} variant="tinted" size="small" />
         )}
       </View>
     </View>
@@ -61,7 +64,5 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     borderTopColor: colors.border,
   },
   details: { flexGrow: 1 },
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  fullWidth: { width: '100%' },
-  bookButton: { flex: 1 },
+  actions: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 }));

@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/card';
 import { Fact, FactRow } from '@/components/ui/fact';
 import { Photo } from '@/components/ui/photo';
 import { SummaryRow } from '@/components/ui/summary-row';
+import { getTableStatus } from '@/domain/dining/bookings';
 import { getSlotDate, getSlotTime } from '@/domain/dining/slots';
 import { useFormat } from '@/hooks/use-format';
 import { createThemedStyles } from '@/hooks/use-theme';
@@ -40,7 +41,7 @@ export function TableCard({ booking, restaurant }: TableCardProps): ReactElement
               </AppText>
             )}
           </View>
-          <BookingStatusPill status={booking.status} />
+          <BookingStatusPill status={getTableStatus(booking)} />
         </View>
         <FactRow>
           <Fact
@@ -78,7 +79,7 @@ export function TableCard({ booking, restaurant }: TableCardProps): ReactElement
 }
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
-  photo: { height: 132 },
+  photo: { aspectRatio: 2 },
   section: { gap: spacing.md, padding: spacing.lg },
   divided: { borderTopWidth: 1, borderTopColor: colors.border },
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },

@@ -32,6 +32,7 @@ export function HeightFilter({ heightCm, onChange }: HeightFilterProps): ReactEl
           <Counter
             {...HEIGHT_RANGE_CM}
             label={t('explore.filters.riderHeight')}
+            caption={t('explore.filters.heightRounding')}
             value={heightCm}
             valueText={t('poi.centimetres', { height: heightCm })}
             onChange={onChange}

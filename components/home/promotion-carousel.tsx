@@ -12,7 +12,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectActivePromotions } from '@/store/poi-selectors';
 
-export const BANNER_HEIGHT = 180;
+export const BANNER_HEIGHT = 208;
 
 /** The visible part of the next banner. */
 const PEEK_WIDTH = 28;

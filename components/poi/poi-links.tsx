@@ -7,8 +7,9 @@ import { ListGroup, ListRow } from '@/components/ui/list-row';
 import { getPoiHours } from '@/domain/poi/park-hours';
 import { useAppSelector } from '@/hooks/use-store';
 import type { Poi } from '@/store/api/generated';
+import { selectHasParkTickets } from '@/store/bookings-slice';
 import { selectHotel, selectPark } from '@/store/catalogue-slice';
-import { selectNow } from '@/store/clock-slice';
+import { selectNow, selectToday } from '@/store/clock-slice';
 
 import { useOnlineAction } from './use-online-action';
 
@@ -20,6 +21,9 @@ export function PoiLinks({ poi }: { poi: Poi }): ReactElement | null {
   const park = useAppSelector((state) => selectPark(state, poi.parkId ?? ''));
   const hotel = useAppSelector((state) => selectHotel(state, poi.hotelId ?? ''));
   const hours = useAppSelector((state) => getPoiHours(poi, park, selectNow(state)), shallowEqual);
+  const hasTickets = useAppSelector((state) =>
+    selectHasParkTickets(state, poi.parkId ?? '', selectToday(state)),
+  );
   const hasHours = poi.type !== 'show' && (park !== undefined || hours !== null);
   if (poi.type !== 'restaurant' && !hasHours && !park && !hotel) return null;
 
@@ -46,7 +50,7 @@ export function PoiLinks({ poi }: { poi: Poi }): ReactElement | null {
           icon="ticket"
           accent="orange"
           title={t('poi.buyTickets')}
-          subtitle={t('poi.ticketNeeded', { park: park.name })}
+          subtitle={t(hasTickets ? 'poi.hasTickets' : 'poi.ticketNeeded', { park: park.name })}
           onPress={() => runOnline(() => navigate('Tickets', { parkId: park.id }))}
         />
       )}

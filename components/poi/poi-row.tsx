@@ -57,8 +57,9 @@ export const PoiRow = memo(function PoiRow({
     poi.zone,
     walkMinutes !== null && t('map.walk', { minutes: walkMinutes }),
   ]);
+  const categoryLabel = getPoiCategoryLabel(poi, t);
   const category = joinDetails([
-    getPoiCategoryLabel(poi, t),
+    categoryLabel === poi.name ? t(`poi.type.${poi.type}`) : categoryLabel,
     poi.minHeightCm ? t('poi.centimetres', { height: poi.minHeightCm }) : null,
   ]);
 

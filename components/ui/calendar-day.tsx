@@ -35,11 +35,7 @@ export function CalendarDay({
   onPress,
 }: CalendarDayProps): ReactElement {
   const styles = useStyles();
-
-  function getTextColor(restingColor: ColorName): ColorName {
-    if (isSelected) return 'onPrimary';
-    return isDisabled ? 'textDisabled' : restingColor;
-  }
+  const dayColor = isDisabled ? 'textDisabled' : 'text';
 
   return (
     <Touchable
@@ -51,13 +47,17 @@ export function CalendarDay({
       onPress={onPress}
       style={[styles.day, isInRange && styles.inRange, isSelected && styles.selected]}
     >
-      <AppText variant="label" color={getTextColor('text')} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <AppText
+        variant="label"
+        color={isSelected ? 'onPrimary' : dayColor}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {dayOfMonth}
       </AppText>
       {caption !== undefined && (
         <AppText
           variant="small"
-          color={getTextColor(captionColor)}
+          color={isSelected ? 'onPrimary' : captionColor}
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -1,8 +1,6 @@
 import { AltArrowDownIcon as AltArrowDownBold } from '@solar-icons/react-native/bold/alt-arrow-down';
 import { AltArrowLeftIcon as AltArrowLeftBold } from '@solar-icons/react-native/bold/alt-arrow-left';
 import { AltArrowRightIcon as AltArrowRightBold } from '@solar-icons/react-native/bold/alt-arrow-right';
-import { AltArrowUpIcon as AltArrowUpBold } from '@solar-icons/react-native/bold/alt-arrow-up';
-import { ArrowRightIcon as ArrowRightBold } from '@solar-icons/react-native/bold/arrow-right';
 import { Bag4Icon as Bag4Bold } from '@solar-icons/react-native/bold/bag-4';
 import { BalloonIcon as BalloonBold } from '@solar-icons/react-native/bold/balloon';
 import { BedIcon as BedBold } from '@solar-icons/react-native/bold/bed';
@@ -50,10 +48,8 @@ import { PhoneIcon as PhoneBold } from '@solar-icons/react-native/bold/phone';
 import { QrCodeIcon as QrCodeBold } from '@solar-icons/react-native/bold/qr-code';
 import { QuestionCircleIcon as QuestionCircleBold } from '@solar-icons/react-native/bold/question-circle';
 import { RefreshIcon as RefreshBold } from '@solar-icons/react-native/bold/refresh';
-import { RepeatIcon as RepeatBold } from '@solar-icons/react-native/bold/repeat';
 import { Routing2Icon as Routing2Bold } from '@solar-icons/react-native/bold/routing-2';
 import { RulerIcon as RulerBold } from '@solar-icons/react-native/bold/ruler';
-import { SettingsIcon as SettingsBold } from '@solar-icons/react-native/bold/settings';
 import { ShareIcon as ShareBold } from '@solar-icons/react-native/bold/share';
 import { ShieldCheckIcon as ShieldCheckBold } from '@solar-icons/react-native/bold/shield-check';
 import { SkipNextIcon as SkipNextBold } from '@solar-icons/react-native/bold/skip-next';
@@ -74,8 +70,6 @@ import { WaterdropIcon as WaterdropBold } from '@solar-icons/react-native/bold/w
 import { AltArrowDownIcon as AltArrowDownLinear } from '@solar-icons/react-native/linear/alt-arrow-down';
 import { AltArrowLeftIcon as AltArrowLeftLinear } from '@solar-icons/react-native/linear/alt-arrow-left';
 import { AltArrowRightIcon as AltArrowRightLinear } from '@solar-icons/react-native/linear/alt-arrow-right';
-import { AltArrowUpIcon as AltArrowUpLinear } from '@solar-icons/react-native/linear/alt-arrow-up';
-import { ArrowRightIcon as ArrowRightLinear } from '@solar-icons/react-native/linear/arrow-right';
 import { Bag4Icon as Bag4Linear } from '@solar-icons/react-native/linear/bag-4';
 import { BalloonIcon as BalloonLinear } from '@solar-icons/react-native/linear/balloon';
 import { BedIcon as BedLinear } from '@solar-icons/react-native/linear/bed';
@@ -123,10 +117,8 @@ import { PhoneIcon as PhoneLinear } from '@solar-icons/react-native/linear/phone
 import { QrCodeIcon as QrCodeLinear } from '@solar-icons/react-native/linear/qr-code';
 import { QuestionCircleIcon as QuestionCircleLinear } from '@solar-icons/react-native/linear/question-circle';
 import { RefreshIcon as RefreshLinear } from '@solar-icons/react-native/linear/refresh';
-import { RepeatIcon as RepeatLinear } from '@solar-icons/react-native/linear/repeat';
 import { Routing2Icon as Routing2Linear } from '@solar-icons/react-native/linear/routing-2';
 import { RulerIcon as RulerLinear } from '@solar-icons/react-native/linear/ruler';
-import { SettingsIcon as SettingsLinear } from '@solar-icons/react-native/linear/settings';
 import { ShareIcon as ShareLinear } from '@solar-icons/react-native/linear/share';
 import { ShieldCheckIcon as ShieldCheckLinear } from '@solar-icons/react-native/linear/shield-check';
 import { SkipNextIcon as SkipNextLinear } from '@solar-icons/react-native/linear/skip-next';
@@ -147,7 +139,6 @@ import { WaterdropIcon as WaterdropLinear } from '@solar-icons/react-native/line
 
 /** Solar icons by 480 Design (CC BY 4.0), imported individually: the package index adds 1.6 MB. */
 export const solarIcons = {
-  arrowRight: { linear: ArrowRightLinear, bold: ArrowRightBold },
   attraction: { linear: FerrisWheelLinear, bold: FerrisWheelBold },
   balloon: { linear: BalloonLinear, bold: BalloonBold },
   bed: { linear: BedLinear, bold: BedBold },
@@ -162,7 +153,6 @@ export const solarIcons = {
   chevronDown: { linear: AltArrowDownLinear, bold: AltArrowDownBold },
   chevronLeft: { linear: AltArrowLeftLinear, bold: AltArrowLeftBold },
   chevronRight: { linear: AltArrowRightLinear, bold: AltArrowRightBold },
-  chevronUp: { linear: AltArrowUpLinear, bold: AltArrowUpBold },
   clock: { linear: ClockCircleLinear, bold: ClockCircleBold },
   closeCircle: { linear: CloseCircleLinear, bold: CloseCircleBold },
   dining: { linear: ChefHatLinear, bold: ChefHatBold },
@@ -195,11 +185,9 @@ export const solarIcons = {
   qrCode: { linear: QrCodeLinear, bold: QrCodeBold },
   rain: { linear: CloudRainLinear, bold: CloudRainBold },
   refresh: { linear: RefreshLinear, bold: RefreshBold },
-  repeat: { linear: RepeatLinear, bold: RepeatBold },
   route: { linear: Routing2Linear, bold: Routing2Bold },
   ruler: { linear: RulerLinear, bold: RulerBold },
   search: { linear: MagnifierLinear, bold: MagnifierBold },
-  settings: { linear: SettingsLinear, bold: SettingsBold },
   share: { linear: ShareLinear, bold: ShareBold },
   shield: { linear: ShieldCheckLinear, bold: ShieldCheckBold },
   shop: { linear: Bag4Linear, bold: Bag4Bold },

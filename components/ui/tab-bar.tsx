@@ -59,7 +59,6 @@ function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactElement 
   const styles = useStyles();
   const { colors, sizes, spacing } = useTheme();
   const bottom = useBottomOffset();
-  const isOverMap = state.routes[state.index]?.name === 'Map';
 
   const [homeTab, ...otherTabs] = state.routes.map((route, index) => {
     const isSelected = index === state.index;
@@ -85,13 +84,11 @@ function FloatingTabBar({ state, navigation }: BottomTabBarProps): ReactElement 
 
   return (
     <>
-      {!isOverMap && (
-        <LinearGradient
-          colors={[colors.pageClear, colors.page]}
-          locations={[0, 0.6]}
-          style={[styles.fade, { height: bottom + sizes.tabBar + spacing.md }]}
-        />
-      )}
+      <LinearGradient
+        colors={[colors.pageClear, colors.page]}
+        locations={[0, 0.45]}
+        style={[styles.fade, { height: bottom + sizes.tabBar + spacing.md }]}
+      />
       <View role="tablist" style={[styles.bar, { bottom }]}>
         <View style={[styles.capsule, styles.homeCapsule]}>{homeTab}</View>
         <View style={[styles.capsule, styles.mainCapsule]}>{otherTabs}</View>

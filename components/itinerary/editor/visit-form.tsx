@@ -89,7 +89,7 @@ export function VisitForm({ settings, context, onChange }: VisitFormProps): Reac
       <ListGroup>
         <ListRow
           icon="users"
-          accent="pink"
+          accent="violet"
           title={t('itinerary.editor.party')}
           subtitle={
             party.map((member) => member.name).join(', ') || t('itinerary.editor.partyHint')
