@@ -98,11 +98,6 @@ test('profile and settings', async ({ page }) => {
   await pressButton(page, 'Stay signed in');
   await pressButton(page, /Language/);
   await captureWhenVisible(page, 'Français', 'account-language');
-
-  await page.getByRole('radio', { name: 'Français' }).click();
-  await page.setViewportSize({ width: 320, height: 640 });
-  await page.emulateMedia({ colorScheme: 'dark' });
-  await captureWhenVisible(page, 'Modifier le profil', 'account-french-dark-narrow');
 });
 
 test('expired session', async ({ page }) => {

@@ -12,18 +12,14 @@ async function captureRoute(page: Page, path: string, expectedText: string, name
   await captureScreen(page, `browse-${name}`);
 }
 
-async function captureMainScreens(page: Page, suffix: string) {
-  await captureRoute(page, '/', 'Circuito', `home${suffix}`);
-  await captureRoute(page, '/explore', 'Tramontana', `explore${suffix}`);
-  await page.getByRole('button', { name: /^Filt/ }).click();
-  await page.getByRole('dialog').getByRole('checkbox').nth(8).click();
-  await captureScreen(page, `browse-filters${suffix}`);
-  await captureRoute(page, '/poi/tramontana', 'Cabo Norte', `ride${suffix}`);
-}
-
 test('main screens', async ({ page }) => {
   await setLocation(page, { access: 'precise' });
-  await captureMainScreens(page, '');
+  await captureRoute(page, '/', 'Circuito', 'home');
+  await captureRoute(page, '/explore', 'Tramontana', 'explore');
+  await page.getByRole('button', { name: 'Filters' }).click();
+  await page.getByRole('checkbox', { name: 'Thrill' }).click();
+  await captureScreen(page, 'browse-filters');
+  await captureRoute(page, '/poi/tramontana', 'Cabo Norte', 'ride');
 });
 
 test('details', async ({ page, request }) => {
@@ -73,14 +69,4 @@ test('first start', async ({ page }) => {
   await captureRoute(page, '/', 'marvento', 'home-loading');
   await setOffline(page, true);
   await captureRoute(page, '/', 'Connect once', 'first-start-offline');
-});
-
-test.describe('dark', () => {
-  test.use({ colorScheme: 'dark', locale: 'es-ES' });
-  test('main screens', ({ page }) => captureMainScreens(page, '-dark'));
-});
-
-test.describe('narrow', () => {
-  test.use({ viewport: { width: 320, height: 640 }, locale: 'fr-FR' });
-  test('main screens', ({ page }) => captureMainScreens(page, '-narrow'));
 });

@@ -47,10 +47,6 @@ test('with favourites', async ({ page }) => {
   await page.getByRole('button', { name: 'Favourites', exact: true }).click();
   await captureScreen(page, 'favourites-list');
 
-  await page.emulateMedia({ colorScheme: 'dark' });
-  await captureScreen(page, 'favourites-list-dark');
-  await page.emulateMedia({ colorScheme: 'light' });
-
   await setOffline(page, true);
   await dragLeft(page, page.getByTestId('poi-row-mina-de-plata'));
   await captureScreen(page, 'favourites-swipe');

@@ -18,7 +18,7 @@ async function captureAround(page: Page, text: string | RegExp, name: string) {
 
 test('party', async ({ page }) => {
   await page.goto('/party');
-  await captureAround(page, 'Who’s coming?', 'party-empty');
+  await captureAround(page, "Who's coming?", 'party-empty');
 
   await page.getByRole('button', { name: 'Add a person' }).click();
   await captureScreen(page, 'party-add');
@@ -44,11 +44,6 @@ test('party', async ({ page }) => {
   await captureScreen(page, 'party-filter');
   await page.getByRole('button', { name: /^Pau/ }).click();
   await captureScreen(page, 'party-filter-edit');
-
-  await page.emulateMedia({ colorScheme: 'dark' });
-  await page.setViewportSize({ width: 320, height: 640 });
-  await page.goto('/poi/mina-de-plata');
-  await captureAround(page, /About \d+ min at best|Down from/, 'party-ride-small-dark');
 });
 
 test('wait chart', async ({ page }) => {
@@ -58,7 +53,7 @@ test('wait chart', async ({ page }) => {
 
   await stubError(page, '/wait-forecasts', 500, 'internal_error');
   await page.reload();
-  await captureAround(page, /We couldn’t load the expected/, 'forecast-failed');
+  await captureAround(page, /We couldn't load the expected/, 'forecast-failed');
 
   await waitUntilStored(page, 'catalogue', 'tramontana');
   await setOffline(page, true);

@@ -10,7 +10,8 @@ export async function selectStayDate(page: Page, date: string) {
   await expect(firstDay).toBeVisible();
   if (!(await day.isVisible())) {
     const isLater = `calendar-day-${date}` > (await firstDay.getAttribute('data-testid'));
-    await page.getByRole('button', { name: isLater ? 'Next month' : 'Previous month' }).click();
+    const name = isLater ? /Next month|Mois suivant/ : /Previous month|Mois précédent/;
+    await page.getByRole('button', { name }).click();
   }
   await day.click();
 }

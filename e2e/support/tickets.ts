@@ -18,8 +18,8 @@ export async function getServerDate(page: Page, dayCount = 0) {
 }
 
 /** Taps `date`, which is in the calendar's visible month or the next. */
-export async function selectDate(page: Page, date: string, nextMonthLabel = 'Next month') {
-  const nextMonthButton = page.getByRole('button', { name: nextMonthLabel });
+export async function selectDate(page: Page, date: string) {
+  const nextMonthButton = page.getByRole('button', { name: 'Next month' });
   const day = page.getByTestId(`calendar-day-${date}`).filter({ visible: true });
   await expect(nextMonthButton).toBeVisible();
   if (!(await day.isVisible())) await nextMonthButton.click();
