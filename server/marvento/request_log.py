@@ -47,7 +47,7 @@ class RequestLogMiddleware:
 
 
 def choose_level(response_start: Message) -> int:
-    """Snapshots, photos and static files have an ETag; logging one costs as much as serving it."""
+    """Snapshots and static files have an ETag; logging one costs as much as serving it."""
     if response_start["status"] >= 500:
         return logging.ERROR
     has_etag = b"etag" in dict(response_start.get("headers", ()))

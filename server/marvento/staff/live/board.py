@@ -3,12 +3,13 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
+from sqlalchemy import ColumnElement
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from marvento.catalogue.hours import list_performance_starts
 from marvento.catalogue.models import Poi
-from marvento.catalogue.queries import list_visible_pois
+from marvento.catalogue.queries import select_visible_pois
 from marvento.clock import to_local, truncate_to_minute
 from marvento.poi_live.models import PoiOverride, PoiReading, PoiStatus
 from marvento.poi_live.schemas import PoiLive
@@ -54,9 +55,12 @@ class BoardRow:
         return self.override is not None and self.override.status == PoiStatus.WEATHER_CLOSED
 
 
-async def load_board(session: AsyncSession, now: datetime) -> list[BoardRow]:
+async def load_board(
+    session: AsyncSession, now: datetime, *conditions: ColumnElement[bool]
+) -> list[BoardRow]:
+    """Return a row for each visible POI that matches `conditions`."""
     minute = truncate_to_minute(now)
-    pois = await list_visible_pois(session)
+    pois = (await session.exec(select_visible_pois().where(*conditions))).all()
     park_days = await load_current_park_days(session, now)
     overrides = {row.poi_id: row for row in await session.exec(select(PoiOverride))}
     readings = {row.poi_id: row for row in await session.exec(select(PoiReading))}

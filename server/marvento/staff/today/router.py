@@ -1,6 +1,8 @@
 from fastapi import APIRouter, Request, Response
+from sqlmodel import col
 
 from marvento.catalogue.enums import PoiType
+from marvento.catalogue.models import Poi
 from marvento.clock import get_local_date, get_service_date
 from marvento.dependencies import NowDep, SessionDep
 from marvento.mail.outbox import count_stuck_mails
@@ -17,7 +19,8 @@ router = APIRouter(prefix="/today")
 @router.get("")
 async def show_today(request: Request, session: SessionDep, now: NowDep) -> Response:
     day, calendar_date = get_service_date(now), get_local_date(now)
-    board = await load_board(session, now)
+    is_ride_or_has_feed = (col(Poi.type) == PoiType.ATTRACTION) | col(Poi.has_feed)
+    board = await load_board(session, now, is_ride_or_has_feed)
     (revenue,) = await list_daily_revenue(session, calendar_date, calendar_date)
     return render_page(
         request,
