@@ -1,11 +1,4 @@
-import { ca } from 'date-fns/locale/ca';
-import { enGB } from 'date-fns/locale/en-GB';
-import { es } from 'date-fns/locale/es';
-import { fr } from 'date-fns/locale/fr';
-
 import type { Locale } from '@/domain/locale';
-
-export const DATE_LOCALES = { es, en: enGB, ca, fr };
 
 const LANGUAGE_TAGS = { es: 'es-ES', en: 'en-GB', ca: 'ca-ES', fr: 'fr-FR' };
 

@@ -116,14 +116,3 @@ export function buildMultiStopRoute(
   }
   return { line, metres, minutes: toWalkMinutes(metres) };
 }
-
-/** `matrix[i][j]` is the whole minutes from `points[i]` to `points[j]`; the diagonal is 0. */
-export function buildWalkMatrix(graph: WalkwayGraph, points: readonly Coordinates[]): number[][] {
-  const snappedPoints = points.map((point) => snapToWalkway(graph, point));
-  return snappedPoints.map((origin) => {
-    const shortestPaths = findShortestPaths(graph, origin);
-    return snappedPoints.map((destination) =>
-      destination === origin ? 0 : toWalkMinutes(getWalkMetres(shortestPaths, destination)),
-    );
-  });
-}

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { getDistanceMetres, toCoordinates, toLngLat } from '@/domain/map/geometry';
 import { findNearest } from '@/domain/map/nearest';
-import { buildMultiStopRoute, buildWalkMatrix } from '@/domain/map/routing';
+import { buildMultiStopRoute } from '@/domain/map/routing';
 import { buildWalkwayGraph } from '@/domain/map/walkway-graph';
 
 import { createPoint, WALKWAYS } from '../../support/map';
@@ -101,14 +101,6 @@ describe('a route', () => {
 
 it('builds no graph from walkways without edges', () => {
   expect(buildWalkwayGraph({ nodes: [], edges: [] })).toBeNull();
-});
-
-it('gives the minutes between every pair of points', () => {
-  expect(buildWalkMatrix(graph, [WEST_SHORE, createPoint(0, -110), EAST_SHORE])).toEqual([
-    [0, 3, 9],
-    [3, 0, 6],
-    [9, 6, 0],
-  ]);
 });
 
 describe('the nearest candidate', () => {
