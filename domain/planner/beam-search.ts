@@ -14,7 +14,7 @@ import { evaluateRoute, pickBetterRoute, type Route, type SearchSpace } from './
 import type { Task } from './task';
 
 /** A search makes about `width * stopCount ** 2 / 2` transitions; this bounds that product. */
-const WORK_LIMIT = 260_000;
+const WORK_LIMIT = 230_000;
 const MIN_WIDTH = 150;
 const MAX_WIDTH = 800;
 const GROUPS_PER_STEP = 16;
@@ -46,12 +46,16 @@ function* expandGroups(
  * The Held-Karp recurrence over (visited set, last stop), keeping only the most promising states
  * at each depth. It is exact up to 9 stops, where no depth has more states than the beam holds.
  */
-export function* searchBeam({ prefix, nodes }: SearchSpace, widthFactor = 1): Task<Route> {
+export function* searchBeam(
+  { prefix, nodes }: SearchSpace,
+  widthFactor = 1,
+  pilot?: Route,
+): Task<Route> {
   const remaining = nodes.filter(
     (node) => !prefix.nodes.includes(node) && hasPredecessorsIn(nodes, node),
   );
-  const width = widthFactor * getBeamWidth(remaining.length);
-  const estimateMinutes = createEstimator(remaining, prefix.finish);
+  const width = Math.ceil(widthFactor * getBeamWidth(remaining.length));
+  const estimateMinutes = createEstimator(remaining, prefix.finish, pilot);
   const root = { parent: undefined, location: prefix.location, finish: prefix.finish };
 
   let best = prefix;

@@ -38,6 +38,29 @@ export function evaluateRoute(nodes: readonly StopNode[]): Route | undefined {
   return { nodes, weight, finish, busyMinutes: finish - freeMinutes, location };
 }
 
+/** One stop of a route and the walk to it. Times are offsets from the problem's `startMinute`. */
+export interface Leg {
+  node: StopNode;
+  departure: number;
+  arrival: number;
+  join: number;
+  finish: number;
+}
+
+export function listLegs({ nodes }: Route): Leg[] {
+  const legs: Leg[] = [];
+  let location = START_LOCATION;
+  let departure = 0;
+  for (const node of nodes) {
+    const arrival = departure + node.walkFrom[location]!;
+    const finish = node.finishByArrival[arrival]!;
+    legs.push({ node, departure, arrival, join: node.joinByArrival[arrival]!, finish });
+    if (!node.isLocationIndependent) location = node.location;
+    departure = finish;
+  }
+  return legs;
+}
+
 function isBetterRoute(route: Route, other: Route): boolean {
   if (route.weight !== other.weight) return route.weight > other.weight;
   if (route.finish !== other.finish) return route.finish < other.finish;

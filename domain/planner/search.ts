@@ -5,10 +5,14 @@ import { pickBetterRoute, type Route, type SearchSpace } from './route';
 import type { Task } from './task';
 
 const MAX_REFILL_COUNT = 3;
+const PILOT_WIDTH_FACTOR = 1 / 8;
 const RETRY_WIDTH_FACTOR = 4;
 
+/** A narrow search comes first, because its route tells the full one when the day is likely to end. */
 function* findOrder(space: SearchSpace, widthFactor = 1): Task<Route> {
-  return yield* relocateStops(yield* searchBeam(space, widthFactor), space);
+  const pilot = yield* searchBeam(space, PILOT_WIDTH_FACTOR);
+  const route = yield* searchBeam(space, widthFactor, pilot);
+  return yield* relocateStops(pickBetterRoute(route, pilot), space);
 }
 
 /** Alternates between adding stops and reordering the chosen ones, which frees time for more. */

@@ -1,29 +1,20 @@
 import { START_LOCATION, type StopNode } from './model';
-import type { Route } from './route';
+import { listLegs, type Route } from './route';
 import type { DropReason, PlannerProblem, PlannerSolution, PlannerVisit } from './types';
 
 function buildVisits(route: Route, startMinute: number): PlannerVisit[] {
-  const visits: PlannerVisit[] = [];
-  let location = START_LOCATION;
-  let finish = 0;
-  for (const node of route.nodes) {
-    const walkMinutes = node.walkFrom[location]!;
-    const arrival = finish + walkMinutes;
-    const join = node.joinByArrival[arrival]!;
-    finish = node.finishByArrival[arrival]!;
+  return listLegs(route).map(({ node, departure, arrival, join, finish }) => {
     const start = finish - node.stop.durationMinutes;
-    visits.push({
+    return {
       stopId: node.stop.id,
-      walkMinutes,
+      walkMinutes: arrival - departure,
       arrivalMinute: startMinute + arrival,
       joinMinute: startMinute + join,
       waitMinutes: start - join,
       startMinute: startMinute + start,
       finishMinute: startMinute + finish,
-    });
-    if (!node.isLocationIndependent) location = node.location;
-  }
-  return visits;
+    };
+  });
 }
 
 function getDropReason(node: StopNode, problem: PlannerProblem): DropReason {
