@@ -1,5 +1,6 @@
 import { getExpectedWait } from '@/domain/forecast';
 import { WAIT_INTERVAL_MINUTES, type TimeWindow } from '@/domain/planner';
+import { MINUTE_MS } from '@/domain/resort-time';
 import type { Poi, PoiLive } from '@/store/api/generated';
 
 import { getPoiWindow, isInWindow } from './opening-hours';
@@ -8,6 +9,8 @@ import { getMinuteOnDate, getServiceDate, parseServiceTime } from './service-day
 
 /** A reading's difference from the forecast fades out linearly over this time. */
 const LIVE_WAIT_FADE_MINUTES = 90;
+/** The server rebuilds its live data every minute, so a reply may predate an opening by this much. */
+const MAX_REPLY_AGE_MS = 2 * MINUTE_MS;
 
 /** The live entry of `poi`, unless it was last confirmed on another day. */
 function getCurrentLive(poi: Poi, { date, live }: PlanningContext): PoiLive | undefined {
@@ -23,8 +26,10 @@ export function getAvailableWindow(poi: Poi, context: PlanningContext): TimeWind
   const live = getCurrentLive(poi, context);
   if (!window || !live || live.status === 'open') return window;
   // Everything reads "closed" outside its hours, which says nothing about the hours themselves.
-  const readingMinute = getMinuteOnDate(context.date, Date.parse(live.updatedAt));
-  return live.status === 'closed' && !isInWindow(window, readingMinute) ? window : null;
+  const repliedAt = (context.live?.receivedAt ?? 0) - MAX_REPLY_AGE_MS;
+  const confirmedAt = Math.max(Date.parse(live.updatedAt), repliedAt);
+  const isWithinHours = isInWindow(window, getMinuteOnDate(context.date, confirmedAt));
+  return live.status === 'closed' && !isWithinHours ? window : null;
 }
 
 /** Today's come from the live data, which omits cancelled performances. */

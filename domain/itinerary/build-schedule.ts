@@ -18,10 +18,14 @@ export interface ScheduleResult {
   savedMinutes: number;
 }
 
-/** The entrance of the park that opens first. */
+/** The entrance of the park that opens first, of those with a chosen ride or show. */
 function getEntrance({ settings }: Itinerary, context: PlanningContext): Coordinates {
+  const choiceParkIds = settings.choices.flatMap(
+    ({ poiId }) => context.poisById.get(poiId)?.parkId ?? [],
+  );
+  const parkIds = choiceParkIds.length > 0 ? choiceParkIds : settings.parkIds;
   const [first] = context.parks
-    .filter((park) => settings.parkIds.includes(park.id))
+    .filter((park) => parkIds.includes(park.id))
     .map((park) => ({
       park,
       opening: getParkWindow(park, context.date)?.startMinute ?? Number.MAX_SAFE_INTEGER,

@@ -42,6 +42,27 @@ export function listChanges(
   return changes;
 }
 
+const TYPE_RANKS: Record<ScheduleChange['type'], number> = {
+  dropped: 1,
+  removed: 2,
+  added: 3,
+  rescheduled: 4,
+  reordered: 5,
+};
+
+export function isClosure(change: ScheduleChange): boolean {
+  return (
+    change.type === 'dropped' && change.stop.reason === 'closed' && change.stop.kind !== 'meal'
+  );
+}
+
+/** Closures come first, because they cause the other changes. */
+export function sortChangesByImportance(changes: readonly ScheduleChange[]): ScheduleChange[] {
+  const getRank = (change: ScheduleChange): number =>
+    isClosure(change) ? 0 : TYPE_RANKS[change.type];
+  return [...changes].sort((first, second) => getRank(first) - getRank(second));
+}
+
 function getSubject(change: ScheduleChange): string {
   return change.type === 'reordered' ? change.type : change.stop.id;
 }

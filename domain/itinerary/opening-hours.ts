@@ -24,15 +24,23 @@ export function getCombinedWindow(parks: readonly Park[], date: string): TimeWin
   };
 }
 
+function intersectWindows(first: TimeWindow, second: TimeWindow): TimeWindow | null {
+  const startMinute = Math.max(first.startMinute, second.startMinute);
+  const endMinute = Math.min(first.endMinute, second.endMinute);
+  return startMinute < endMinute ? { startMinute, endMinute } : null;
+}
+
 /** The POI's own hours within its park's; null if it does not open on `date`. */
 export function getPoiWindow(poi: Poi, parks: readonly Park[], date: string): TimeWindow | null {
   const park = parks.find(({ id }) => id === poi.parkId);
   const parkWindow = park ? getParkWindow(park, date) : null;
   if (!parkWindow || !poi.openTime || !poi.closeTime) return parkWindow;
   const ownWindow = parseHours(poi.openTime, poi.closeTime);
-  const startMinute = Math.max(ownWindow.startMinute, parkWindow.startMinute);
-  const endMinute = Math.min(ownWindow.endMinute, parkWindow.endMinute);
-  return startMinute < endMinute ? { startMinute, endMinute } : null;
+  const nextDateWindow = {
+    startMinute: ownWindow.startMinute + MINUTES_PER_DAY,
+    endMinute: ownWindow.endMinute + MINUTES_PER_DAY,
+  };
+  return intersectWindows(parkWindow, ownWindow) ?? intersectWindows(parkWindow, nextDateWindow);
 }
 
 export function isInWindow(window: TimeWindow, minute: number): boolean {

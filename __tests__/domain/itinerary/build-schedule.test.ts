@@ -3,7 +3,7 @@ import { listChanges } from '@/domain/itinerary/changes';
 import type { LiveContext, PlanningContext } from '@/domain/itinerary/planning-context';
 import type { Itinerary, ItinerarySettings, Schedule } from '@/domain/itinerary/types';
 import { getResortTimestamp, parseTime } from '@/domain/resort-time';
-import type { PoiLive } from '@/store/api/generated';
+import type { Park, PoiLive } from '@/store/api/generated';
 
 import { createLive, createPark, createPoi, TODAY } from '../../support/factories';
 
@@ -199,6 +199,63 @@ describe('planning in advance', () => {
 
     expect(schedule.stops[0].finishMinute).toBeGreaterThan(1440);
   });
+
+  it('plans a ride that opens only after midnight', async () => {
+    const ride = createPoi({ id: 'night', openTime: '00:15', closeTime: '01:00' });
+
+    const { schedule } = await plan(
+      { departureMinute: 1500, choices: choose('night') },
+      { parks: [createPark({ closeTime: '01:00' })], poisById: new Map([[ride.id, ride]]) },
+    );
+
+    expect(schedule.stops).toMatchObject([{ poiId: 'night', joinMinute: 1455 }]);
+  });
+});
+
+describe('planning several parks', () => {
+  // 20 minutes' walk north of `near`.
+  const slide = createPoi({ id: 'slide', parkId: 'water-park', lat: 41.109 });
+
+  function planBothParks(poiIds: string[], waterParkFields: Partial<Park>) {
+    const waterPark = createPark({ id: 'water-park', entranceLat: 41.108, ...waterParkFields });
+    return plan(
+      { parkIds: ['marvento-park', 'water-park'], choices: choose(...poiIds) },
+      {
+        parks: [createPark(), waterPark],
+        poisById: new Map([...POIS, slide].map((poi) => [poi.id, poi])),
+      },
+    );
+  }
+
+  it('allows for the walk between the parks', async () => {
+    const { schedule } = await planBothParks(['near', 'slide'], {});
+
+    expect(schedule.stops[1]).toMatchObject({ poiId: 'slide', walkMinutes: 20 });
+  });
+
+  it('waits for the park that opens later', async () => {
+    const { schedule } = await planBothParks(['slide', 'near'], { openTime: '15:00' });
+
+    expect(schedule.stops[1]).toMatchObject({ poiId: 'slide', joinMinute: parseTime('15:00') });
+  });
+
+  it('starts with the park that closes earlier', async () => {
+    const { schedule } = await planBothParks(['near', 'slide'], { closeTime: '11:00' });
+
+    expect(listPoiIds(schedule)).toEqual(['slide', 'near']);
+  });
+
+  it('leaves out the rides of a park that is closed that day', async () => {
+    const { schedule } = await planBothParks(['near', 'slide'], { dateOpen: [] });
+
+    expect(schedule.droppedStops).toMatchObject([{ poiId: 'slide', reason: 'closed' }]);
+  });
+
+  it('does not start at a park in which nothing is chosen', async () => {
+    const { schedule } = await planBothParks(['slide'], {});
+
+    expect(schedule.stops[0].walkMinutes).toBe(2);
+  });
 });
 
 describe('replanning', () => {
@@ -276,6 +333,22 @@ describe('replanning', () => {
     expect((await replan(await plan(), live)).droppedStops).toEqual([]);
   });
 
+  it('leaves out a ride that has stayed closed since before opening time', async () => {
+    const updatedAt = `${TODAY}T08:00:00+02:00`;
+    const live = createLiveContext('12:00', [{ poiId: 'far', status: 'closed', updatedAt }]);
+
+    const { droppedStops } = await replan(await plan(), live);
+
+    expect(droppedStops).toMatchObject([{ poiId: 'far', reason: 'closed' }]);
+  });
+
+  it('ignores a "closed" reading that arrives just after opening time', async () => {
+    const updatedAt = `${TODAY}T09:59:00+02:00`;
+    const live = createLiveContext('10:00', [{ poiId: 'far', status: 'closed', updatedAt }]);
+
+    expect((await replan(await plan(), live)).droppedStops).toEqual([]);
+  });
+
   it("ignores yesterday's cached closure", async () => {
     const updatedAt = '2027-07-09T15:00:00+02:00';
     const live = createLiveContext('10:00', [{ poiId: 'near', status: 'temp_closed', updatedAt }]);
@@ -283,6 +356,14 @@ describe('replanning', () => {
     const schedule = await replan(await plan(), { ...live, receivedAt: Date.parse(updatedAt) });
 
     expect(schedule.droppedStops).toEqual([]);
+  });
+
+  it('goes on without a ride that has left the catalogue', async () => {
+    const poisById = new Map(POIS.slice(1).map((poi) => [poi.id, poi]));
+
+    const { changes } = await replan(await plan(), createLiveContext('10:05'), { poisById });
+
+    expect(changes).toMatchObject([{ type: 'removed', stop: { poiId: 'near' } }]);
   });
 
   it('does not reorder for a gain of a few minutes', async () => {
