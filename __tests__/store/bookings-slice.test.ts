@@ -24,6 +24,15 @@ test('a slow reply does not turn a paid order back into a pending one', () => {
   expect(orders).toEqual([createOrder()]);
 });
 
+test('a slow poll does not undo the payment that a newer list reported', () => {
+  const orders = reduceToOrders(
+    receiveList([createOrder()], 2),
+    receiveOrder(createPendingOrder(), 1),
+  );
+
+  expect(orders).toEqual([createOrder()]);
+});
+
 test('a newer list replaces the stored order', () => {
   const orders = reduceToOrders(
     receiveOrder(createPendingOrder(), 1),
