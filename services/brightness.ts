@@ -13,23 +13,28 @@ export interface BrightnessService {
 
 const KEEP_AWAKE_TAG = 'full-brightness';
 
+/** Returns a function that brings back the brightness as it is now. */
+async function captureBrightness(): Promise<() => Promise<void>> {
+  // Android overrides only the app's window. Its value is not read, because that rejects on phones
+  // with adaptive brightness that lack the setting `screen_auto_brightness_adj`.
+  if (Platform.OS === 'android') return restoreSystemBrightnessAsync;
+  const brightness = await getBrightnessAsync();
+  return () => setBrightnessAsync(brightness);
+}
+
 export function createBrightnessService(): BrightnessService {
-  let previousBrightness: number | null = null;
+  let restoreCaptured: (() => Promise<void>) | null = null;
   let queue: Promise<unknown> = Promise.resolve();
 
   async function raiseBrightness(): Promise<void> {
-    previousBrightness ??= await getBrightnessAsync();
+    restoreCaptured ??= await captureBrightness();
     await Promise.all([setBrightnessAsync(1), activateKeepAwakeAsync(KEEP_AWAKE_TAG)]);
   }
 
   async function restoreBrightness(): Promise<void> {
-    if (previousBrightness === null) return;
-    // Android overrides the brightness of the app's window; iOS changes the system's setting.
-    const restoration =
-      Platform.OS === 'android'
-        ? restoreSystemBrightnessAsync()
-        : setBrightnessAsync(previousBrightness);
-    previousBrightness = null;
+    if (restoreCaptured === null) return;
+    const restoration = restoreCaptured();
+    restoreCaptured = null;
     await Promise.all([restoration, deactivateKeepAwake(KEEP_AWAKE_TAG)]);
   }
 

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 export const USER_BRIGHTNESS = 0.4;
 
 export const display = { brightness: USER_BRIGHTNESS, isKeptAwake: false };
@@ -8,7 +10,10 @@ export function resetDisplay() {
 }
 
 export const brightnessModule = {
-  getBrightnessAsync: async () => display.brightness,
+  async getBrightnessAsync() {
+    if (Platform.OS === 'android') throw new Error('Setting screen_auto_brightness_adj not found');
+    return display.brightness;
+  },
   setBrightnessAsync: async (brightness) => void (display.brightness = brightness),
   restoreSystemBrightnessAsync: jest.fn(async () => void (display.brightness = USER_BRIGHTNESS)),
 };
