@@ -25,7 +25,7 @@ export interface LocalNotification {
   firesAt: number;
 }
 
-export const LEAD_MINUTES: Record<Reminder['kind'], number> = { show: 20, table: 30 };
+const LEAD_MINUTES: Record<Reminder['kind'], number> = { show: 20, table: 30 };
 
 /** iOS keeps only 64 pending notifications per app. */
 export const MAX_SCHEDULED_COUNT = 64;
@@ -44,6 +44,9 @@ function isSameNotification(a: LocalNotification, b: LocalNotification): boolean
 /**
  * Returns the changes that turn `scheduled` into the earliest of `expected`. A notification that
  * is already due is not scheduled again, nor cancelled: Android may still deliver it late.
+ *
+ * One that is unchanged is scheduled again, which replaces it. Android goes on listing an alarm
+ * that a force stop has removed, and makes one exact only if that is allowed when it is scheduled.
  */
 export function diffNotifications(
   scheduled: readonly LocalNotification[],
@@ -53,12 +56,10 @@ export function diffNotifications(
   const earliest = [...expected]
     .sort((a, b) => a.firesAt - b.firesAt)
     .slice(0, MAX_SCHEDULED_COUNT);
-  const isIn = (list: readonly LocalNotification[], notification: LocalNotification) =>
-    list.some((other) => isSameNotification(other, notification));
+  const isExpected = (notification: LocalNotification) =>
+    earliest.some((other) => isSameNotification(other, notification));
   return {
-    idsToCancel: scheduled.filter((item) => !isIn(earliest, item)).map(({ id }) => id),
-    toSchedule: earliest.filter(
-      (item) => item.firesAt > deviceTime + MIN_SCHEDULING_DELAY_MS && !isIn(scheduled, item),
-    ),
+    idsToCancel: scheduled.filter((item) => !isExpected(item)).map(({ id }) => id),
+    toSchedule: earliest.filter((item) => item.firesAt > deviceTime + MIN_SCHEDULING_DELAY_MS),
   };
 }

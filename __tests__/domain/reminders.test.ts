@@ -9,10 +9,10 @@ function createNotification(id: string, hoursAhead = 1) {
 
 const NO_CHANGES = { idsToCancel: [], toSchedule: [] };
 
-test('an unchanged notification is left alone', () => {
+test('an unchanged notification is scheduled again without being cancelled', () => {
   const changes = diffNotifications([createNotification('a')], [createNotification('a')], NOW);
 
-  expect(changes).toEqual(NO_CHANGES);
+  expect(changes).toEqual({ idsToCancel: [], toSchedule: [createNotification('a')] });
 });
 
 test('a notification whose time changed is replaced', () => {
