@@ -151,6 +151,15 @@ describe('booking form', () => {
     expect(secondKey).toBe(firstKey);
   });
 
+  test('offers the slots of a meal that the app does not know', async () => {
+    stubSlots([createTableSlot('09:00', { meal: 'breakfast' as never })]);
+
+    await openTomorrowsSlots();
+
+    expect(screen.getByRole('heading', { name: 'More times' })).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: '09:00' })).toBeOnTheScreen();
+  });
+
   test('retries slots that failed to load', async () => {
     stubRoute('GET /table-slots', () => createErrorResponse(500, 'internal_error'));
     await openTomorrowsSlots();
@@ -204,6 +213,25 @@ describe('booking', () => {
     expect(screen.getByText(/Something went wrong/)).toBeOnTheScreen();
     await pressButton('Keep booking');
     expect(screen.getByText('Confirmed')).toBeOnTheScreen();
+  });
+
+  test('closes its confirmation to sign in when the session has expired', async () => {
+    await stubDiningAccount([TOMORROWS_TABLE]);
+    stubRoute(CANCEL_ROUTE, () => createErrorResponse(401, 'unauthorized'));
+    await renderApp(`table-bookings/${TOMORROWS_TABLE.id}`);
+
+    await pressButton('Cancel booking');
+    await pressButton('Yes, cancel');
+
+    expect(screen.getByLabelText('Email')).toBeOnTheScreen();
+  });
+
+  test('asks for an update when the app does not know its status', async () => {
+    await stubDiningAccount([{ ...TOMORROWS_TABLE, status: 'seated' as never }]);
+
+    await renderApp(`table-bookings/${TOMORROWS_TABLE.id}`);
+
+    expect(screen.getByText(/^Update the app/)).toBeOnTheScreen();
   });
 
   test('loses its cancel button when the deadline passes', async () => {

@@ -21,6 +21,7 @@ test.each([
   ['pending', createPendingOrder()],
   ['confirmed', createOrder({ status: 'used' })],
   ['confirmed', createOrder({ refundedCents: 11200 })],
+  ['confirmed', createOrder({ status: 'partly_used' as never })],
   ['failed', createFailedOrder({ failureReason: 'wrong_amount', refundedCents: 100 })],
   ['cancelled', createFailedOrder({ canRetry: false })],
   ['refunded', createFailedOrder({ status: 'refunded', canRetry: false, refundedCents: 11200 })],

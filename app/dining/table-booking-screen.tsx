@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { BookingGate } from '@/components/booking/booking-gate';
+import { UnknownStatusView } from '@/components/booking/unknown-status-view';
 import { ActiveTableView } from '@/components/dining/active-table-view';
 import { PastTableView } from '@/components/dining/past-table-view';
+import { TableCard } from '@/components/dining/table-card';
 import { getTableOutcome } from '@/domain/dining/bookings';
 import { useAppSelector } from '@/hooks/use-store';
 import type { TableBooking } from '@/store/api/generated';
@@ -17,9 +19,17 @@ interface TableViewProps {
 }
 
 function TableView({ booking, isJustBooked }: TableViewProps): ReactElement {
+  const { t } = useTranslation();
   const restaurant = useAppSelector((state) => selectPoi(state, booking.restaurantId));
   const outcome = useAppSelector((state) => getTableOutcome(booking, selectNow(state)));
 
+  if (outcome === 'unknown') {
+    return (
+      <UnknownStatusView title={t('dining.booking.title')}>
+        <TableCard booking={booking} restaurant={restaurant} />
+      </UnknownStatusView>
+    );
+  }
   return outcome ? (
     <PastTableView booking={booking} restaurant={restaurant} outcome={outcome} />
   ) : (

@@ -19,4 +19,5 @@ export const STATUS_TONES: Record<BookingStatus, Tone> = {
   refunded: 'neutral',
   completed: 'neutral',
   no_show: 'neutral',
+  unknown: 'neutral',
 };

@@ -14,7 +14,9 @@ import type { Poi, TableBooking } from '@/store/api/generated';
 
 import { TableCard } from './table-card';
 
-const OUTCOME_SYMBOLS: Record<TableOutcome, { icon: IconName; accent: Accent }> = {
+type KnownOutcome = Exclude<TableOutcome, 'unknown'>;
+
+const OUTCOME_SYMBOLS: Record<KnownOutcome, { icon: IconName; accent: Accent }> = {
   cancelled: { icon: 'close', accent: 'slate' },
   cancelledByResort: { icon: 'warning', accent: 'orange' },
   completed: { icon: 'dining', accent: 'green' },
@@ -25,7 +27,7 @@ const OUTCOME_SYMBOLS: Record<TableOutcome, { icon: IconName; accent: Accent }> 
 interface PastTableViewProps {
   booking: TableBooking;
   restaurant: Poi | undefined;
-  outcome: TableOutcome;
+  outcome: KnownOutcome;
 }
 
 export function PastTableView({ booking, restaurant, outcome }: PastTableViewProps): ReactElement {

@@ -25,7 +25,7 @@ export function SlotGrid({ meal, slots, selectedSlot, onSelect }: SlotGridProps)
   const { accents } = useTheme();
   const { formatDate, formatDuration } = useFormat();
   const isTextLarge = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
-  const title = t(`dining.meal.${meal}`);
+  const title = t([`dining.meal.${meal}`, 'dining.meal.other']);
   const sittingSlot = slots.find((slot) => slot === selectedSlot) ?? slots[0];
   const slotAfterMidnight = slots.find(isAfterMidnight);
 
@@ -49,10 +49,10 @@ export function SlotGrid({ meal, slots, selectedSlot, onSelect }: SlotGridProps)
     <View role="radiogroup" aria-label={title} style={styles.group}>
       <View style={styles.header}>
         <Icon
-          name={meal === 'lunch' ? 'sun' : 'moon'}
+          name={meal === 'dinner' ? 'moon' : 'sun'}
           variant="bold"
           size={20}
-          color={meal === 'lunch' ? accents.orange : accents.violet}
+          color={meal === 'dinner' ? accents.violet : accents.orange}
         />
         <AppText variant="label" role="heading">
           {title}

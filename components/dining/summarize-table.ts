@@ -1,5 +1,6 @@
 import type { SummaryContext } from '@/components/booking/summary-context';
 import type { BookingSummary } from '@/domain/bookings/summary';
+import { getTableStatus } from '@/domain/dining/bookings';
 import { getSlotDate, getSlotTime } from '@/domain/dining/slots';
 import type { TableBooking } from '@/store/api/generated';
 
@@ -11,7 +12,7 @@ export function summarizeTable(
   return {
     kind: 'table',
     id: booking.id,
-    status: booking.status,
+    status: getTableStatus(booking),
     title: restaurant?.name ?? booking.restaurantName,
     dateText: `${formatDate(getSlotDate(booking))} · ${getSlotTime(booking)}`,
     detailText: t('dining.tableFor', { partySize: booking.partySize }),

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOnlineAction } from '@/components/poi/use-online-action';
+import { useCancellation } from '@/components/booking/use-cancellation';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
@@ -10,10 +10,7 @@ import { Notice } from '@/components/ui/notice';
 import { isTableCancellable } from '@/domain/dining/bookings';
 import { getSlotDate, getSlotTime } from '@/domain/dining/slots';
 import { getResortDate, getResortTime } from '@/domain/resort-time';
-import { useAsyncAction } from '@/hooks/use-async-action';
-import { useErrorText } from '@/hooks/use-error-text';
 import { useFormat } from '@/hooks/use-format';
-import { useRequireSignIn } from '@/hooks/use-require-sign-in';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import type { TableBooking } from '@/store/api/generated';
 import { selectNow } from '@/store/clock-slice';
@@ -24,19 +21,12 @@ export function TableCancellation({ booking }: { booking: TableBooking }): React
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { formatDate } = useFormat();
-  const getErrorText = useErrorText();
   const dispatch = useAppDispatch();
-  const requireSignIn = useRequireSignIn();
-  const runOnline = useOnlineAction();
-  const { run, isRunning, error, clearError } = useAsyncAction();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { requestConfirmation, sheetProps } = useCancellation(() =>
+    dispatch(cancelTable(booking.id)),
+  );
   const isCancellable = useAppSelector((state) => isTableCancellable(booking, selectNow(state)));
   const deadline = Date.parse(booking.cancellableUntil);
-
-  function openSheet(): void {
-    clearError();
-    setIsConfirming(true);
-  }
 
   if (!isCancellable) {
     return (
@@ -54,7 +44,7 @@ export function TableCancellation({ booking }: { booking: TableBooking }): React
       <Button
         label={t('dining.cancel.action')}
         variant="dangerOutline"
-        onPress={() => runOnline(() => void requireSignIn(openSheet))}
+        onPress={requestConfirmation}
       />
       <AppText variant="caption" color="textSecondary" align="center">
         {t('bookings.terms.until', {
@@ -63,9 +53,8 @@ export function TableCancellation({ booking }: { booking: TableBooking }): React
         })}
       </AppText>
       <ConfirmSheet
-        isOpen={isConfirming}
+        {...sheetProps}
         isDestructive
-        isLoading={isRunning}
         title={t('bookings.cancel.title')}
         message={t('dining.cancel.message', {
           name: booking.restaurantName,
@@ -74,9 +63,6 @@ export function TableCancellation({ booking }: { booking: TableBooking }): React
         })}
         confirmLabel={t('bookings.cancel.release.confirm')}
         cancelLabel={t('bookings.cancel.keep')}
-        error={error ? getErrorText(error) : undefined}
-        onConfirm={() => void run(() => dispatch(cancelTable(booking.id)))}
-        onClose={() => setIsConfirming(false)}
       />
     </>
   );

@@ -24,7 +24,10 @@ export function CancelledView({
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
   const isRefunded = getPurchaseState(purchase) === 'refunded';
-  const reasonText = t(`bookings.reason.${purchase.failureReason ?? 'cancelled'}`);
+  const reasonText = t([
+    `bookings.reason.${purchase.failureReason ?? 'cancelled'}`,
+    'bookings.reason.otherCancellation',
+  ]);
   const moneyText = isRefunded
     ? t('bookings.cancelled.refund', { total: formatPrice(purchase.refundedCents) })
     : t('bookings.cancelled.noCharge');

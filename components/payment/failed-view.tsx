@@ -44,7 +44,10 @@ export function FailedView({
         icon="card"
         accent="orange"
         title={t('bookings.status.failed')}
-        message={t(`bookings.reason.${purchase.failureReason ?? 'declined'}`)}
+        message={t([
+          `bookings.reason.${purchase.failureReason ?? 'declined'}`,
+          'bookings.reason.otherFailure',
+        ])}
       />
       {children}
       <CancelPurchaseButton kind={kind} purchase={purchase} variant="neutral" />

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
+import { UnknownStatusView } from '@/components/booking/unknown-status-view';
 import type { ButtonAction } from '@/components/ui/button';
 import { getPurchaseState, type Purchase, type PurchaseKind } from '@/domain/bookings/purchase';
 import { useAppSelector } from '@/hooks/use-store';
@@ -56,5 +57,7 @@ export function PurchaseView({
           {summary}
         </CancelledView>
       );
+    case 'unknown':
+      return <UnknownStatusView title={title}>{summary}</UnknownStatusView>;
   }
 }

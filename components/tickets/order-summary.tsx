@@ -9,7 +9,7 @@ import { useAppSelector } from '@/hooks/use-store';
 import type { TicketOrder } from '@/store/api/generated';
 import { selectParks } from '@/store/catalogue-slice';
 
-import { findParks, formatParkNames } from './order-texts';
+import { findParks, formatParkNames, formatTicketCount } from './order-texts';
 
 interface OrderSummaryProps {
   /** A selection that is not yet an order has no reference. */
@@ -34,7 +34,7 @@ export function OrderSummary({ order }: OrderSummaryProps): ReactElement {
       {order.lines.map(({ ticketType, qty, unitCents }, index) => (
         <SummaryRow
           key={index}
-          label={`${t(`tickets.count.${ticketType}`, { count: qty })} × ${formatShortPrice(unitCents)}`}
+          label={`${formatTicketCount(ticketType, qty, t)} × ${formatShortPrice(unitCents)}`}
           value={formatPrice(qty * unitCents)}
         />
       ))}

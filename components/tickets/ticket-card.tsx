@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import Svg, { Line } from 'react-native-svg';
 
 import { BookingStatusPill } from '@/components/booking/booking-status-pill';
@@ -14,14 +13,13 @@ import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 import type { Ticket } from '@/store/api/generated';
 import { selectParks } from '@/store/catalogue-slice';
 
-import { findParks, formatParkNames } from './order-texts';
+import { findParks, formatParkNames, formatTicketType } from './order-texts';
+import { TicketQrCode } from './ticket-qr-code';
 
 const MAX_QR_SIZE = 288;
-/** The QR standard asks for a margin of four modules, and a ticket's code is 21 modules wide. */
-const QUIET_ZONE_RATIO = 4 / 21;
 /** The photo takes the window height left over after this much, so the QR code needs no scrolling. */
 const RESERVED_HEIGHT = 700;
-const MIN_PHOTO_HEIGHT = 56;
+const MIN_PHOTO_HEIGHT = 96;
 const MAX_PHOTO_HEIGHT = 192;
 const NOTCH_SIZE = 24;
 
@@ -66,30 +64,24 @@ interface TicketCardProps {
   width: number;
   /** Leaves room for a banner above the card. */
   isCompact: boolean;
-  qrRef: (svg: Svg | null) => void;
 }
 
-export function TicketCard({
-  ticket,
-  visitDate,
-  width,
-  isCompact,
-  qrRef,
-}: TicketCardProps): ReactElement {
+export function TicketCard({ ticket, visitDate, width, isCompact }: TicketCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
   const { formatDate } = useFormat();
   const parks = findParks(useAppSelector(selectParks), ticket.parkIds);
   const gatesOpenTime = getGatesOpenTime(parks, visitDate);
   const codeText = formatTicketCode(ticket.code);
   const qrSize = Math.min(width, MAX_QR_SIZE);
-  const spareHeight = Math.min(useWindowDimensions().height - RESERVED_HEIGHT, MAX_PHOTO_HEIGHT);
-  const photoHeight = Math.max(isCompact ? 0 : spareHeight, MIN_PHOTO_HEIGHT);
+  const photoHeight = Math.min(useWindowDimensions().height - RESERVED_HEIGHT, MAX_PHOTO_HEIGHT);
+  const hasPhoto = !isCompact && photoHeight >= MIN_PHOTO_HEIGHT;
 
   return (
     <View style={styles.card}>
-      <Photo path={parks[0]?.photos[0]} style={[styles.photo, { height: photoHeight }]} />
+      {hasPhoto && (
+        <Photo path={parks[0]?.photos[0]} style={[styles.photo, { height: photoHeight }]} />
+      )}
       <View style={styles.details}>
         <View style={styles.row}>
           <AppText variant="heading" style={styles.title}>
@@ -99,7 +91,7 @@ export function TicketCard({
         </View>
         <View style={styles.row}>
           <TicketField label={t('tickets.date')} value={formatDate(visitDate)} />
-          <TicketField label={t('tickets.ticket')} value={t(`tickets.type.${ticket.holderType}`)} />
+          <TicketField label={t('tickets.ticket')} value={formatTicketType(ticket.holderType, t)} />
           {gatesOpenTime && <TicketField label={t('tickets.gatesOpen')} value={gatesOpenTime} />}
         </View>
       </View>
@@ -110,14 +102,7 @@ export function TicketCard({
         aria-label={t('tickets.qrCode', { code: codeText })}
         style={styles.qrCode}
       >
-        <QRCode
-          value={ticket.code}
-          size={qrSize}
-          quietZone={qrSize * QUIET_ZONE_RATIO}
-          color={colors.black}
-          backgroundColor={colors.white}
-          getRef={qrRef}
-        />
+        <TicketQrCode code={ticket.code} size={qrSize} />
       </View>
       <AppText variant="label" align="center" selectable style={styles.code}>
         {codeText}

@@ -15,6 +15,7 @@ import { useServices } from '@/hooks/use-services';
 import type { TicketOrder } from '@/store/api/generated';
 
 import { OrderSummary } from './order-summary';
+import { SharedTicketImage } from './shared-ticket-image';
 import { TicketCard } from './ticket-card';
 import { TicketPager } from './ticket-pager';
 
@@ -29,14 +30,13 @@ export function TicketsView({ order, isJustPaid }: TicketsViewProps): ReactEleme
   const navigation = useNavigation();
   const { brightness, sharing } = useServices();
   const [activeIndex, setActiveIndex] = useState(0);
-  const qrSvgsByCode = useRef(new Map<string, Svg | null>());
+  const sharedImageRef = useRef<Svg>(null);
 
   useFocusEffect(useCallback(() => brightness.holdFullBrightness(), [brightness]));
 
   function shareActiveTicket(): void {
-    const code = order.tickets[activeIndex]?.code ?? '';
     const fileName = `Marvento-${order.visitDate}-${order.reference}-${activeIndex + 1}.png`;
-    qrSvgsByCode.current.get(code)?.toDataURL((pngBase64) => {
+    sharedImageRef.current?.toDataURL((pngBase64) => {
       sharing
         .shareImage({ pngBase64, fileName, title: t('tickets.share') })
         .catch(() => showToast({ tone: 'danger', message: t('tickets.shareFailed') }));
@@ -69,13 +69,17 @@ export function TicketsView({ order, isJustPaid }: TicketsViewProps): ReactEleme
         activeIndex={activeIndex}
         onIndexChange={setActiveIndex}
         renderTicket={(ticket, width) => (
-          <TicketCard
-            ticket={ticket}
-            visitDate={order.visitDate}
-            width={width}
-            isCompact={isJustPaid}
-            qrRef={(svg) => void qrSvgsByCode.current.set(ticket.code, svg)}
-          />
+          <>
+            {ticket === order.tickets[activeIndex] && (
+              <SharedTicketImage ref={sharedImageRef} ticket={ticket} visitDate={order.visitDate} />
+            )}
+            <TicketCard
+              ticket={ticket}
+              visitDate={order.visitDate}
+              width={width}
+              isCompact={isJustPaid}
+            />
+          </>
         )}
       />
       <SavedOfflineNote />

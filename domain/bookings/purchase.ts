@@ -22,14 +22,23 @@ export type Purchase = BookingsByKind[PurchaseKind];
 export type PurchaseSelection =
   { kind: 'tickets'; body: OrderRequest } | { kind: 'hotel'; body: HotelBookingRequest };
 
-/** Only a `failed` purchase can be retried. A `cancelled` one was never charged. */
-export type PurchaseState = 'pending' | 'confirmed' | 'failed' | 'cancelled' | 'refunded';
+/**
+ * Only a `failed` purchase can be retried. A `cancelled` one was never charged.
+ * `unknown` stands for a status that the server gained after this version of the app.
+ */
+export type PurchaseState =
+  'pending' | 'confirmed' | 'failed' | 'cancelled' | 'refunded' | 'unknown';
 
-export function getPurchaseState({ status, canRetry, refundedCents }: Purchase): PurchaseState {
+export function getPurchaseState(purchase: Purchase): PurchaseState {
+  const { status, canRetry, refundedCents } = purchase;
   if (status === 'pending') return 'pending';
   if (status === 'paid' || status === 'used' || status === 'confirmed') return 'confirmed';
   if (canRetry) return 'failed';
-  return status === 'refunded' || refundedCents > 0 ? 'refunded' : 'cancelled';
+  if (status === 'refunded') return 'refunded';
+  if (status === 'failed' || status === 'cancelled')
+    return refundedCents > 0 ? 'refunded' : 'cancelled';
+  // The server sends only valid tickets, so they are shown whatever the status is called.
+  return 'tickets' in purchase && purchase.tickets.length > 0 ? 'confirmed' : 'unknown';
 }
 
 export function isPayable({ paymentDeadline }: Purchase, now: number): boolean {

@@ -22,13 +22,13 @@ export type BookingGroups = Record<'pending' | 'upcoming' | 'past', BookingSumma
 
 const VALID_STATUSES: BookingStatus[] = ['paid', 'confirmed', 'used'];
 
-export function isValidStatus(status: BookingStatus): boolean {
+function isValidStatus(status: BookingStatus): boolean {
   return VALID_STATUSES.includes(status);
 }
 
 function getGroupName({ status, endsAt }: BookingSummary, now: number): keyof BookingGroups {
   if (status === 'pending') return 'pending';
-  const isActive = isValidStatus(status) || status === 'failed';
+  const isActive = isValidStatus(status) || status === 'failed' || status === 'unknown';
   return isActive && now < endsAt ? 'upcoming' : 'past';
 }
 

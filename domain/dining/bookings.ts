@@ -1,3 +1,4 @@
+import type { BookingStatus } from '@/domain/bookings/summary';
 import { HOUR_MS } from '@/domain/resort-time';
 import type { TableBooking, TableSlot } from '@/store/api/generated';
 
@@ -5,10 +6,12 @@ export const MIN_PARTY_SIZE = 1;
 export const MAX_PARTY_SIZE = 12;
 export const MAX_NOTES_LENGTH = 500;
 
+const KNOWN_STATUSES: TableBooking['status'][] = ['confirmed', 'cancelled', 'completed', 'no_show'];
 const CANCELLATION_NOTICE_MS = 2 * HOUR_MS;
 
-/** Why a booking is no longer active. */
-export type TableOutcome = 'cancelled' | 'cancelledByResort' | 'completed' | 'missed' | 'ended';
+/** Why a booking is no longer active. `unknown`: its status is newer than this version of the app. */
+export type TableOutcome =
+  'cancelled' | 'cancelledByResort' | 'completed' | 'missed' | 'ended' | 'unknown';
 
 export function isTableConfirmed({ status }: TableBooking): boolean {
   return status === 'confirmed';
@@ -25,7 +28,13 @@ export function getTableOutcome(booking: TableBooking, now: number): TableOutcom
       return 'completed';
     case 'no_show':
       return 'missed';
+    default:
+      return 'unknown';
   }
+}
+
+export function getTableStatus({ status }: TableBooking): BookingStatus {
+  return KNOWN_STATUSES.includes(status) ? status : 'unknown';
 }
 
 export function isTableCancellable(booking: TableBooking, now: number): boolean {

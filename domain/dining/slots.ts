@@ -8,7 +8,6 @@ import {
 import type { Park, Poi, TableSlot } from '@/store/api/generated';
 
 const MAX_DAYS_AHEAD = 30;
-const MEALS = ['lunch', 'dinner'] as const;
 
 export interface BookingDay {
   date: string;
@@ -48,10 +47,10 @@ export function findOpenDate(days: BookingDay[], earliestDate = ''): string | un
   return days.find(({ date, isOpen }) => isOpen && date >= earliestDate)?.date;
 }
 
+/** The meals come in the order of their first slot. */
 export function groupSlotsByMeal(slots: TableSlot[]): MealSlots[] {
-  return MEALS.map((meal) => ({ meal, slots: slots.filter((slot) => slot.meal === meal) })).filter(
-    (group) => group.slots.length > 0,
-  );
+  const meals = new Set(slots.map((slot) => slot.meal));
+  return [...meals].map((meal) => ({ meal, slots: slots.filter((slot) => slot.meal === meal) }));
 }
 
 export function getSlotTime({ slotStart }: Pick<TableSlot, 'slotStart'>): string {
