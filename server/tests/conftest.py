@@ -44,7 +44,7 @@ def database_url():
 
 @pytest.fixture(scope="session")
 def engine(database_url):
-    engine = create_engine(create_sqlalchemy_url(database_url), pool_pre_ping=True)
+    engine = create_engine(create_sqlalchemy_url(database_url))
     with engine.begin() as connection:
         connection.execute(
             text(f"ALTER DATABASE {engine.url.database} SET synchronous_commit = off")
