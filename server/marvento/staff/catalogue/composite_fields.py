@@ -4,7 +4,7 @@ from collections.abc import Callable
 from typing import Any
 
 from wtforms import Field, Form, FormField, SelectField
-from wtforms.validators import NumberRange, ValidationError
+from wtforms.validators import InputRequired, NumberRange, ValidationError
 
 from marvento.staff.catalogue.fields import BLANK_CHOICE, DEGREES, ParsedField
 from marvento.staff.catalogue.references import Option, References, Values
@@ -59,13 +59,16 @@ class ReferenceField(CompositeField, SelectField):
             raise ValidationError("Choose one from the list.")
 
 
-def limit_degrees(limit: int) -> NumberRange:
-    return NumberRange(-limit, limit, f"Enter degrees from -{limit} to {limit}.")
+def require_degrees(limit: int) -> list[Any]:
+    return [
+        InputRequired("Click the map, or fill this in."),
+        NumberRange(-limit, limit, f"Enter degrees from -{limit} to {limit}."),
+    ]
 
 
 class CoordinatesForm(Form):
-    lat = ParsedField("Latitude", DEGREES, validators=[limit_degrees(90)])
-    lng = ParsedField("Longitude", DEGREES, validators=[limit_degrees(180)])
+    lat = ParsedField("Latitude", DEGREES, validators=require_degrees(90))
+    lng = ParsedField("Longitude", DEGREES, validators=require_degrees(180))
 
 
 class PositionField(CompositeField, FormField):

@@ -98,5 +98,10 @@ def create_short_text_field(label: str, **options: Any) -> TranslatedTextField:
     return TranslatedTextField(label, max_length=SHORT_TEXT_LENGTH, **options)
 
 
+def create_proper_name_field() -> TranslatedTextField:
+    description = "A name that is the same in every language needs only Spanish."
+    return create_short_text_field("Name", description=description)
+
+
 def create_long_text_field(label: str, **options: Any) -> TranslatedTextField:
     return TranslatedTextField(label, max_length=LONG_TEXT_LENGTH, is_multiline=True, **options)

@@ -24,7 +24,7 @@ MESSAGES_BY_ERROR_TYPE = {
     "greater_than_equal": "Enter {limit} or more.",
     "less_than_equal": "Enter {limit} or less.",
     "string_too_long": "Use {max_length} characters or fewer.",
-    "too_short": "Add at least one.",
+    "too_short": "At least one is needed.",
     "too_long": "Keep this to {max_length} or fewer.",
     "enum": "Choose one from the list.",
 }

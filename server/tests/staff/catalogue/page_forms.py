@@ -53,6 +53,12 @@ def submit_form(console, page, typed_values=None, action=None, files=None):
     return console.post(action or find_form(page)[0], values, files=files)
 
 
+def press_button(console, page, label, typed_values=None):
+    """Submit the form to the `formaction` of the button `label`."""
+    action = re.search(rf'formaction="([^"]+)">{label}<', page.text)[1]
+    return submit_form(console, page, typed_values, action=html.unescape(action))
+
+
 def read_errors(page):
     """Return the error messages by the name of their field."""
     pattern = r'id="([\w-]+)-messages"[^>]*><p class="field-error">(.*?)</p>'

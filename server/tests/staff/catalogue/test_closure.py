@@ -4,7 +4,7 @@ from marvento.dining.models import TableBookingStatus
 from marvento.mail.outbox import deliver_outbox_mails
 from tests.factories.dining import create_table_booking, get_slot_start
 from tests.factories.sales import VISIT_DATE, create_ticket_sale
-from tests.staff.catalogue.page_forms import DATES_PATH, submit_form
+from tests.staff.catalogue.page_forms import DATES_PATH, press_button
 from tests.staff.console_client import read_text
 
 
@@ -13,7 +13,7 @@ def request_closure(administrator, resort):
     def request(**values):
         page = administrator.get(f"{DATES_PATH}/calendar")
         values |= {"first_date": str(VISIT_DATE), "last_date": str(VISIT_DATE)}
-        return submit_form(administrator, page, values, action=f"{DATES_PATH}/calendar/closure")
+        return press_button(administrator, page, "Close these days", values)
 
     return request
 
@@ -58,7 +58,7 @@ def test_bookings_are_shown_before_the_day_closes(paid_order, table, request_clo
 def test_confirming_closes_the_day_and_cancels_its_bookings(
     db, administrator, visitor, paid_order, table, request_closure, is_park_open
 ):
-    submit_form(administrator, request_closure(), {"booking_action": "cancel"})
+    press_button(administrator, request_closure(), "Close, refund and notify")
 
     db.refresh(table)
     assert visitor.reload(paid_order)["status"] == "refunded"
@@ -73,7 +73,7 @@ def test_confirming_mails_the_visitor_about_each_booking(
     run_async(deliver_outbox_mails, context)
     mailer.sent_mails.clear()
 
-    submit_form(administrator, request_closure(), {"booking_action": "cancel"})
+    press_button(administrator, request_closure(), "Close, refund and notify")
     run_payment_jobs()
     run_async(deliver_outbox_mails, context)
 
@@ -83,7 +83,7 @@ def test_confirming_mails_the_visitor_about_each_booking(
 def test_a_day_can_close_and_keep_its_bookings(
     administrator, visitor, paid_order, request_closure, is_park_open
 ):
-    submit_form(administrator, request_closure(), {"booking_action": "keep"})
+    press_button(administrator, request_closure(), "Close and keep the bookings")
 
     assert visitor.reload(paid_order)["status"] == "paid"
     assert not is_park_open()

@@ -80,10 +80,10 @@ def test_an_overlapping_table_service_is_not_restored(db, administrator):
     create_table_service(db)
     create_table_service(db, id="old-lunch", is_archived=True)
 
-    path = f"{RECORDS_PATH}/table-services/old-lunch/archive"
-    text = read_text(administrator.post(path, {"is_archived": False}))
+    path = f"{RECORDS_PATH}/table-services/old-lunch/restore"
+    text = read_text(administrator.post(path))
 
-    assert "It wasn’t restored." in text
+    assert "Nothing was changed." in text
     assert "This table service is archived." in text
 
 

@@ -37,6 +37,12 @@ def test_the_untranslated_filter_lists_records_that_lack_a_language(db, list_sho
     assert list_shop_ids(show="untranslated") == ["incomplete"]
 
 
+def test_a_proper_name_needs_no_translation(db, list_shop_ids):
+    create_poi(db, name={"es": "El Faro"}, description=TRANSLATED_TEXT)
+
+    assert list_shop_ids(show="untranslated") == []
+
+
 def test_archived_records_have_their_own_list(db, list_shop_ids):
     create_poi(db, id="active")
     create_poi(db, id="archived", is_archived=True)

@@ -16,8 +16,8 @@ def shop(db, resort):
     return factories.create_poi(db, zone_id="old-port", shop_category="sweets")
 
 
-def set_archived(console, path, is_archived):
-    return console.post(f"{RECORDS_PATH}/{path}/archive", {"is_archived": is_archived})
+def archive_record(console, path):
+    return console.post(f"{RECORDS_PATH}/{path}/archive")
 
 
 def test_every_entity_has_a_list_and_an_empty_form(administrator, resort):
@@ -178,26 +178,34 @@ def test_saving_again_after_a_conflict_succeeds(administrator, conflict_page, ge
 
 
 def test_an_archived_record_leaves_the_app(administrator, shop, get_catalogue, list_changes):
-    set_archived(administrator, "shops/gift-shop", True)
+    archive_record(administrator, "shops/gift-shop")
 
     assert get_catalogue()["pois"] == []
     assert list_changes() == ["Archived shop “Tienda”"]
 
 
 def test_a_restored_record_returns_to_the_app(administrator, shop, get_catalogue):
-    set_archived(administrator, "shops/gift-shop", True)
+    archive_record(administrator, "shops/gift-shop")
 
-    set_archived(administrator, "shops/gift-shop", False)
+    administrator.post(f"{RECORDS_PATH}/shops/gift-shop/restore")
 
     assert [poi["id"] for poi in get_catalogue()["pois"]] == ["gift-shop"]
 
 
 def test_the_resort_cannot_be_archived(administrator, resort):
-    assert set_archived(administrator, "resort/resort", True).status_code == 404
+    assert archive_record(administrator, "resort/resort").status_code == 404
+
+
+def test_a_zone_in_use_cannot_be_archived(administrator, shop, get_catalogue):
+    page = archive_record(administrator, "zones/old-port")
+
+    assert "Move or archive the 1 place in this zone." in read_text(page)
+    assert len(get_catalogue()["zones"]) == 1
 
 
 def test_a_record_keeps_its_archived_zone(administrator, shop, submit_record):
-    set_archived(administrator, "zones/old-port", True)
+    archive_record(administrator, "shops/gift-shop")
+    archive_record(administrator, "zones/old-port")
 
     page = submit_record(SHOP_PATH, {"name-en": "Gifts"})
 
@@ -205,6 +213,6 @@ def test_a_record_keeps_its_archived_zone(administrator, shop, submit_record):
 
 
 def test_a_new_record_cannot_use_an_archived_zone(administrator, submit_record, shop_values):
-    set_archived(administrator, "zones/old-port", True)
+    archive_record(administrator, "zones/old-port")
 
     assert read_errors(submit_record("shops/new", shop_values)).keys() == {"area"}

@@ -1,5 +1,7 @@
 """Hotels and their room types."""
 
+from typing import ClassVar
+
 from marvento.catalogue.enums import Amenity
 from marvento.catalogue.inputs import HotelInput, RoomTypeInput
 from marvento.catalogue.models import Hotel, RoomType
@@ -12,14 +14,14 @@ from marvento.staff.formatting import format_count
 
 
 class HotelForm(RecordForm):
-    groups: FieldGroups = {
+    groups: ClassVar[FieldGroups] = {
         "Text": ("name", "tagline", "description"),
         "Details": ("stars", "walk_minutes_to_gates", "amenities"),
         "Photos": ("photos",),
         "Location": ("position",),
     }
 
-    name = fields.create_short_text_field("Name")
+    name = fields.create_proper_name_field()
     tagline = fields.create_short_text_field("Tagline")
     description = fields.create_long_text_field("Description")
     stars = ParsedField("Stars", INTEGER)
@@ -30,7 +32,7 @@ class HotelForm(RecordForm):
 
 
 class RoomTypeForm(RecordForm):
-    groups: FieldGroups = {
+    groups: ClassVar[FieldGroups] = {
         "Text": ("name", "description"),
         "Details": ("hotel_id", "size_square_metres"),
         "Occupancy": ("max_adults", "max_children", "max_guests"),

@@ -1,6 +1,7 @@
 """A restaurant's menu, edited as one form of sections and dishes."""
 
 from datetime import datetime
+from typing import ClassVar
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 from wtforms import FieldList, Form, FormField
@@ -13,6 +14,7 @@ from marvento.staff.catalogue import fields
 from marvento.staff.catalogue.composite_fields import ReferenceField
 from marvento.staff.catalogue.records.entity import Entity, FieldGroups, RecordForm, RecordWriter
 from marvento.staff.catalogue.references import References, get_name, list_record_options
+from marvento.staff.catalogue.translations import list_missing_languages
 from marvento.staff.catalogue.validation import RefusedValueError
 from marvento.staff.formatting import format_count
 
@@ -23,6 +25,9 @@ class MenuItemForm(Form):
     price_cents = fields.ParsedField("Price", fields.MONEY, description="Euros.")
     allergens = fields.create_enum_list_field("Allergens", Allergen)
 
+    def list_missing_languages(self) -> list[str]:
+        return list_missing_languages(self.data)
+
 
 class MenuSectionForm(Form):
     title = fields.create_short_text_field("Section title")
@@ -30,7 +35,7 @@ class MenuSectionForm(Form):
 
 
 class MenuForm(RecordForm):
-    groups: FieldGroups = {"Details": ("restaurant_id",)}
+    groups: ClassVar[FieldGroups] = {"Details": ("restaurant_id",)}
 
     restaurant_id = ReferenceField(
         "Restaurant",

@@ -1,19 +1,30 @@
 """The resort's details, its parks and their zones."""
 
 from collections.abc import Callable
+from datetime import datetime
+from typing import ClassVar
 
+from sqlmodel.ext.asyncio.session import AsyncSession
 from wtforms import StringField
 from wtforms.widgets import TelInput
 
 from marvento.catalogue.enums import ParkKind
 from marvento.catalogue.inputs import ParkInput, ResortInput, ZoneInput
-from marvento.catalogue.models import Park, Resort, Zone
+from marvento.catalogue.models import Park, Poi, Resort, Zone
 from marvento.staff.catalogue import fields
 from marvento.staff.catalogue.composite_fields import PhotosField, PositionField, ReferenceField
 from marvento.staff.catalogue.entities.pois import format_area
-from marvento.staff.catalogue.records.entity import Entity, FieldGroups, RecordForm
-from marvento.staff.catalogue.references import Option, References, get_name, list_park_options
-from marvento.staff.formatting import format_label
+from marvento.staff.catalogue.records.entity import Entity, FieldGroups, RecordForm, RecordWriter
+from marvento.staff.catalogue.references import (
+    Option,
+    References,
+    Values,
+    get_name,
+    list_park_options,
+    load_records,
+)
+from marvento.staff.catalogue.validation import RefusedValueError
+from marvento.staff.formatting import format_count, format_label
 from marvento.staff.forms import create_email_field, require_value
 
 
@@ -36,7 +47,7 @@ def create_service_lister(column: str) -> Callable[[References], list[Option]]:
 
 
 class ResortForm(RecordForm):
-    groups: FieldGroups = {
+    groups: ClassVar[FieldGroups] = {
         "Contact": ("name", "phone", "email", "address"),
         "Help for visitors": ("lost_child_poi_id", "first_aid_poi_id"),
     }
@@ -52,14 +63,14 @@ class ResortForm(RecordForm):
 
 
 class ParkForm(RecordForm):
-    groups: FieldGroups = {
+    groups: ClassVar[FieldGroups] = {
         "Text": ("name", "description"),
         "Details": ("kind", "open_time", "close_time"),
         "Photos": ("photos",),
         "Location": ("center", "entrance"),
     }
 
-    name = fields.create_short_text_field("Name")
+    name = fields.create_proper_name_field()
     description = fields.create_long_text_field("Description")
     kind = fields.create_enum_field("Kind of park", ParkKind)
     open_time = fields.ParsedField(
@@ -72,10 +83,23 @@ class ParkForm(RecordForm):
 
 
 class ZoneForm(RecordForm):
-    groups: FieldGroups = {"Details": ("park_id", "name")}
+    groups: ClassVar[FieldGroups] = {"Details": ("park_id", "name")}
 
     park_id = ReferenceField("Park", list_park_options, is_fixed=True)
-    name = fields.create_short_text_field("Name")
+    name = fields.create_proper_name_field()
+
+
+class ZoneWriter(RecordWriter):
+    async def update_record(
+        self, session: AsyncSession, record: Zone, values: Values, version: int, now: datetime
+    ) -> None:
+        """Refuses to archive a zone in use, whose POIs the app would show without a zone name."""
+        if values.get("is_archived"):
+            pois = await load_records(session, Poi, zone_id=record.id, is_archived=False)
+            if pois:
+                message = f"Move or archive the {format_count(len(pois), 'place')} in this zone."
+                raise RefusedValueError("is_archived", message)
+        await super().update_record(session, record, values, version, now)
 
 
 RESORT = Entity(
@@ -99,6 +123,7 @@ ZONES = Entity(
     input_model=ZoneInput,
     form_class=ZoneForm,
     get_summary=lambda zone, references: get_name(references.parks[zone.park_id]),
+    writer=ZoneWriter(),
     parent_column="park_id",
 )
 PARKS = Entity(

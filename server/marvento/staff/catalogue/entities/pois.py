@@ -1,5 +1,7 @@
 """Points of interest. Each type is its own entity, so that a form has only fields that apply."""
 
+from typing import ClassVar
+
 from wtforms import BooleanField
 
 from marvento.catalogue import enums
@@ -51,7 +53,7 @@ def format_area(poi: Poi, references: References) -> str:
     return " · ".join(get_name(area) for area in areas if area) or OUTSIDE_LABEL
 
 
-def create_groups(*detail_names: str) -> dict[str, tuple[str, ...]]:
+def create_groups(*detail_names: str) -> FieldGroups:
     return {
         "Text": ("name", "description"),
         "Details": detail_names,
@@ -63,7 +65,7 @@ def create_groups(*detail_names: str) -> dict[str, tuple[str, ...]]:
 
 
 class PoiForm(RecordForm):
-    name = fields.create_short_text_field("Name")
+    name = fields.create_proper_name_field()
     description = fields.create_long_text_field("Description")
     photos = PhotosField("Photos")
     area = ReferenceField("Zone or hotel", list_area_options)
@@ -77,7 +79,7 @@ class PoiForm(RecordForm):
 
 
 class AttractionForm(PoiForm):
-    groups: FieldGroups = create_groups(
+    groups: ClassVar[FieldGroups] = create_groups(
         "intensity",
         "duration_minutes",
         "typical_wait_minutes",
@@ -99,7 +101,7 @@ class AttractionForm(PoiForm):
 
 
 class ShowForm(PoiForm):
-    groups: FieldGroups = create_groups("show_category", "duration_minutes", "show_times")
+    groups: ClassVar[FieldGroups] = create_groups("show_category", "duration_minutes", "show_times")
 
     show_category = fields.create_enum_field("Category", enums.ShowCategory)
     duration_minutes = ParsedField("Length", INTEGER, description="Minutes. Optional.")
@@ -107,7 +109,7 @@ class ShowForm(PoiForm):
 
 
 class RestaurantForm(PoiForm):
-    groups: FieldGroups = create_groups("cuisine", "service_type", "dietary_options")
+    groups: ClassVar[FieldGroups] = create_groups("cuisine", "service_type", "dietary_options")
 
     cuisine = fields.create_enum_field("Cuisine", enums.Cuisine)
     service_type = fields.create_enum_field(
@@ -117,13 +119,13 @@ class RestaurantForm(PoiForm):
 
 
 class ShopForm(PoiForm):
-    groups: FieldGroups = create_groups("shop_category")
+    groups: ClassVar[FieldGroups] = create_groups("shop_category")
 
     shop_category = fields.create_enum_field("Category", enums.ShopCategory)
 
 
 class ServiceForm(PoiForm):
-    groups: FieldGroups = create_groups("service_kind")
+    groups: ClassVar[FieldGroups] = create_groups("service_kind")
 
     service_kind = fields.create_enum_field("Kind of service", enums.ServiceKind)
 

@@ -1,5 +1,7 @@
 """The banners on the app's Home screen."""
 
+from typing import ClassVar
+
 from wtforms.validators import InputRequired
 
 from marvento.catalogue.enums import PromotionTargetType
@@ -42,7 +44,7 @@ def list_target_options(references: References) -> list[Option]:
 
 
 class PromotionForm(RecordForm):
-    groups: FieldGroups = {
+    groups: ClassVar[FieldGroups] = {
         "Text": ("title", "body"),
         "Details": ("valid_from", "valid_to", "target"),
         "Photo": ("photo",),

@@ -4,6 +4,7 @@ from collections import Counter
 from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import date, datetime
+from typing import ClassVar
 
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -29,7 +30,7 @@ MESSAGES_BY_CODE = {
 
 
 class TableServiceForm(RecordForm):
-    groups: FieldGroups = {
+    groups: ClassVar[FieldGroups] = {
         "Details": ("restaurant_id", "meal"),
         "Sittings": ("open_time", "close_time", "seat_count", "sitting_minutes"),
         "Days": ("weekdays", "closed_dates"),

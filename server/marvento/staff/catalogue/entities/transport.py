@@ -1,5 +1,7 @@
 """The connections from which the app's Getting here screen builds its journeys."""
 
+from typing import ClassVar
+
 from marvento.staff.catalogue import fields
 from marvento.staff.catalogue.fields import DEGREES, INTEGER, ParsedField
 from marvento.staff.catalogue.records.entity import Entity, FieldGroups, RecordForm
@@ -10,7 +12,7 @@ from marvento.transport.models import TransportConnection, TransportMode
 
 
 class ConnectionForm(RecordForm):
-    groups: FieldGroups = {
+    groups: ClassVar[FieldGroups] = {
         "Starting point": ("hub_name", "mode", "lat", "lng"),
         "Journey to the gates": ("distance_km", "duration_minutes", "fare_cents"),
         "Who it is offered to": ("catchment_km", "countries"),

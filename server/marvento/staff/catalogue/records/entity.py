@@ -19,14 +19,14 @@ from marvento.staff.forms import StaffForm
 
 CATALOGUE_PATH = "/staff/catalogue"
 
-FieldGroups = ClassVar[dict[str, tuple[str, ...]]]
+FieldGroups = dict[str, tuple[str, ...]]
 RecordDescriber = Callable[[Any, References], str]
 
 
 class RecordForm(StaffForm):
     """`groups` maps the heading of each card on the page to the names of its fields."""
 
-    groups: FieldGroups = {}
+    groups: ClassVar[FieldGroups] = {}
 
     version = IntegerField(validators=[Optional()], widget=HiddenInput())
 

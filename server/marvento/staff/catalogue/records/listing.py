@@ -1,6 +1,6 @@
 """The rows of a record list. Filtering is done here, since it covers nested translated text."""
 
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable
 from dataclasses import dataclass
 from enum import StrEnum, auto
 from typing import Any
@@ -8,11 +8,10 @@ from typing import Any
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from marvento.catalogue.models import EditableRecord
-from marvento.i18n import DEFAULT_LOCALE, TranslatedText
 from marvento.staff.catalogue.parsing import fold_text
 from marvento.staff.catalogue.records.entity import Entity
 from marvento.staff.catalogue.references import References, load_records
-from marvento.staff.forms import LANGUAGE_NAMES
+from marvento.staff.catalogue.translations import list_missing_languages
 
 
 class ListFilter(StrEnum):
@@ -37,17 +36,8 @@ class RecordRow:
         return self.is_archived == (list_filter is ListFilter.ARCHIVED)
 
 
-def iterate_translated_texts(value: Any) -> Iterator[TranslatedText]:
-    if isinstance(value, dict) and DEFAULT_LOCALE in value:
-        yield value
-    elif isinstance(value, dict | list):
-        for item in value.values() if isinstance(value, dict) else value:
-            yield from iterate_translated_texts(item)
-
-
 def create_row(entity: Entity, record: EditableRecord, references: References) -> RecordRow:
     values = record.model_dump(warnings=False)
-    texts = list(iterate_translated_texts(values))
     title, summary = entity.get_title(record, references), entity.get_summary(record, references)
     names = values.get("name") or values.get("title") or values.get("hub_name")
     translations = names.values() if isinstance(names, dict) else ()
@@ -57,11 +47,7 @@ def create_row(entity: Entity, record: EditableRecord, references: References) -
         summary=summary,
         photo_id=next(iter(values.get("photo_ids", ())), values.get("photo_id")),
         is_archived=record.is_archived,
-        missing_languages=[
-            language
-            for locale, language in LANGUAGE_NAMES.items()
-            if not all(text.get(locale) for text in texts)
-        ],
+        missing_languages=list_missing_languages(values),
         search_text=fold_text(" ".join([record.id, title, summary, *translations])),
     )
 

@@ -1,9 +1,9 @@
 """The list and form pages that every entity shares."""
 
 import math
-from typing import Annotated
+from typing import Annotated, Literal
 
-from fastapi import APIRouter, Form, Query, Request, Response
+from fastapi import APIRouter, Query, Request, Response
 
 from marvento.catalogue.editing import EditConflictError
 from marvento.catalogue.images import MAX_UPLOAD_BYTES
@@ -147,24 +147,25 @@ async def edit_record(
     return redirect_after_change(request, change_log, path, description)
 
 
-@router.post("/{record_id}/archive")
+@router.post("/{record_id}/{action}")
 async def set_archived(
     request: Request,
     editor: EditorDep,
     record: RecordDep,
     change_log: ChangeLogDep,
-    is_archived: Annotated[bool, Form()],
+    action: Literal["archive", "restore"],
 ) -> Response:
     """Changes one column, so it need not be refused after someone else's edit."""
     if editor.entity.is_singleton:
         raise NotFoundError(f"Entity {editor.entity.slug!r} cannot be archived.")
     path = editor.entity.build_record_path(record.id)
+    is_archived = action == "archive"
     if record.is_archived == is_archived:
         return redirect_to(request, path)
     try:
         await editor.update_record({"is_archived": is_archived}, record.version)
     except RefusedValueError as error:
-        return redirect_to(request, path, f"It wasn’t restored. {error.message}", "danger")
+        return redirect_to(request, path, f"Nothing was changed. {error.message}", "danger")
     verb = "Archived" if is_archived else "Restored"
     description = f"{verb} {editor.entity.describe_record(record, editor.references)}"
     return redirect_after_change(request, change_log, path, description)

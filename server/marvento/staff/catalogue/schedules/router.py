@@ -1,9 +1,8 @@
 """The pages that set values by date range, and the closure of park days."""
 
 from enum import StrEnum, auto
-from typing import Annotated
 
-from fastapi import APIRouter, Form, Request, Response
+from fastapi import APIRouter, Request, Response
 
 from marvento.catalogue.editing import close_park
 from marvento.dependencies import NowDep, SessionDep
@@ -62,7 +61,7 @@ async def close_days(
     now: NowDep,
     page: PageDep,
     change_log: ChangeLogDep,
-    booking_action: Annotated[BookingAction | None, Form()] = None,
+    booking_action: BookingAction | None = None,
 ) -> Response:
     """Without `booking_action`, days that have bookings stay open and the bookings are shown."""
     if page.schedule is not OPENING_CALENDAR:

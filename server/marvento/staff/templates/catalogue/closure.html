@@ -16,7 +16,8 @@
 
 {% block content %}
   {% set paid_orders = orders | selectattr("purchase.status", "eq", "paid") | list %}
-  {% call forms.post_form(page.schedule.build_path(page.subject, page.month, "/closure"), class="card stack") %}
+  {% set closure_path = page.schedule.build_path(page.subject, page.month, "/closure") %}
+  {% call forms.post_form(closure_path, class="card stack") %}
     {{ forms.hidden_values({"first_date": date_range.first_date, "last_date": date_range.last_date}) }}
     {% for weekday in date_range.weekdays %}{{ forms.hidden_values({"weekdays": weekday}) }}{% endfor %}
     {{ ui.details([
@@ -26,8 +27,8 @@
     ]) }}
     <p class="secondary">Refunding cancels these bookings, and any made before you confirm, and emails each visitor. An order for several parks is refunded in full. Hotel stays aren’t affected.</p>
     <div class="cluster">
-      <button class="button primary" name="booking_action" value="cancel">Close, refund and notify</button>
-      <button class="button" name="booking_action" value="keep">Close and keep the bookings</button>
+      <button class="button primary" formaction="{{ closure_path }}&amp;booking_action=cancel">Close, refund and notify</button>
+      <button class="button" formaction="{{ closure_path }}&amp;booking_action=keep">Close and keep the bookings</button>
       <a class="button plain" href="{{ calendar_path }}">Don’t close</a>
     </div>
   {% endcall %}

@@ -8,12 +8,10 @@
 
 {% macro dish(item) %}
   {% set name, price_cents = item["name"].data, item["price_cents"].data %}
-  {% set description = item["description"].data %}
-  {% set is_untranslated = name and (name | length < 4 or (description and description | length < 4)) %}
   <details class="dish" data-item data-list="items" {% if item.errors or not name %}open{% endif %}>
     <summary>
       <strong>{{ name | english or "New dish" }}</strong>
-      {% if is_untranslated %}{{ ui.pill("Untranslated", "warning") }}{% endif %}
+      {% if item.list_missing_languages() %}{{ ui.pill("Untranslated", "warning") }}{% endif %}
       <span class="numeric">{% if price_cents is not none and not item.errors %}{{ price_cents | money }}{% endif %}</span>
       {{ ui.icon("chevron-down") }}
     </summary>

@@ -11,6 +11,7 @@
   <script type="module" src="/static/staff/catalogue/list-editor.js"></script>
   <script type="module" src="/static/staff/catalogue/map-picker.js"></script>
   <script type="module" src="/static/staff/catalogue/photo-picker.js"></script>
+  <script type="module" src="/static/staff/catalogue/save-button.js"></script>
 {% endblock %}
 
 {% block back %}{{ super() if entity.is_singleton else ui.back_link(entity.path, entity.plural) }}{% endblock %}
@@ -26,7 +27,7 @@
 {% block actions %}
   {% if record and not record.is_archived and not entity.is_singleton %}
     {{ forms.action_button(
-      entity.path ~ "/" ~ record.id ~ "/archive", "Archive", {"is_archived": "true"}, icon="archive",
+      entity.path ~ "/" ~ record.id ~ "/archive", "Archive", icon="archive",
       confirm="Archive “" ~ row.title ~ "”? It disappears from the app until you restore it. Existing bookings are kept.",
     ) }}
   {% endif %}
@@ -35,13 +36,13 @@
 {% block content %}
   {% if record and record.is_archived %}
     {% call ui.alert("This " ~ entity.singular ~ " is archived. Visitors can’t see it.", "warning") %}
-      {{ forms.action_button(entity.path ~ "/" ~ record.id ~ "/archive", "Restore", {"is_archived": "false"}, icon="restart") }}
+      {{ forms.action_button(entity.path ~ "/" ~ record.id ~ "/restore", "Restore", icon="restart") }}
     {% endcall %}
   {% endif %}
 
   {% if conflicts is not none %}
     <section class="stack">
-      {{ ui.alert("Someone else saved this while you were editing, so your changes aren’t saved yet. Copy what you want to keep from their version, then save again.", "danger") }}
+      {{ ui.alert("Someone else saved this while you were editing, so your changes aren’t saved yet. Saving again replaces their version with yours: first copy over anything you want to keep.", "danger") }}
       {% if conflicts %}
         {% call ui.table(["Field", "Their version", "Yours"], class="even-columns") %}
           {% for conflict in conflicts %}

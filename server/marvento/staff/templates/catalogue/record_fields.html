@@ -68,6 +68,8 @@
     {{ photos(field) }}
   {% elif field.type == "PositionField" %}
     {{ position(field) }}
+  {% elif field.type == "ReferenceField" or field.name in ("show_times", "closed_dates") %}
+    {{ forms.field(field, class="long-input") }}
   {% else %}
     {{ forms.field(field) }}
   {% endif %}

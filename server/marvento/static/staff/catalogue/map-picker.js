@@ -47,7 +47,7 @@ function initializePicker(picker) {
   function showPosition() {
     const point = readPoint();
     drawMarker();
-    setView(point ?? { x: 0.5, y: 0.5 }, point ? INITIAL_WIDTH_WITH_PIN : canvas.offsetWidth);
+    setView(point ?? { x: 0.5, y: 0.5 }, point ? INITIAL_WIDTH_WITH_PIN : viewport.clientWidth);
   }
 
   canvas.addEventListener('pointerdown', () => {
@@ -77,9 +77,8 @@ function initializePicker(picker) {
   picker.addEventListener('input', drawMarker);
   picker.addEventListener('change', showPosition);
 
-  const image = canvas.querySelector('img');
-  image.addEventListener('load', showPosition);
-  showPosition();
+  canvas.querySelector('img').addEventListener('load', showPosition);
+  new ResizeObserver(showPosition).observe(viewport, { box: 'border-box' });
 }
 
 document.querySelectorAll('[data-map-picker]').forEach(initializePicker);

@@ -1,7 +1,7 @@
 .field-grid {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(240px, 100%), 1fr));
-  gap: 16px;
+  grid-template-columns: repeat(auto-fill, minmax(min(190px, 100%), 1fr));
+  gap: 16px 12px;
 }
 
 .field-grid > :is(fieldset, .wide, .item-buttons) {
@@ -10,6 +10,11 @@
 
 .field-grid .translations textarea {
   min-height: 148px;
+  field-sizing: content;
+}
+
+.field-grid > .field:has(> .choice) {
+  margin-block: -4px;
 }
 
 .child-list .cluster {
@@ -112,7 +117,7 @@
 }
 
 .map-viewport {
-  height: min(420px, 50dvh);
+  height: min(420px, 50svh);
   overflow: auto;
   border: 1px solid var(--border);
   border-radius: var(--radius);
@@ -192,6 +197,12 @@
 
 .dish[open] summary .icon {
   rotate: 180deg;
+}
+
+@media (min-width: 700px) {
+  .field-grid > .field:has(> .long-input) {
+    grid-column: span 2;
+  }
 }
 
 @media (max-width: 899px) {
