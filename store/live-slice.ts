@@ -4,10 +4,12 @@ import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { replaceUnknownStatus } from '@/domain/poi/unknown-values';
 
 import type { PoiLive } from './api/generated';
+import { selectClockOffsetMs } from './clock-slice';
+import type { RootState } from './types';
 
 interface LiveState {
   byPoiId: Record<string, PoiLive>;
-  /** Server time of the latest complete refresh. */
+  /** The phone's time at the latest complete refresh; the clock offset may be known only later. */
   receivedAt: number | null;
   /** The error code of the latest refresh; null after a success. */
   errorCode: string | null;
@@ -52,7 +54,6 @@ export const liveSlice = createSlice({
   selectors: {
     selectLiveByPoiId: (state) => state.byPoiId,
     selectPoiLive: (state, poiId: string) => state.byPoiId[poiId],
-    selectLiveReceivedAt: (state) => state.receivedAt,
     selectLiveErrorCode: (state) => state.errorCode,
   },
 });
@@ -64,5 +65,10 @@ export const {
   liveSubscriberAdded,
   liveSubscriberRemoved,
 } = liveSlice.actions;
-export const { selectLiveByPoiId, selectLiveErrorCode, selectLiveReceivedAt, selectPoiLive } =
-  liveSlice.selectors;
+export const { selectLiveByPoiId, selectLiveErrorCode, selectPoiLive } = liveSlice.selectors;
+
+/** The server's time at the latest complete refresh. */
+export function selectLiveReceivedAt(state: RootState): number | null {
+  const { receivedAt } = state.live;
+  return receivedAt === null ? null : receivedAt + selectClockOffsetMs(state);
+}

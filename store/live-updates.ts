@@ -4,7 +4,6 @@ import { getErrorCode } from './api/api-error';
 import { REFETCH } from './api/base-api';
 import { api } from './api/generated';
 import { refreshCatalogue } from './catalogue-slice';
-import { selectClockOffsetMs } from './clock-slice';
 import { liveDataChanged, liveDataFailed, liveDataReceived, selectLiveByPoiId } from './live-slice';
 import type { AppThunk } from './types';
 
@@ -24,8 +23,7 @@ export function refreshLiveData(): AppThunk<Promise<void>> {
       const currentEntry = currentEntries[entry.poiId];
       return currentEntry && currentEntry !== entriesAtStart[entry.poiId] ? currentEntry : entry;
     });
-    const receivedAt = Date.now() + selectClockOffsetMs(getState());
-    dispatch(liveDataReceived({ entries, receivedAt }));
+    dispatch(liveDataReceived({ entries, receivedAt: Date.now() }));
   };
 }
 

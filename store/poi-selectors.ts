@@ -2,7 +2,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
 import { filterPois, type LiveByPoiId, type PoiFilters } from '@/domain/poi/filters';
-import { getLiveStatus, type LiveStatus } from '@/domain/poi/live-status';
+import { getLiveStatus, listUpcomingShowTimes, type LiveStatus } from '@/domain/poi/live-status';
 import {
   groupPoisByType,
   sortPois,
@@ -48,7 +48,8 @@ export function selectLiveStatus(state: RootState, poi: Poi): LiveStatus | null 
 }
 
 export function selectRemainingShowTimes(state: RootState, poiId: string): string[] | undefined {
-  return selectPoiLive(state, poiId)?.nextShowTimes;
+  const live = selectPoiLive(state, poiId);
+  return live && listUpcomingShowTimes(live, selectNow(state), selectIsOffline(state));
 }
 
 const selectPoisByName = createSelector(selectPois, sortPoisByName);
@@ -121,9 +122,12 @@ export const selectShows = createSelector(selectPoisByName, (pois) =>
 
 /** Shows with a performance still to come, soonest first. */
 export const selectUpcomingShows = createSelector(
-  [selectShows, selectLiveByPoiId],
-  (shows, liveByPoiId) => {
-    const getNextTime = (show: Poi): string => liveByPoiId[show.id]?.nextShowTimes[0] ?? '';
+  [selectShows, selectLiveByPoiId, selectNow, selectIsOffline],
+  (shows, liveByPoiId, now, isOffline) => {
+    const getNextTime = (show: Poi): string => {
+      const live = liveByPoiId[show.id];
+      return (live && listUpcomingShowTimes(live, now, isOffline)[0]) ?? '';
+    };
     return sortPoisByKey(shows.filter(getNextTime), getNextTime);
   },
   STABLE_ARRAY_OPTIONS,

@@ -1,7 +1,7 @@
 import { createDeviceServices } from '@/services/create-device-services';
 import { REFETCH } from '@/store/api/base-api';
 import { api } from '@/store/api/generated';
-import { selectNow } from '@/store/clock-slice';
+import { selectClockOffsetMs, selectNow } from '@/store/clock-slice';
 import { selectIsOffline } from '@/store/connectivity-slice';
 import { createStore } from '@/store/create-store';
 
@@ -69,4 +69,14 @@ test("the app's time follows the server when the phone's clock is wrong", async 
   const { store } = await requestHealth();
 
   expect(selectNow(store.getState())).toBe(serverTime.getTime());
+});
+
+test('the time of a reply that may come from the HTTP cache is ignored', async () => {
+  const cachedResponse = createJsonResponse({ status: 'ok' }, 200, new Date('2027-07-01'));
+  cachedResponse.headers.set('ETag', '"1"');
+  stubRoute('GET /health', () => cachedResponse);
+
+  const { store } = await requestHealth();
+
+  expect(selectClockOffsetMs(store.getState())).toBe(0);
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
@@ -14,7 +15,8 @@ export function ShowTimes({ poi }: { poi: Poi }): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const remainingTimes =
-    useAppSelector((state) => selectRemainingShowTimes(state, poi.id)) ?? poi.showTimes;
+    useAppSelector((state) => selectRemainingShowTimes(state, poi.id), shallowEqual) ??
+    poi.showTimes;
   if (poi.showTimes.length === 0) return null;
 
   return (

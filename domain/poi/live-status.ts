@@ -30,11 +30,13 @@ export function getVisibleWaitMinutes(live: PoiLive | undefined): number | null 
   return live?.status === 'open' ? (live.waitMinutes ?? null) : null;
 }
 
-/** The first of `nextShowTimes` that has not passed since cached `live` was confirmed. */
-function findUpcomingShowTime(live: PoiLive, ageMs: number): string | undefined {
-  const confirmedMinute = getResortMinute(Date.parse(live.updatedAt));
-  const ageMinutes = Math.floor(ageMs / MINUTE_MS);
-  return live.nextShowTimes.find(
+/** Offline, this leaves out the performances that have passed since `live` was confirmed. */
+export function listUpcomingShowTimes(live: PoiLive, now: number, isOffline: boolean): string[] {
+  if (!isOffline) return live.nextShowTimes;
+  const confirmedAt = Date.parse(live.updatedAt);
+  const confirmedMinute = getResortMinute(confirmedAt);
+  const ageMinutes = Math.floor((now - confirmedAt) / MINUTE_MS);
+  return live.nextShowTimes.filter(
     (time) => (parseTime(time) - confirmedMinute + MINUTES_PER_DAY) % MINUTES_PER_DAY >= ageMinutes,
   );
 }
@@ -50,7 +52,7 @@ export function getLiveStatus(
   // "Closed" follows from the opening hours, when no readings are expected.
   const isFeedReading = poi.hasFeed && live.status !== 'closed';
   const isOldReading = isFeedReading && ageMs > STALE_AFTER_MS;
-  const showTime = isOffline ? findUpcomingShowTime(live, ageMs) : live.nextShowTimes[0];
+  const showTime = listUpcomingShowTimes(live, now, isOffline)[0];
   const isSuspended = live.status === 'temp_closed' || live.status === 'weather_closed';
 
   return {

@@ -38,11 +38,12 @@ export const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiError> = async (reque
   const isServerReachable = !Number.isNaN(serverTime);
   api.dispatch(serverReachabilityChanged(isServerReachable));
   if (!isServerReachable) return { error: { code: 'offline' } };
-  api.dispatch(serverTimeReceived({ serverTime, deviceTime: Date.now() }));
 
-  // A late reply for one account must not reach the next. Only public data has an ETag.
-  if (token && token !== getToken() && meta?.response?.headers.get('ETag') === null) {
-    return { error: { code: 'session_changed' } };
+  // Only public data has an ETag. The phone's HTTP cache may return it with its first headers.
+  if (!meta?.response?.headers.has('ETag')) {
+    api.dispatch(serverTimeReceived({ serverTime, deviceTime: Date.now() }));
+    // A late reply for one account must not reach the next.
+    if (token && token !== getToken()) return { error: { code: 'session_changed' } };
   }
   if (!error) return { data };
   if (typeof error.status !== 'number') return { error: { code: 'unknown' } };
