@@ -19,7 +19,7 @@
       <button class="button icon-button" aria-label="Search">{{ ui.icon("search") }}</button>
     </form>
     <nav class="chip-row" aria-label="Filter">
-      {% for list_filter, count in counts.items() if count or list_filter in (show, "active") %}
+      {% for list_filter, count in counts.items() if count or list_filter in (show, "active", "archived") %}
         {{ ui.chip(build_path(list_filter), (list_filter | label) ~ " · " ~ (count | number), list_filter == show) }}
       {% endfor %}
     </nav>
