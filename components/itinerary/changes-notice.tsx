@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/notice';
+import { isClosure, sortChangesByImportance } from '@/domain/itinerary/changes';
 import { getStopMinute } from '@/domain/itinerary/stop-times';
 import type { Itinerary, ScheduleChange } from '@/domain/itinerary/types';
 import { formatMinute } from '@/domain/resort-time';
@@ -13,7 +14,7 @@ import { changesDismissed } from '@/store/itinerary-slice';
 
 import { getStopName } from './stop-texts';
 
-const MAX_LINE_COUNT = 4;
+const MAX_LINE_COUNT = 3;
 
 function describeChange(
   change: ScheduleChange,
@@ -27,8 +28,9 @@ function describeChange(
   }
   const name = getStopName(change.stop, poisById, t);
   if (change.type === 'dropped') {
-    const hasClosed = change.stop.reason === 'closed' && change.stop.kind !== 'meal';
-    return t(hasClosed ? 'itinerary.changes.closed' : 'itinerary.changes.dropped', { name });
+    return t(isClosure(change) ? 'itinerary.changes.closed' : 'itinerary.changes.dropped', {
+      name,
+    });
   }
   return t(`itinerary.changes.${change.type}`, {
     name,
@@ -43,8 +45,8 @@ export function ChangesNotice({ itinerary }: { itinerary: Itinerary }): ReactEle
   const poisById = useAppSelector(selectPoisById);
   if (itinerary.changes.length === 0) return null;
 
-  const lines = itinerary.changes
-    .slice(-MAX_LINE_COUNT)
+  const lines = sortChangesByImportance(itinerary.changes)
+    .slice(0, MAX_LINE_COUNT)
     .map((change) => describeChange(change, poisById, t));
   const hiddenCount = itinerary.changes.length - lines.length;
   if (hiddenCount > 0) lines.push(t('itinerary.changes.more', { count: hiddenCount }));
