@@ -64,5 +64,11 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     borderTopColor: colors.border,
   },
   details: { flexGrow: 1 },
-  actions: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  actions: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.md,
+    marginLeft: 'auto',
+  },
 }));

@@ -62,7 +62,7 @@ export function FindOptions({ park, onRequest, onSaveParking }: FindOptionsProps
         ))}
         <ListRow
           icon="car"
-          accent="blue"
+          accent="orange"
           title={t(parkingSpot ? 'map.parking.title' : 'map.parking.save')}
           subtitle={parkingSpot ? parkingDescription : t('map.parking.privacy')}
           onPress={

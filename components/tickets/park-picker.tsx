@@ -33,7 +33,7 @@ export function ParkPicker({ parks, selectedIds, onToggle }: ParkPickerProps): R
           <View style={[styles.checkbox, isSelected && styles.checked]}>
             {isSelected && <Icon name="check" size={16} color={colors.onPrimary} />}
           </View>
-          <AppText variant="caption" weight="semibold" color="white">
+          <AppText variant="caption" weight="semibold" color="white" maxFontSizeMultiplier={1.3}>
             {park.name}
           </AppText>
         </Photo>

@@ -53,6 +53,7 @@ export function TicketPager({
       <ScrollView
         ref={scrollRef}
         testID="ticket-pager"
+        tabIndex={0}
         horizontal
         disableIntervalMomentum
         decelerationRate="fast"

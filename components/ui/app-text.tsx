@@ -5,6 +5,8 @@ import { fontFamilies, type ColorName, type FontWeight, type TextVariant } from 
 import { useTheme } from '@/hooks/use-theme';
 
 const MAX_FONT_SCALE = 2;
+/** Large titles grow less than body text, as the system's do, so that a name stays unbroken. */
+const MAX_TITLE_FONT_SCALE = 1.5;
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -22,10 +24,11 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors, typography } = useTheme();
+  const isTitle = variant === 'display' || variant === 'title';
 
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
       {...textProps}
       style={[
         typography[variant],

@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 
 import { AppText } from './app-text';
 import { CalendarDay, type CalendarDayState } from './calendar-day';
@@ -62,6 +63,8 @@ export function Calendar({
   onMonthChange,
 }: CalendarProps): ReactElement {
   const { t, i18n } = useTranslation();
+  const isNarrow = useIsNarrow();
+  const weekStyle = [styles.row, isNarrow && styles.wideRow];
   const formatters = useMemo(() => createFormatters(i18n.language), [i18n.language]);
   const [month, setMonth] = useState(() => startOfMonth(parseISO(selectedDate ?? minDate)));
   const monthEnd = endOfMonth(month);
@@ -115,7 +118,7 @@ export function Calendar({
           onPress={() => shiftMonth(1)}
         />
       </View>
-      <View aria-hidden style={styles.row}>
+      <View aria-hidden style={weekStyle}>
         {listWeekDays(startOfWeek(month, WEEK_OPTIONS)).map((day) => (
           <AppText
             key={day.getDay()}
@@ -129,7 +132,7 @@ export function Calendar({
         ))}
       </View>
       {eachWeekOfInterval({ start: month, end: monthEnd }, WEEK_OPTIONS).map((monday) => (
-        <View key={toIsoDate(monday)} style={styles.row}>
+        <View key={toIsoDate(monday)} style={weekStyle}>
           {listWeekDays(monday).map(renderDay)}
         </View>
       ))}
@@ -140,5 +143,7 @@ export function Calendar({
 const styles = StyleSheet.create({
   calendar: { gap: spacing.xxs },
   row: { flexDirection: 'row', alignItems: 'center' },
+  // Seven 44-point days need part of the gutter on a 320-point screen.
+  wideRow: { marginHorizontal: -spacing.md },
   cell: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { Switch, View } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
 import type { Accent } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
@@ -99,14 +99,24 @@ export function SwitchRow({
     <ListRow
       {...contentProps}
       trailing={
-        <Switch
-          aria-label={contentProps.title}
-          value={value}
-          disabled={isDisabled}
-          onValueChange={onValueChange}
-          trackColor={{ false: colors.borderStrong, true: colors.primary }}
-          thumbColor={colors.white}
-        />
+        <>
+          {/* Extends the touch target to the whole row. Screen readers use the switch. */}
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            disabled={isDisabled}
+            onPress={() => onValueChange(!value)}
+            style={StyleSheet.absoluteFill}
+          />
+          <Switch
+            aria-label={contentProps.title}
+            value={value}
+            disabled={isDisabled}
+            onValueChange={onValueChange}
+            trackColor={{ false: colors.borderStrong, true: colors.primary }}
+            thumbColor={colors.white}
+          />
+        </>
       }
     />
   );

@@ -2,12 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radius, sizes, spacing, type Tone } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useTheme } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
 import type { ButtonAction } from './button';
 import { Icon, type IconName } from './icon';
 import { Touchable } from './touchable';
+
+/** On a narrow screen, a longer message takes the full width and its action moves below it. */
+const MAX_INLINE_MESSAGE_LENGTH = 40;
 
 const TONE_ICONS: Record<Tone, IconName> = {
   primary: 'info',
@@ -35,6 +39,24 @@ export function Notice({
   style,
 }: NoticeProps): ReactElement {
   const { text: color, background } = useTheme().tones[tone];
+  const isNarrow = useIsNarrow();
+  const isActionBelow = isNarrow && message.length > MAX_INLINE_MESSAGE_LENGTH;
+
+  const actionButton = action && (
+    <Touchable
+      onPress={action.onPress}
+      style={[styles.action, isActionBelow ? styles.actionBelow : styles.actionBeside]}
+    >
+      <AppText
+        variant="caption"
+        weight="bold"
+        align={isActionBelow ? 'left' : 'right'}
+        style={[styles.actionLabel, { color }]}
+      >
+        {action.label}
+      </AppText>
+    </Touchable>
+  );
 
   return (
     <View
@@ -52,19 +74,9 @@ export function Notice({
         <AppText variant="caption" weight="medium" style={{ color }}>
           {message}
         </AppText>
+        {isActionBelow && actionButton}
       </View>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <AppText
-            variant="caption"
-            weight="bold"
-            align="right"
-            style={[styles.actionLabel, { color }]}
-          >
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      {!isActionBelow && actionButton}
     </View>
   );
 }
@@ -81,8 +93,9 @@ const styles = StyleSheet.create({
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    maxWidth: '36%',
     justifyContent: 'center',
   },
+  actionBeside: { maxWidth: '36%' },
+  actionBelow: { alignSelf: 'flex-start', marginTop: -spacing.xs, marginBottom: -spacing.md },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -32,9 +32,9 @@ export function SectionHeader({ title, count, action, style }: SectionHeaderProp
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  titles: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  titles: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'baseline', gap: 6 },
   title: { flexShrink: 1 },
   // The touch target overflows the line, so headers with and without an action are equally tall.
-  action: { maxWidth: '55%', marginVertical: -spacing.md, marginRight: -spacing.xs },
+  action: { marginVertical: -spacing.md, marginHorizontal: -spacing.xs },
 });

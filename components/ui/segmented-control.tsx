@@ -47,7 +47,12 @@ export function SegmentedControl<Value extends string>({
 }
 
 const useStyles = createThemedStyles(({ colors, radius, shadows, sizes, spacing }) => ({
-  track: { flexDirection: 'row', borderRadius: radius.sheet, backgroundColor: colors.panel },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.sheet,
+    backgroundColor: colors.panel,
+  },
   target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
   segment: {
     flexGrow: 1,

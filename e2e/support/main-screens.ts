@@ -27,7 +27,7 @@ export async function startVisit(page: Page): Promise<Visit> {
     await page.request.put(`${API_URL}/favourites/${poiId}`, { headers });
   }
   const tableBooking = await createTableBooking(page, headers, { partySize: 2 });
-  const order = await createOrder(page, headers);
+  const order = await createOrder(page, headers, { dayCount: 0 });
   const paymentPage = await page.context().newPage();
   await paymentPage.goto(order.paymentUrl!);
   await submitCard(paymentPage);
@@ -69,7 +69,9 @@ export async function visitMainScreens(
   await pressButton(/^(Show|Voir) \d+/);
   await visitLink('ride', '/poi/tramontana', /^Marvento Park · Cabo Norte$/);
   await visitLink('menu', '/poi/la-barca/menu', /^(Starters|Entrées)$/);
-  await visitLink('map', '/map?poiId=mina-de-plata', /^Sierra Roja · /);
+  await openLink(page, '/map?poiId=mina-de-plata');
+  await page.getByTestId('map-idle').waitFor();
+  await reportScreen('map', /^Sierra Roja · /);
   await visitLink('itinerary', '/my-day', /done by about|fin vers/);
   await visitLink('itinerary-editor', '/my-day/edit', /^(Your visit|Votre visite)$/);
   await visitLink('bookings', '/bookings', 'La Barca');
@@ -88,7 +90,10 @@ export async function visitMainScreens(
   await visitLink('dining', '/dining', 'La Barca');
   await visitLink('table-form', '/dining/terraza-luna/book', /^\d\d:15$/);
   await visitLink('table', `/table-bookings/${tableBookingId}`, 'Ana Puig');
-  await visitLink('transport', '/getting-here', /^(Getting here|Accès)$/);
+  await openLink(page, '/getting-here');
+  await page.getByPlaceholder(/^(Town or city|Ville ou village)$/).fill('Barcelona');
+  await pressButton(/^Barcelon/);
+  await reportScreen('transport', /^(Recommended|Recommandé)$/);
   await visitLink('promotions', '/promotions', /^(Valid|Valable) /);
   await visitLink('favourites', '/favourites', 'Trattoria del Podio');
   await visitLink('ar', '/ar', /camera|caméra|appareil photo/);
