@@ -15,8 +15,15 @@ def upgrade() -> None:
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("author", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("description", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("resource_key", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_change_log_entries")),
+    )
+    op.create_index(
+        op.f("ix_change_log_entries_resource_key"),
+        "change_log_entries",
+        ["resource_key"],
+        unique=False,
     )
     op.create_table(
         "email_codes",
@@ -1014,4 +1021,5 @@ def downgrade() -> None:
     op.drop_table("job_runs")
     op.drop_table("hotels")
     op.drop_table("email_codes")
+    op.drop_index(op.f("ix_change_log_entries_resource_key"), table_name="change_log_entries")
     op.drop_table("change_log_entries")
