@@ -38,8 +38,7 @@ export const PoiPin = memo(function PoiPin({
     }
     if (status && liveStatus.status !== 'open') {
       const icon = poi.type === 'attraction' ? undefined : symbol.icon;
-      const text = liveStatus.openTime === null ? t('poi.status.closed') : status.label;
-      return { color: tones.neutral.solid, icon, text };
+      return { color: tones.neutral.solid, icon, text: t('poi.status.closed') };
     }
     return { color: accents[symbol.accent], icon: symbol.icon };
   }

@@ -1,12 +1,19 @@
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { usePhoto } from '@/hooks/use-photo';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
 const FADE_DURATION_MS = 150;
+const LARGE_FONT_SCALE = 1.3;
 
 interface CachedImageProps {
   path: string;
@@ -35,6 +42,20 @@ function CachedImage({ path, size }: CachedImageProps): ReactElement {
   );
 }
 
+function Scrim(): ReactElement {
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+
+  // Enlarged text reaches further up the photo, so the scrim starts higher.
+  return (
+    <LinearGradient
+      colors={[colors.scrimClear, colors.scrim]}
+      locations={fontScale > LARGE_FONT_SCALE ? [0, 0.6] : [0.35, 0.92]}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
 interface PhotoProps {
   path: string | null | undefined;
   size?: 'small';
@@ -46,18 +67,11 @@ interface PhotoProps {
 
 export function Photo({ path, size, hasScrim = false, style, children }: PhotoProps): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
 
   return (
     <View style={[styles.frame, style]}>
       {path ? <CachedImage path={path} size={size} /> : null}
-      {hasScrim && (
-        <LinearGradient
-          colors={[colors.scrimClear, colors.scrim]}
-          locations={[0.35, 0.92]}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {hasScrim && <Scrim />}
       {children}
     </View>
   );
