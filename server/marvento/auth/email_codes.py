@@ -64,7 +64,7 @@ class MailUnavailableError(ServiceUnavailableError):
 async def enforce_code_limits(
     context: AppContext, purpose: CodePurpose, email: str, ip_address: str
 ) -> None:
-    """Count one code request. Call this before `send_email_code`."""
+    """Count one code request. Call this before issuing a code."""
     await enforce_rate_limit(context, IP_LIMIT, get_network_key(ip_address))
     for limit in EMAIL_LIMITS:
         await enforce_rate_limit(context, limit, f"{purpose}:{email}")
@@ -74,8 +74,7 @@ async def send_email_code(
     context: AppContext, purpose: CodePurpose, email: str, locale: Locale
 ) -> None:
     """Mail a new code, which replaces the previous one. A failed delivery changes nothing."""
-    code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}d}"
-    code_hash = await asyncio.to_thread(pbkdf2_sha256.hash, code)
+    code = generate_email_code()
     mail = render_code_mail(email, locale, code, CODE_LIFETIME_MINUTES)
     try:
         await context.services.mailer.send_mail(mail)
@@ -84,7 +83,18 @@ async def send_email_code(
         for limit in EMAIL_LIMITS:
             await release_rate_limit(context, limit, f"{purpose}:{email}")
         raise MailUnavailableError("The code was not sent.", retry_after_seconds=5) from error
+    await store_email_code(context, purpose, email, code)
 
+
+def generate_email_code() -> str:
+    return f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}d}"
+
+
+async def store_email_code(
+    context: AppContext, purpose: CodePurpose, email: str, code: str
+) -> None:
+    """Make `code` the current code of `email`."""
+    code_hash = await asyncio.to_thread(pbkdf2_sha256.hash, code)
     expires_at = context.services.clock.now() + timedelta(minutes=CODE_LIFETIME_MINUTES)
     values = {"code_hash": code_hash, "attempt_count": 0, "expires_at": expires_at}
     async with context.database.begin() as session:

@@ -1,15 +1,20 @@
 """Sign-in by email code. These routes hold no `SessionDep`, because `email_codes` commits."""
 
-from fastapi import APIRouter, Request, Response
+import logging
+
+from fastapi import APIRouter, BackgroundTasks, Request, Response
 from wtforms import StringField
 
 from marvento.auth import email_codes
+from marvento.auth.code_mail import render_code_mail
 from marvento.auth.dependencies import ClientIp
-from marvento.auth.email_codes import CODE_LENGTH, CodePurpose
+from marvento.auth.email_codes import CODE_LENGTH, CODE_LIFETIME_MINUTES, CodePurpose
 from marvento.auth.schemas import normalize_code
+from marvento.context import AppContext
 from marvento.dependencies import ContextDep, NowDep, SessionDep
 from marvento.errors import RateLimitedError
 from marvento.i18n import Locale
+from marvento.mail.mailer import MailDeliveryError
 from marvento.staff.accounts import find_staff_user
 from marvento.staff.dependencies import CurrentStaffUser
 from marvento.staff.error_pages import RETURN_PATH_KEY, SIGN_IN_PATH
@@ -18,8 +23,9 @@ from marvento.staff.navigation import list_navigation_items
 from marvento.staff.pages import redirect_to, render_page
 from marvento.staff.sessions import end_session, start_session
 
+logger = logging.getLogger(__name__)
+
 PENDING_EMAIL_KEY = "pending_email"
-# Also covers an expired code: a distinct message would reveal which addresses are staff.
 REFUSED_CODE_MESSAGE = "That code is wrong or has expired. Check it, or send a new one."
 
 public_router = APIRouter(prefix="/sign-in")
@@ -38,30 +44,41 @@ class CodeForm(StaffForm):
     )
 
 
+async def send_code_mail(context: AppContext, email: str, code: str) -> None:
+    mail = render_code_mail(email, Locale.EN, code, CODE_LIFETIME_MINUTES)
+    try:
+        await context.services.mailer.send_mail(mail)
+    except MailDeliveryError as error:
+        logger.error("Staff sign-in code was not delivered: %s", error)
+
+
 @public_router.get("")
 async def show_email_form(request: Request) -> Response:
     return render_page(request, "sign_in/email.html", form=EmailForm())
 
 
 @public_router.post("")
-async def request_code(request: Request, ip_address: ClientIp, context: ContextDep) -> Response:
-    """Shows the code form whether or not the address belongs to a staff user."""
+async def request_code(
+    request: Request, ip_address: ClientIp, context: ContextDep, background_tasks: BackgroundTasks
+) -> Response:
+    """Stores a code for any address, and mails it to a staff address after the response.
+
+    Neither the responses nor their latency then reveal which addresses belong to staff.
+    """
     form = await EmailForm.from_body(request)
     if not form.validate():
         return render_page(request, "sign_in/email.html", status_code=422, form=form)
     email = form.email.data
     try:
         await email_codes.enforce_code_limits(context, CodePurpose.STAFF, email, ip_address)
-        async with context.database.begin() as session:
-            staff_user = await find_staff_user(session, email)
-        if staff_user is not None:
-            await email_codes.send_email_code(context, CodePurpose.STAFF, email, Locale.EN)
     except RateLimitedError:
         form.add_error("email", "Too many codes were requested. Try again later.")
         return render_page(request, "sign_in/email.html", status_code=429, form=form)
-    except email_codes.MailUnavailableError:
-        form.add_error("email", "The email couldn’t be sent. Try again in a moment.")
-        return render_page(request, "sign_in/email.html", status_code=503, form=form)
+    code = email_codes.generate_email_code()
+    await email_codes.store_email_code(context, CodePurpose.STAFF, email, code)
+    async with context.database.begin() as session:
+        if await find_staff_user(session, email) is not None:
+            background_tasks.add_task(send_code_mail, context, email, code)
     request.session[PENDING_EMAIL_KEY] = email
     return redirect_to(request, f"{SIGN_IN_PATH}/code")
 

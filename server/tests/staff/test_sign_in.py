@@ -1,3 +1,4 @@
+from marvento.auth import email_codes
 from marvento.staff.console import COOKIE_NAME
 from tests.factories.staff import create_staff_user
 from tests.staff.console_client import read_code, read_text
@@ -52,12 +53,30 @@ def test_an_invalid_address_is_kept_beside_its_error(anonymous):
     assert "Enter an address such as" in read_text(response)
 
 
-def test_a_mail_outage_is_reported(anonymous, db, mailer):
+def test_a_mail_outage_does_not_reveal_a_staff_address(anonymous, db, mailer):
+    mailer.is_available = False
+    emails = [create_staff_user(db).email, "stranger@example.com"]
+
+    statuses = [[anonymous.request_code(email).status_code for _ in range(6)] for email in emails]
+
+    assert statuses[0] == statuses[1]
+
+
+def test_a_mail_outage_is_logged(anonymous, db, mailer, caplog):
     mailer.is_available = False
 
-    response = anonymous.request_code(create_staff_user(db).email)
+    anonymous.request_code(create_staff_user(db).email)
 
-    assert "The email couldn’t be sent" in read_text(response)
+    assert "Staff sign-in code was not delivered" in caplog.text
+
+
+def test_the_code_of_an_unknown_address_does_not_sign_in(anonymous, monkeypatch):
+    monkeypatch.setattr(email_codes, "generate_email_code", lambda: "123456")
+    anonymous.request_code("stranger@example.com")
+
+    anonymous.post("/staff/sign-in/code", {"code": "123456"})
+
+    assert not is_signed_in(anonymous)
 
 
 def test_the_cookie_is_secure_and_hidden_from_scripts(anonymous):

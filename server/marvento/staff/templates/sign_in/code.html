@@ -4,7 +4,7 @@
 {% block title %}Check your email{% endblock %}
 
 {% block content %}
-  <p class="secondary">If <strong>{{ email }}</strong> is a staff address, a code is on its way.</p>
+  <p class="secondary">If <strong>{{ email }}</strong> is a staff address, a code is on its way. If nothing arrives in a minute, send a new one.</p>
   {% call forms.post_form("/staff/sign-in/code") %}
     {{ forms.field(form.code, autofocus=true, class="code-input") }}
     <button class="button primary">Sign in</button>
