@@ -32,7 +32,7 @@ class PoiReading(PoiState, table=True):
 
 
 class PoiOverride(PoiState, table=True):
-    """A state set by staff, which holds against the feed until it is lifted."""
+    """A state set by staff, which takes precedence over the feed."""
 
     __tablename__ = "poi_overrides"
     __table_args__ = (CheckConstraint("wait_minutes >= 0", name="wait_not_negative"),)

@@ -38,7 +38,7 @@ async def build_entries(session: AsyncSession, pois: Iterable[Poi], now: datetim
     minute = truncate_to_minute(now)
     park_days = await load_current_park_days(session, now)
     readings = {row.poi_id: row for row in await session.exec(select(PoiReading))}
-    overrides = {row.poi_id: row for row in await session.exec(select(PoiOverride))}
+    overrides = await load_current_overrides(session, now)
     cancellations = await session.exec(
         select(CancelledPerformance).where(CancelledPerformance.starts_at >= minute)
     )
@@ -54,6 +54,16 @@ async def build_entries(session: AsyncSession, pois: Iterable[Poi], now: datetim
         starts = list_performance_starts(poi, day, period) if period else []
         entries.append(create_entry(state, starts, cancelled, minute))
     return entries
+
+
+async def load_current_overrides(session: AsyncSession, now: datetime) -> dict[str, PoiOverride]:
+    """Return overrides by POI id. A closure holds until lifted; an open one ends with its day."""
+    today = get_service_date(now)
+    return {
+        override.poi_id: override
+        for override in await session.exec(select(PoiOverride))
+        if override.status is not PoiStatus.OPEN or get_service_date(override.confirmed_at) >= today
+    }
 
 
 async def load_current_park_days(session: AsyncSession, now: datetime) -> ParkDays:
@@ -84,7 +94,7 @@ def resolve_state(
     if not is_within_hours:
         return PoiState(poi_id=poi.id, status=PoiStatus.CLOSED, confirmed_at=now)
     if override and override.wait_minutes is not None:
-        # A wait typed by staff ages like a reading. A status alone stays true until lifted.
+        # A wait typed by staff ages like a reading. A status alone does not age.
         return override
     if override:
         return PoiState(poi_id=poi.id, status=override.status, confirmed_at=now)

@@ -4,7 +4,7 @@ import pytest
 
 from marvento.clock import combine_local
 from tests.factories.catalogue import PARK_ID, create_attraction, create_poi, create_show
-from tests.fake_clock import TODAY
+from tests.fake_clock import TODAY, TOMORROW
 from tests.staff.console_client import read_text
 
 COASTER_PATH = "/staff/live/pois/coaster"
@@ -116,3 +116,21 @@ def test_a_restored_performance_is_listed_again(operator, db, get_live):
     operator.post("/staff/live/pois/circus/restore-performance", AFTERNOON_SHOW)
 
     assert get_live("nextShowTimes")["circus"] == ["15:00", "19:30"]
+
+
+def test_a_wait_gives_way_to_the_feed_the_next_day(operator, clock, put_readings, get_live):
+    operator.post(f"{COASTER_PATH}/override", {"wait_minutes": 45})
+
+    clock.set_local("11:00", TOMORROW)
+    put_readings(OPEN_READING)
+
+    assert get_live("waitMinutes") == {"coaster": 15}
+
+
+def test_a_closure_holds_overnight(operator, clock, put_readings, get_live):
+    operator.post(f"{COASTER_PATH}/override", {"status": "temp_closed"})
+
+    clock.set_local("11:00", TOMORROW)
+    put_readings(OPEN_READING)
+
+    assert get_live("status") == {"coaster": "temp_closed"}

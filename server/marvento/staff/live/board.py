@@ -13,7 +13,12 @@ from marvento.catalogue.queries import select_visible_pois
 from marvento.clock import to_local, truncate_to_minute
 from marvento.poi_live.models import PoiOverride, PoiReading, PoiStatus
 from marvento.poi_live.schemas import PoiLive
-from marvento.poi_live.service import build_entries, find_current_period, load_current_park_days
+from marvento.poi_live.service import (
+    build_entries,
+    find_current_period,
+    load_current_overrides,
+    load_current_park_days,
+)
 
 # The age at which the app greys out a wait.
 STALE_AGE = timedelta(minutes=10)
@@ -62,7 +67,7 @@ async def load_board(
     minute = truncate_to_minute(now)
     pois = (await session.exec(select_visible_pois().where(*conditions))).all()
     park_days = await load_current_park_days(session, now)
-    overrides = {row.poi_id: row for row in await session.exec(select(PoiOverride))}
+    overrides = await load_current_overrides(session, now)
     readings = {row.poi_id: row for row in await session.exec(select(PoiReading))}
 
     def create_row(poi: Poi, live: PoiLive) -> BoardRow:
