@@ -6,11 +6,11 @@ import csv
 import io
 from collections.abc import AsyncIterator, Iterable, Sequence
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, datetime
 from decimal import Decimal
-from typing import Any
+from typing import NamedTuple
 
-from sqlalchemy import Row, select
+from sqlalchemy import func, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -19,7 +19,7 @@ from marvento.catalogue.models import Hotel
 from marvento.clock import list_dates, to_local
 from marvento.database import Database
 from marvento.hotels.models import HotelBooking
-from marvento.i18n import Locale
+from marvento.i18n import Locale, TranslatedText
 from marvento.payments.models import PurchaseKind
 from marvento.staff.formatting import format_label, translate_to_english
 from marvento.staff.sales.ledger import select_entries
@@ -56,6 +56,22 @@ CSV_FORMATS = {
 }
 
 
+class SalesEntry(NamedTuple):
+    """Attribute access on this is many times faster than on SQLAlchemy's `Row`."""
+
+    occurred_at: datetime
+    is_refund: bool
+    kind: PurchaseKind
+    reference: str
+    payment_ref: str
+    amount_cents: int
+    visit_date: date
+    # Only the field that belongs to `kind` is set.
+    park_ids: list[str] | None
+    hotel_name: TranslatedText | None
+    email: str | None
+
+
 async def stream_sales_csv(
     database: Database, first_date: date, last_date: date, csv_format: CsvFormat
 ) -> AsyncIterator[bytes]:
@@ -70,33 +86,38 @@ async def stream_sales_csv(
         yield await asyncio.to_thread(encode_rows, rows, csv_format)
 
 
-async def list_entries(session: AsyncSession, day: date) -> Sequence[Row[Any]]:
+async def list_entries(session: AsyncSession, day: date) -> list[SalesEntry]:
     entries = select_entries(day, day)
+    # As a join, PostgreSQL scans every user for each day.
+    email = select(col(User.email)).where(col(User.id) == entries.c.user_id).scalar_subquery()
     statement = (
         select(
-            entries,
-            col(TicketOrder.visit_date),
+            entries.c.occurred_at,
+            entries.c.is_refund,
+            entries.c.kind,
+            entries.c.reference,
+            entries.c.payment_ref,
+            entries.c.amount_cents,
+            func.coalesce(col(TicketOrder.visit_date), col(HotelBooking.check_in)),
             col(TicketOrder.park_ids),
-            col(HotelBooking.check_in),
-            col(Hotel.name).label("hotel_name"),
-            col(User.email),
+            col(Hotel.name),
+            email,
         )
         .select_from(entries)
         .outerjoin(TicketOrder, col(TicketOrder.id) == entries.c.id)
         .outerjoin(HotelBooking, col(HotelBooking.id) == entries.c.id)
         .outerjoin(Hotel, col(Hotel.id) == HotelBooking.hotel_id)
-        .outerjoin(User, col(User.id) == entries.c.user_id)
         .order_by(entries.c.occurred_at, entries.c.is_refund, entries.c.reference)
     )
     connection = await session.connection()
-    return (await connection.execute(statement)).all()
+    return [SalesEntry(*row) for row in (await connection.execute(statement)).all()]
 
 
-def format_entry(entry: Row[Any], park_names: dict[str, str], csv_format: CsvFormat) -> list[str]:
-    if entry.kind == PurchaseKind.TICKETS:
-        description, visit_date = join_park_names(park_names, entry.park_ids), entry.visit_date
+def format_entry(entry: SalesEntry, park_names: dict[str, str], csv_format: CsvFormat) -> list[str]:
+    if entry.hotel_name is not None:
+        description = translate_to_english(entry.hotel_name)
     else:
-        description, visit_date = translate_to_english(entry.hotel_name), entry.check_in
+        description = join_park_names(park_names, entry.park_ids or ())
     occurred_at = to_local(entry.occurred_at)
     amount = str(Decimal(entry.amount_cents).scaleb(-2))
     return [
@@ -106,7 +127,7 @@ def format_entry(entry: Row[Any], park_names: dict[str, str], csv_format: CsvFor
         entry.reference,
         format_label(entry.kind),
         escape_formula(description),
-        visit_date.isoformat(),
+        entry.visit_date.isoformat(),
         escape_formula(entry.email or ""),
         amount.replace(".", csv_format.decimal_separator),
         escape_formula(entry.payment_ref),
