@@ -45,4 +45,6 @@ class ChangeLogEntry(TableModel, table=True):
     id: int | None = Field(default=None, primary_key=True, sa_type=BigInteger)
     author: str
     description: str
+    # Identifies what was changed, for data that has no version column to detect conflicts with.
+    resource_key: str | None = Field(default=None, index=True)
     created_at: datetime

@@ -1,20 +1,13 @@
 {% extends "layout.html" %}
 {% import "macros/ui.html" as ui %}
+{% from "macros/changes.html" import change_table %}
 
 {% block title %}Change log{% endblock %}
 {% block subtitle %}Who changed what, newest first.{% endblock %}
 
 {% block content %}
   {% if entries %}
-    {% call ui.table(["Change", "Who", "When"]) %}
-      {% for entry in entries %}
-        <tr>
-          <td>{{ entry.description }}</td>
-          <td class="secondary">{{ entry.author }}</td>
-          <td class="secondary nowrap">{{ entry.created_at | datetime }}</td>
-        </tr>
-      {% endfor %}
-    {% endcall %}
+    {{ change_table(entries) }}
   {% else %}
     {{ ui.empty_state("history", "No changes yet", "Closures, edits and refunds appear here as staff make them.") }}
   {% endif %}

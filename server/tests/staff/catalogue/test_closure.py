@@ -4,7 +4,7 @@ from marvento.dining.models import TableBookingStatus
 from marvento.mail.outbox import deliver_outbox_mails
 from tests.factories.dining import create_table_booking, get_slot_start
 from tests.factories.sales import VISIT_DATE, create_ticket_sale
-from tests.staff.catalogue.page_forms import DATES_PATH, press_button
+from tests.staff.catalogue.page_forms import DATES_PATH, press_button, submit_form
 from tests.staff.console_client import read_text
 
 
@@ -87,3 +87,22 @@ def test_a_day_can_close_and_keep_its_bookings(
 
     assert visitor.reload(paid_order)["status"] == "paid"
     assert not is_park_open()
+
+
+def test_a_stale_page_does_not_reopen_a_closed_day(administrator, request_closure, is_park_open):
+    stale_page = administrator.get(f"{DATES_PATH}/calendar")
+    request_closure()
+
+    submit_form(administrator, stale_page, {"first_date": VISIT_DATE, "last_date": VISIT_DATE})
+
+    assert not is_park_open()
+
+
+def test_kept_bookings_are_refunded_by_closing_the_day_again(
+    administrator, visitor, paid_order, request_closure
+):
+    press_button(administrator, request_closure(), "Close and keep the bookings")
+
+    press_button(administrator, request_closure(), "Close, refund and notify")
+
+    assert visitor.reload(paid_order)["status"] == "refunded"

@@ -5,8 +5,10 @@ import pytest
 from marvento.staff.catalogue.schedules.declarations import SCHEDULES_BY_SLUG
 from tests.factories.sales import VISIT_DATE, create_room_sale, create_ticket_sale
 from tests.fake_clock import TODAY
-from tests.staff.catalogue.page_forms import DATES_PATH, read_errors, submit_form
+from tests.staff.catalogue.page_forms import DATES_PATH, read_errors, read_values, submit_form
 from tests.staff.console_client import read_text
+
+VISIT_RANGE = {"first_date": str(VISIT_DATE), "last_date": str(VISIT_DATE)}
 
 
 @pytest.fixture
@@ -16,10 +18,18 @@ def submit_range(db, administrator, resort):
     create_room_sale(db)
 
     def submit(slug, **values):
-        dates = {"first_date": str(VISIT_DATE), "last_date": str(VISIT_DATE)}
-        return submit_form(administrator, administrator.get(f"{DATES_PATH}/{slug}"), dates | values)
+        page = administrator.get(f"{DATES_PATH}/{slug}")
+        return submit_form(administrator, page, VISIT_RANGE | values)
 
     return submit
+
+
+@pytest.fixture
+def conflict_page(administrator, submit_range):
+    """The response to saving a price of 30 from a page opened before a price of 20 was saved."""
+    stale_page = administrator.get(f"{DATES_PATH}/ticket-prices")
+    submit_range("ticket-prices", adult_cents="20")
+    return submit_form(administrator, stale_page, VISIT_RANGE | {"adult_cents": "30"})
 
 
 @pytest.mark.parametrize("slug", SCHEDULES_BY_SLUG)
@@ -91,3 +101,32 @@ def test_a_reversed_range_is_refused(submit_range):
 
 def test_a_range_without_any_chosen_weekday_is_refused(submit_range):
     assert read_errors(submit_range("capacity", weekdays=["sun"])).keys() == {"weekdays"}
+
+
+def test_a_stale_page_does_not_overwrite_a_newer_change(conflict_page, visitor):
+    assert visitor.create_order()["totalCents"] == 4000
+
+
+def test_a_conflict_shows_the_other_change_and_keeps_the_input(conflict_page):
+    assert "Set Main Park to €20 adult" in read_text(conflict_page)
+    assert read_values(conflict_page)["adult_cents"] == ["30"]
+
+
+def test_saving_again_after_a_conflict_applies_the_change(administrator, conflict_page, visitor):
+    submit_form(administrator, conflict_page)
+
+    assert visitor.create_order()["totalCents"] == 6000
+
+
+def test_consecutive_changes_do_not_conflict(submit_range, list_changes):
+    submit_range("capacity", capacity="10")
+    submit_range("capacity", capacity="20")
+
+    assert len(list_changes()) == 2
+
+
+def test_a_change_to_another_schedule_does_not_conflict(administrator, submit_range):
+    page = administrator.get(f"{DATES_PATH}/capacity")
+    submit_range("ticket-prices", adult_cents="20")
+
+    assert submit_form(administrator, page, VISIT_RANGE).status_code == 200

@@ -11,6 +11,11 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from marvento.catalogue.models import EditableRecord
 from marvento.resort_map.schemas import MapBounds
+from marvento.staff.catalogue.affected_bookings import (
+    UnservedTablesError,
+    check_booked_tables,
+    match_restaurants,
+)
 from marvento.staff.catalogue.composite_fields import PhotosField, PositionField
 from marvento.staff.catalogue.parsing import fold_text
 from marvento.staff.catalogue.records.entity import Entity, RecordForm
@@ -80,15 +85,19 @@ class RecordEditor:
         await self.entity.writer.create_record(self.session, record, self.now)
         return record
 
-    async def update_record(self, values: Values, expected_version: int) -> None:
+    async def update_record(
+        self, record: EditableRecord, values: Values, expected_version: int, *, keep_bookings: bool
+    ) -> None:
         """A refused update is rolled back, and leaves `record` in its stored state."""
         try:
-            async with self.session.begin_nested():
+            async with check_booked_tables(
+                self.session, match_restaurants(record), self.now, keep_bookings=keep_bookings
+            ):
                 await self.entity.writer.update_record(
-                    self.session, self.record, values, expected_version, self.now
+                    self.session, record, values, expected_version, self.now
                 )
-        except RefusedValueError:
-            await self.session.refresh(self.record)
+        except (RefusedValueError, UnservedTablesError):
+            await self.session.refresh(record)
             raise
 
     def _validate_positions(self, form: RecordForm) -> None:

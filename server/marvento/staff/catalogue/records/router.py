@@ -9,6 +9,11 @@ from marvento.catalogue.editing import EditConflictError
 from marvento.catalogue.images import MAX_UPLOAD_BYTES
 from marvento.dependencies import SessionDep
 from marvento.errors import NotFoundError
+from marvento.staff.catalogue.affected_bookings import (
+    UnservedTablesError,
+    describe_upcoming_bookings,
+    read_keep_bookings,
+)
 from marvento.staff.catalogue.records.dependencies import (
     EditorDep,
     EntityDep,
@@ -36,11 +41,14 @@ async def render_form(
     form: RecordForm,
     status_code: int = 200,
     conflicts: list[Difference] | None = None,
+    unserved_table_count: int = 0,
 ) -> Response:
     if status_code == 422 and not form.form_errors:
         form.add_error(None, INVALID_FORM_MESSAGE)
     child_lists = []
+    bookings_text = ""
     if editor.record:
+        bookings_text = await describe_upcoming_bookings(editor.session, editor.record, editor.now)
         for child in editor.entity.children:
             parent_filter = {str(child.parent_column): editor.record.id}
             rows = await list_rows(editor.session, child, editor.references, **parent_filter)
@@ -57,6 +65,8 @@ async def render_form(
         max_upload_bytes=MAX_UPLOAD_BYTES,
         child_lists=child_lists,
         conflicts=conflicts,
+        bookings_text=bookings_text,
+        unserved_table_count=unserved_table_count,
     )
 
 
@@ -132,8 +142,11 @@ async def edit_record(
     path = editor.entity.build_record_path(record.id)
     if not differences:
         return redirect_to(request, path, "There were no changes to save.")
+    version, keep_bookings = form.version.data or 0, await read_keep_bookings(request)
     try:
-        await editor.update_record(values, form.version.data or 0)
+        await editor.update_record(record, values, version, keep_bookings=keep_bookings)
+    except UnservedTablesError as error:
+        return await render_form(request, editor, form, 409, unserved_table_count=error.table_count)
     except RefusedValueError as error:
         form.add_error(error.field_name, error.message)
         return await render_form(request, editor, form, 422)
@@ -162,8 +175,14 @@ async def set_archived(
     is_archived = action == "archive"
     if record.is_archived == is_archived:
         return redirect_to(request, path)
+    if is_archived and not await read_keep_bookings(request):
+        bookings_text = await describe_upcoming_bookings(editor.session, record, editor.now)
+        if bookings_text:
+            message = f"Not archived yet: it now has {bookings_text} coming up. Archive it again."
+            return redirect_to(request, path, message, "warning")
+    values = {"is_archived": is_archived}
     try:
-        await editor.update_record({"is_archived": is_archived}, record.version)
+        await editor.update_record(record, values, record.version, keep_bookings=True)
     except RefusedValueError as error:
         return redirect_to(request, path, f"Nothing was changed. {error.message}", "danger")
     verb = "Archived" if is_archived else "Restored"

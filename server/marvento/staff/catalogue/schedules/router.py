@@ -3,14 +3,22 @@
 from enum import StrEnum, auto
 
 from fastapi import APIRouter, Request, Response
+from sqlalchemy import false
+from sqlmodel import col
 
 from marvento.catalogue.editing import close_park
+from marvento.catalogue.models import Poi
 from marvento.dependencies import NowDep, SessionDep
 from marvento.dining.administration import cancel_affected_bookings, list_affected_bookings
 from marvento.errors import NotFoundError
 from marvento.importing.fields import DateRange
 from marvento.staff.bookings.purchases import build_purchase_path
 from marvento.staff.bookings.tables import build_table_path
+from marvento.staff.catalogue.affected_bookings import (
+    UnservedTablesError,
+    check_booked_tables,
+    read_keep_bookings,
+)
 from marvento.staff.catalogue.schedules.declarations import OPENING_CALENDAR
 from marvento.staff.catalogue.schedules.page import OptionalPageDep, PageDep, ScheduleDep
 from marvento.staff.catalogue.schedules.schedule import describe_range
@@ -32,26 +40,33 @@ class BookingAction(StrEnum):
 async def show_schedule(request: Request, schedule: ScheduleDep, page: OptionalPageDep) -> Response:
     if page is None:
         return render_page(request, "catalogue/empty_schedule.html", schedule=schedule)
-    return await page.render_form(request)
+    return await page.render_form(request, await page.create_form())
 
 
 @router.post("")
 async def save_range(
-    request: Request, session: SessionDep, page: PageDep, change_log: ChangeLogDep
+    request: Request, session: SessionDep, now: NowDep, page: PageDep, change_log: ChangeLogDep
 ) -> Response:
     schedule = page.schedule
     form = await schedule.form_class.from_body(request)
     date_range = form.validate_range(schedule.input_model, page.subject.values, page.today)
     if date_range is None:
-        return await page.render_form(request, form)
+        return await page.render_form(request, form, 422)
+    if conflicts := await page.list_conflicts(form):
+        return await page.render_conflicts(request, form, conflicts)
+    restaurants = col(Poi.park_id) == page.subject.key if schedule is OPENING_CALENDAR else false()
+    keep_bookings = await read_keep_bookings(request)
     try:
-        values_text = await schedule.save_range(session, date_range)
+        async with check_booked_tables(session, restaurants, now, keep_bookings=keep_bookings):
+            values_text = await schedule.save_range(session, date_range)
+    except UnservedTablesError as error:
+        return await page.render_form(request, form, 409, unserved_table_count=error.table_count)
     except RefusedValueError as error:
         form.add_error(error.field_name, error.message)
-        return await page.render_form(request, form)
+        return await page.render_form(request, form, 422)
     description = f"Set {page.subject.label} to {values_text} {describe_range(date_range)}"
     path = schedule.build_path(page.subject, date_range.first_date)
-    return redirect_after_change(request, change_log, path, description)
+    return redirect_after_change(request, change_log, path, description, page.resource_key)
 
 
 @router.post("/closure")
@@ -69,7 +84,9 @@ async def close_days(
     form = await page.schedule.form_class.from_body(request)
     date_range = form.validate_range(DateRange, {}, page.today)
     if date_range is None:
-        return await page.render_form(request, form)
+        return await page.render_form(request, form, 422)
+    if conflicts := await page.list_conflicts(form):
+        return await page.render_conflicts(request, form, conflicts)
     park_id, dates = page.subject.key, date_range.list_dates()
 
     if booking_action is None:
@@ -80,6 +97,7 @@ async def close_days(
                 request,
                 "catalogue/closure.html",
                 page=page,
+                form=form,
                 date_range=date_range,
                 range_text=describe_range(date_range),
                 orders=orders,
@@ -100,4 +118,4 @@ async def close_days(
             orders_text = format_count(order_count, "ticket order")
             description += f", cancelling {orders_text} and {format_count(table_count, 'table')}"
     path = page.schedule.build_path(page.subject, date_range.first_date)
-    return redirect_after_change(request, change_log, path, description)
+    return redirect_after_change(request, change_log, path, description, page.resource_key)

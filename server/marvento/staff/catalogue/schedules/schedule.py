@@ -7,6 +7,7 @@ from typing import Any
 from urllib.parse import urlencode
 
 from sqlmodel.ext.asyncio.session import AsyncSession
+from wtforms import HiddenField
 from wtforms.validators import InputRequired
 
 from marvento.importing.fields import DateRange, Weekday
@@ -19,6 +20,8 @@ from marvento.staff.forms import REQUIRED_MESSAGE, BoundedDateField, StaffForm
 
 
 class DateRangeForm(StaffForm):
+    # The id of the subject's newest change log entry when the page was loaded.
+    last_change_id = HiddenField(default="")
     first_date = BoundedDateField("From", [InputRequired(REQUIRED_MESSAGE)])
     last_date = BoundedDateField("To", [InputRequired(REQUIRED_MESSAGE)])
     weekdays = create_enum_list_field("On these days", Weekday, default=list(Weekday))

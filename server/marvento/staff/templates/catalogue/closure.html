@@ -18,6 +18,7 @@
   {% set paid_orders = orders | selectattr("purchase.status", "eq", "paid") | list %}
   {% set closure_path = page.schedule.build_path(page.subject, page.month, "/closure") %}
   {% call forms.post_form(closure_path, class="card stack") %}
+    {{ form.last_change_id() }}
     {{ forms.hidden_values({"first_date": date_range.first_date, "last_date": date_range.last_date}) }}
     {% for weekday in date_range.weekdays %}{{ forms.hidden_values({"weekdays": weekday}) }}{% endfor %}
     {{ ui.details([

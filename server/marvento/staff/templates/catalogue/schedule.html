@@ -1,6 +1,8 @@
 {% extends "catalogue/base.html" %}
 {% import "macros/ui.html" as ui %}
 {% import "macros/forms.html" as forms with context %}
+{% from "macros/changes.html" import change_table %}
+{% from "catalogue/unserved_tables.html" import unserved_tables_warning %}
 
 {% set schedule = page.schedule %}
 
@@ -14,6 +16,14 @@
 {% block subtitle %}{{ schedule.description }} Click a first and a last day, or type the dates.{% endblock %}
 
 {% block content %}
+  {% if conflicts %}
+    <section class="stack">
+      {{ ui.alert("This was changed while you had the page open, so your change isn’t saved yet. Check what changed, then send yours again to apply it to the days you chose.", "danger") }}
+      {{ change_table(conflicts) }}
+    </section>
+  {% endif %}
+  {{ unserved_tables_warning(unserved_table_count, "range-form") }}
+
   <div class="schedule">
     <section class="stack">
       <form class="field" action="{{ schedule.path }}">
@@ -45,6 +55,7 @@
     </section>
 
     {% call forms.post_form(schedule.build_path(page.subject, page.month), form, class="card stack", id="range-form") %}
+      {{ form.last_change_id() }}
       <h2>Change {{ page.subject.label }}</h2>
       <div class="field-pair">{{ forms.field(form.first_date) }}{{ forms.field(form.last_date) }}</div>
       {{ forms.field(form.weekdays) }}
