@@ -50,6 +50,7 @@ function createPlatformProject(platform, testDirectories) {
 }
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     {
