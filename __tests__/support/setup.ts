@@ -70,6 +70,9 @@ process.env.EXPO_PUBLIC_MAPBOX_TOKEN = 'pk.test';
 // Both native modules export this event, but Mapbox's Jest setup omits it.
 NativeModules.RNMBXModule.EventTypes.CameraChanged = 'CameraChanged';
 
+// React captures a stack for every element in development, and Jest's limit of 100 makes that slow.
+Error.stackTraceLimit = 15;
+
 setUpTests();
 configure({ asyncUtilTimeout: 5_000 });
 
