@@ -314,6 +314,7 @@ def upgrade() -> None:
             sa.Enum(
                 "declined",
                 "expired",
+                "unconfirmed",
                 "wrong_amount",
                 "cancelled",
                 "cancelled_by_resort",
