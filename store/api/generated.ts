@@ -695,6 +695,7 @@ export type WaitForecast = {
 export type FailureReason =
   | 'declined'
   | 'expired'
+  | 'unconfirmed'
   | 'wrong_amount'
   | 'cancelled'
   | 'cancelled_by_resort'
