@@ -95,6 +95,14 @@ describe('My bookings', () => {
   });
 });
 
+test('an order that the gateway has not answered for reads still checking', async () => {
+  await stubTicketAccount([createFailedOrder({ failureReason: 'unconfirmed' })]);
+
+  await renderApp('orders/order-1');
+
+  expect(screen.getByRole('heading', { name: 'Still checking your payment' })).toBeOnTheScreen();
+});
+
 describe('paid tickets', () => {
   beforeEach(() => stubTicketAccount([createOrder()]));
 

@@ -15,6 +15,7 @@ export const STATUS_TONES: Record<BookingStatus, Tone> = {
   confirmed: 'success',
   used: 'primary',
   failed: 'danger',
+  unconfirmed: 'warning',
   cancelled: 'neutral',
   refunded: 'neutral',
   completed: 'neutral',

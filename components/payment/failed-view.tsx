@@ -25,6 +25,7 @@ export function FailedView({
 }: FailedViewProps): ReactElement {
   const { t } = useTranslation();
   const payment = usePayment(purchase.totalCents);
+  const isUnconfirmed = purchase.failureReason === 'unconfirmed';
 
   return (
     <Screen
@@ -43,7 +44,7 @@ export function FailedView({
       <StatusHeading
         icon="card"
         accent="orange"
-        title={t('bookings.status.failed')}
+        title={t(isUnconfirmed ? 'bookings.pending.delayedTitle' : 'bookings.status.failed')}
         message={t([
           `bookings.reason.${purchase.failureReason ?? 'declined'}`,
           'bookings.reason.otherFailure',

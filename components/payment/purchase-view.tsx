@@ -45,6 +45,7 @@ export function PurchaseView({
         </PendingView>
       );
     case 'failed':
+    case 'unconfirmed':
       return (
         <FailedView kind={kind} purchase={purchase} restartAction={restartAction}>
           {summary}

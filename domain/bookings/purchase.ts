@@ -23,17 +23,18 @@ export type PurchaseSelection =
   { kind: 'tickets'; body: OrderRequest } | { kind: 'hotel'; body: HotelBookingRequest };
 
 /**
- * Only a `failed` purchase can be retried. A `cancelled` one was never charged.
+ * A `failed` purchase can be retried, and so can an `unconfirmed` one, which expired before the
+ * gateway answered. A `cancelled` one was never charged.
  * `unknown` stands for a status that the server gained after this version of the app.
  */
 export type PurchaseState =
-  'pending' | 'confirmed' | 'failed' | 'cancelled' | 'refunded' | 'unknown';
+  'pending' | 'confirmed' | 'failed' | 'unconfirmed' | 'cancelled' | 'refunded' | 'unknown';
 
 export function getPurchaseState(purchase: Purchase): PurchaseState {
   const { status, canRetry, refundedCents } = purchase;
   if (status === 'pending') return 'pending';
   if (status === 'paid' || status === 'used' || status === 'confirmed') return 'confirmed';
-  if (canRetry) return 'failed';
+  if (canRetry) return purchase.failureReason === 'unconfirmed' ? 'unconfirmed' : 'failed';
   if (status === 'refunded') return 'refunded';
   if (status === 'failed' || status === 'cancelled')
     return refundedCents > 0 ? 'refunded' : 'cancelled';

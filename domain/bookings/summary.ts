@@ -21,6 +21,7 @@ export interface BookingSummary {
 export type BookingGroups = Record<'pending' | 'upcoming' | 'past', BookingSummary[]>;
 
 const VALID_STATUSES: BookingStatus[] = ['paid', 'confirmed', 'used'];
+const UNSETTLED_STATUSES: BookingStatus[] = ['failed', 'unconfirmed', 'unknown'];
 
 function isValidStatus(status: BookingStatus): boolean {
   return VALID_STATUSES.includes(status);
@@ -28,7 +29,7 @@ function isValidStatus(status: BookingStatus): boolean {
 
 function getGroupName({ status, endsAt }: BookingSummary, now: number): keyof BookingGroups {
   if (status === 'pending') return 'pending';
-  const isActive = isValidStatus(status) || status === 'failed' || status === 'unknown';
+  const isActive = isValidStatus(status) || UNSETTLED_STATUSES.includes(status);
   return isActive && now < endsAt ? 'upcoming' : 'past';
 }
 

@@ -72,8 +72,12 @@ async def _fail_if_current(
     session: AsyncSession, purchase: Purchase, attempt: PaymentAttempt, reason: FailureReason
 ) -> None:
     """The result of an earlier attempt must not end the reservation of a retry."""
-    if purchase.status == PurchaseStatus.PENDING and purchase.payment_ref == attempt.reference:
+    if purchase.payment_ref != attempt.reference:
+        return
+    if purchase.status == PurchaseStatus.PENDING:
         await fail_purchase(session, purchase, reason)
+    elif purchase.failure_reason == FailureReason.UNCONFIRMED:
+        purchase.failure_reason = reason
 
 
 async def _secure_inventory(

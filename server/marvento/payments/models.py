@@ -31,6 +31,8 @@ class FailureReason(StrEnum):
 
     DECLINED = "declined"
     EXPIRED = "expired"
+    # Expired while the gateway was unreachable, so the card may yet turn out to be charged.
+    UNCONFIRMED = "unconfirmed"
     WRONG_AMOUNT = "wrong_amount"
     CANCELLED = "cancelled"
     CANCELLED_BY_RESORT = "cancelled_by_resort"

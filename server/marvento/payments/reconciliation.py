@@ -10,7 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from marvento.context import AppContext
 from marvento.payments.charges import apply_charge, lock_attempt
 from marvento.payments.gateway import Charge, GatewayError
-from marvento.payments.models import AttemptStatus, PaymentAttempt
+from marvento.payments.models import AttemptStatus, FailureReason, PaymentAttempt
 from marvento.payments.transitions import expire_if_overdue
 
 logger = logging.getLogger(__name__)
@@ -19,6 +19,7 @@ BATCH_SIZE = 50
 RECHECK_DELAY = timedelta(minutes=1)
 # A card submitted just before the deadline can still be charged after it.
 CHARGE_GRACE_PERIOD = timedelta(minutes=5)
+EXPIRY_REASONS = (FailureReason.EXPIRED, FailureReason.UNCONFIRMED)
 
 
 async def reconcile_payments(context: AppContext) -> None:
@@ -65,6 +66,10 @@ async def _apply_reply(
             is_final = reply is None and now >= attempt.expires_at + CHARGE_GRACE_PERIOD
             attempt.next_check_at = None if is_final else _get_next_check_time(attempt, now)
         await expire_if_overdue(session, purchase, now)
+        if purchase.payment_ref == reference and purchase.failure_reason in EXPIRY_REASONS:
+            purchase.failure_reason = (
+                FailureReason.EXPIRED if reply is None else FailureReason.UNCONFIRMED
+            )
 
 
 def _get_next_check_time(attempt: PaymentAttempt, now: datetime) -> datetime:

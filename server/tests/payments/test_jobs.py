@@ -1,3 +1,4 @@
+import pytest
 from sqlmodel import select
 
 from dev.payment_gateway.cards import DROPPED_WEBHOOK_CARD
@@ -87,6 +88,29 @@ def test_unreachable_gateway_releases_the_inventory(db, order, gateway, clock, r
     run_payment_jobs()
 
     assert get_reserved_count(db) == 0
+
+
+@pytest.fixture
+def unconfirmed_order(order, gateway, clock, run_payment_jobs):
+    gateway.is_available = False
+    clock.advance(minutes=30)
+    run_payment_jobs()
+    gateway.is_available = True
+    return order
+
+
+def test_order_that_expires_during_a_gateway_outage_is_unconfirmed(visitor, unconfirmed_order):
+    assert visitor.reload(unconfirmed_order)["failureReason"] == "unconfirmed"
+
+
+def test_unconfirmed_order_becomes_expired_when_the_gateway_has_no_charge(
+    visitor, unconfirmed_order, clock, run_payment_jobs
+):
+    clock.advance(minutes=1)
+
+    run_payment_jobs()
+
+    assert visitor.reload(unconfirmed_order)["failureReason"] == "expired"
 
 
 def test_unreachable_gateway_is_asked_until_it_answers(
