@@ -79,6 +79,7 @@ test('the saved parking spot is found after a restart', async ({ page }) => {
   await getButton(page, 'Find').click();
   await page.getByRole('dialog').getByText('My car').click();
 
+  await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.getByText('11 min walk')).toBeVisible();
   await expect(page.getByText(/Mestral.* · Row C/)).toBeVisible();
 });
