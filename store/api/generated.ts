@@ -24,11 +24,7 @@ const injectedRtkApi = api
         providesTags: ['poi-live'],
       }),
       updatePoiLive: build.mutation<UpdatePoiLiveApiResponse, UpdatePoiLiveApiArg>({
-        query: (queryArg) => ({
-          url: `/poi-live`,
-          method: 'PUT',
-          body: queryArg.batch,
-        }),
+        query: (queryArg) => ({ url: `/poi-live`, method: 'PUT', body: queryArg.batch }),
         invalidatesTags: ['poi-live'],
       }),
       getCatalogue: build.query<GetCatalogueApiResponse, GetCatalogueApiArg>({
@@ -66,9 +62,7 @@ const injectedRtkApi = api
         providesTags: ['tickets'],
       }),
       getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
-        query: (queryArg) => ({
-          url: `/orders/${encodeURIComponent(String(queryArg.id))}`,
-        }),
+        query: (queryArg) => ({ url: `/orders/${encodeURIComponent(String(queryArg.id))}` }),
         providesTags: ['tickets'],
       }),
       retryOrderPayment: build.mutation<RetryOrderPaymentApiResponse, RetryOrderPaymentApiArg>({
@@ -200,11 +194,7 @@ const injectedRtkApi = api
         invalidatesTags: ['dining'],
       }),
       requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
-        query: (queryArg) => ({
-          url: `/auth/code`,
-          method: 'POST',
-          body: queryArg.codeRequest,
-        }),
+        query: (queryArg) => ({ url: `/auth/code`, method: 'POST', body: queryArg.codeRequest }),
         invalidatesTags: ['auth'],
       }),
       verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
@@ -228,11 +218,7 @@ const injectedRtkApi = api
         invalidatesTags: ['account'],
       }),
       updateAccount: build.mutation<UpdateAccountApiResponse, UpdateAccountApiArg>({
-        query: (queryArg) => ({
-          url: `/account`,
-          method: 'PATCH',
-          body: queryArg.profileUpdate,
-        }),
+        query: (queryArg) => ({ url: `/account`, method: 'PATCH', body: queryArg.profileUpdate }),
         invalidatesTags: ['account'],
       }),
       getDeletionPreview: build.query<GetDeletionPreviewApiResponse, GetDeletionPreviewApiArg>({
