@@ -10,7 +10,6 @@ export const PORTS = {
 };
 
 export const API_URL = `http://127.0.0.1:${PORTS.api}`;
-export const GATEWAY_URL = `http://127.0.0.1:${PORTS.gateway}`;
 export const INBOX_URL = `http://127.0.0.1:${PORTS.inbox}`;
 
 /** A preview that is already running; without it the tests serve the exported one. */
