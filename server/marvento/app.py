@@ -15,6 +15,7 @@ from marvento.jobs import JOBS
 from marvento.middleware import BodySizeLimitMiddleware, ResponseHeadersMiddleware
 from marvento.request_log import RequestLogMiddleware
 from marvento.scheduler import run_scheduler
+from marvento.server import tune_garbage_collector
 from marvento.services import ServerServices, create_services
 from marvento.staff.console import CONSOLE_PATH, create_console
 
@@ -35,7 +36,9 @@ def create_app(settings: Settings, services: ServerServices) -> FastAPI:
 def create_production_app() -> FastAPI:
     """The factory that `marvento serve` runs in each worker."""
     settings = ProductionSettings.model_validate({})
-    return create_app(settings, create_services(settings))
+    app = create_app(settings, create_services(settings))
+    tune_garbage_collector()
+    return app
 
 
 @asynccontextmanager
