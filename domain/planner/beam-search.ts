@@ -14,7 +14,7 @@ import { evaluateRoute, pickBetterRoute, type Route, type SearchSpace } from './
 import type { Task } from './task';
 
 /** A search makes about `width * stopCount ** 2 / 2` transitions; this bounds that product. */
-const WORK_LIMIT = 320_000;
+const WORK_LIMIT = 230_000;
 const MIN_WIDTH = 150;
 const MAX_WIDTH = 1500;
 const GROUPS_PER_STEP = 16;
