@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, type ConfigPlugin, withGradleProperties } from 'expo/config-plugins';
 
 import ca from './i18n/native/ca.json';
 import en from './i18n/native/en.json';
@@ -6,6 +7,17 @@ import es from './i18n/native/es.json';
 import fr from './i18n/native/fr.json';
 
 const APPLICATION_ID = 'com.marvento.app';
+
+/** Android's default of 6 MB would let a large catalogue leave no room for a new ticket. */
+const withLargerStorage: ConfigPlugin = (baseConfig) =>
+  withGradleProperties(baseConfig, (gradleConfig) => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradleConfig.modResults,
+      'AsyncStorage_db_size_in_MB',
+      '64',
+    );
+    return gradleConfig;
+  });
 
 const config: ExpoConfig = {
   name: 'Marvento',
@@ -89,4 +101,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withLargerStorage(config);

@@ -16,6 +16,8 @@ interface PersistOptions<State> {
   keys: (keyof State & string)[];
   /** Migration N converts version N - 1 to N. The first format is version 1. */
   migrations?: MigrationManifest;
+  /** AsyncStorage by default. */
+  storage?: Storage;
   /** The slice belongs to the signed-in account. */
   isPrivate?: boolean;
   /**
@@ -31,17 +33,19 @@ interface PersistOptions<State> {
  */
 export function persistSlice<State extends object>(
   slice: { name: string; reducer: Reducer<State>; getInitialState(): State },
-  { keys, migrations = {}, isPrivate = false, canReplaceUnreadable }: PersistOptions<State>,
+  options: PersistOptions<State>,
 ): Reducer<State> {
+  const { keys, migrations = {}, storage = AsyncStorage, isPrivate = false } = options;
   const initialState = slice.getInitialState();
   const canReplace =
-    canReplaceUnreadable ?? ((state) => keys.some((key) => state[key] !== initialState[key]));
+    options.canReplaceUnreadable ??
+    ((state) => keys.some((key) => state[key] !== initialState[key]));
   let isProtected = false;
 
-  const storage: Storage = {
-    getItem: (key) => AsyncStorage.getItem(key),
-    setItem: async (key, value) => (isProtected ? undefined : AsyncStorage.setItem(key, value)),
-    removeItem: (key) => AsyncStorage.removeItem(key),
+  const protectedStorage: Storage = {
+    getItem: (key) => storage.getItem(key),
+    setItem: async (key, value) => (isProtected ? undefined : storage.setItem(key, value)),
+    removeItem: (key) => storage.removeItem(key),
   };
 
   const reducer: Reducer<State> = (state, action) => {
@@ -62,7 +66,7 @@ export function persistSlice<State extends object>(
       version: Math.max(1, ...Object.keys(migrations).map(Number)),
       migrate: createMigrate(migrations),
       whitelist: keys,
-      storage,
+      storage: protectedStorage,
       // A timeout would start the app with the empty state while a slow read is still running.
       timeout: 0,
     },

@@ -3,6 +3,7 @@ import { combineReducers } from '@reduxjs/toolkit';
 import { baseApi } from './api/base-api';
 import { bookingsSlice } from './bookings-slice';
 import { catalogueSlice } from './catalogue-slice';
+import { chunkedStorage } from './chunked-storage';
 import { clockSlice } from './clock-slice';
 import { connectivitySlice } from './connectivity-slice';
 import { favouritesSlice } from './favourites-slice';
@@ -31,7 +32,7 @@ export function createRootReducer() {
       canReplaceUnreadable: (state) => state.hasLoaded,
     }),
     payment: paymentSlice.reducer,
-    catalogue: persistSlice(catalogueSlice, { keys: ['content'] }),
+    catalogue: persistSlice(catalogueSlice, { keys: ['content'], storage: chunkedStorage }),
     clock: persistSlice(clockSlice, { keys: ['offsetMs'] }),
     connectivity: connectivitySlice.reducer,
     filters: persistSlice(filtersSlice, { keys: ['excludedAllergens'] }),
@@ -41,7 +42,7 @@ export function createRootReducer() {
     notifications: persistSlice(notificationsSlice, { keys: ['hasPrompted'] }),
     party: persistSlice(partySlice, { keys: ['members'] }),
     location: locationSlice.reducer,
-    map: persistSlice(mapSlice, { keys: ['content'] }),
+    map: persistSlice(mapSlice, { keys: ['content'], storage: chunkedStorage }),
     parking: persistSlice(parkingSlice, { keys: ['spot'] }),
     favourites: persistSlice(favouritesSlice, {
       keys: ['poiIds', 'pendingChanges'],

@@ -63,3 +63,9 @@ test('Android asks only for what the app uses', () => {
     'VIBRATE',
   ]);
 });
+
+test("Android's offline storage may grow past the default of 6 MB", () => {
+  const property = android.gradleProperties.find(({ key }) => key === 'AsyncStorage_db_size_in_MB');
+
+  expect(Number(property.value)).toBeGreaterThan(6);
+});
