@@ -3,7 +3,10 @@
 import logging
 import random
 import time
+from functools import cache
 
+from fastapi import FastAPI
+from fastapi.routing import iter_route_contexts
 from starlette.routing import Mount
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -60,4 +63,10 @@ def get_route_template(scope: Scope) -> str | None:
     mount_path: str = scope.get("root_path", "")
     if route is None or isinstance(route, Mount):
         return mount_path or None
-    return f"{mount_path}{route.path}"
+    return f"{mount_path}{index_route_paths(scope['app']).get(id(route), route.path)}"
+
+
+@cache
+def index_route_paths(app: FastAPI) -> dict[int, str | None]:
+    """Return paths by `id(route)`. `route.path` lacks the prefixes of the including routers."""
+    return {id(route.original_route): route.path for route in iter_route_contexts(app.routes)}

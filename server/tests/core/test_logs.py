@@ -37,13 +37,14 @@ def test_each_request_has_its_own_id(client):
         ("/pay/private", "/pay/{reference}"),
         ("/origins?query=private", "/origins"),
         ("/staff/sign-in?email=private", "/staff/sign-in"),
+        ("/staff/catalogue/records/private", "/staff/catalogue/records/{entity_slug}"),
         ("/static/private", "/static"),
         ("/staff/private", "/staff"),
         ("/private", None),
     ],
 )
 def test_route_template_replaces_the_url(client, read_log, url, route):
-    client.get(url)
+    client.get(url, follow_redirects=False)
 
     assert [entry["route"] for entry in read_log()] == [route]
     assert "private" not in str(read_log())
