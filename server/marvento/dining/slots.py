@@ -1,10 +1,13 @@
 """Which sittings a restaurant offers on a service date, and how many seats each has left."""
 
-from collections.abc import Iterator, Sequence
+from collections import Counter
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
+from itertools import accumulate
+from typing import NamedTuple
 
-from sqlmodel import col, select
+from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from marvento.catalogue.hours import get_opening_period
@@ -31,6 +34,14 @@ class Slot:
     free_seat_count: int
 
 
+class Occupancy(NamedTuple):
+    """The seats that one or more bookings occupy from `start` until before `end`."""
+
+    start: datetime
+    end: datetime
+    seat_count: int
+
+
 async def get_bookable_restaurant(session: AsyncSession, restaurant_id: str) -> Poi:
     restaurant = await get_active(session, Poi, restaurant_id)
     if restaurant.park_id is not None:
@@ -53,9 +64,9 @@ async def list_slots(
     if opening_period is None:
         return []
     services = await list_active_services(session, restaurant.id)
-    bookings = await list_seated_bookings(session, restaurant.id, service_date, service_date)
+    occupancies = await list_occupancies(session, restaurant.id, service_date)
     slots = [
-        Slot(service, sitting, service.seat_count - count_peak_seats(bookings, sitting))
+        Slot(service, sitting, service.seat_count - count_peak_seats(occupancies, sitting))
         for service in services
         for sitting in generate_sittings(service, service_date, opening_period)
         if sitting.start > now
@@ -113,14 +124,14 @@ def generate_sittings(
         start += timedelta(minutes=SLOT_INTERVAL_MINUTES)
 
 
-def count_peak_seats(bookings: Sequence[TableBooking], period: Period) -> int:
-    """Return the most seats that `bookings` occupy at any one instant of `period`."""
-    # Occupancy only rises when a sitting starts, so the peak is at one of these instants.
-    instants = {period.start, *(item.slot_start for item in bookings if item.slot_start in period)}
-    return max(
-        sum(item.party_size for item in bookings if item.slot_start <= instant < item.slot_end)
-        for instant in instants
-    )
+def count_peak_seats(occupancies: Iterable[Occupancy], period: Period) -> int:
+    """Return the most seats that `occupancies` take at any one instant of `period`."""
+    changes: Counter[datetime] = Counter()
+    for start, end, seat_count in occupancies:
+        if start < period.end and period.start < end:
+            changes[max(start, period.start)] += seat_count
+            changes[end] -= seat_count
+    return max(accumulate(changes[instant] for instant in sorted(changes)), default=0)
 
 
 async def list_active_services(session: AsyncSession, restaurant_id: str) -> Sequence[TableService]:
@@ -130,12 +141,18 @@ async def list_active_services(session: AsyncSession, restaurant_id: str) -> Seq
     return (await session.exec(statement)).all()
 
 
-async def list_seated_bookings(
-    session: AsyncSession, restaurant_id: str, first_date: date, last_date: date = date.max
-) -> Sequence[TableBooking]:
-    statement = select(TableBooking).where(
-        TableBooking.restaurant_id == restaurant_id,
-        col(TableBooking.service_date).between(first_date, last_date),
-        col(TableBooking.status).in_(SEATED_STATUSES),
+async def list_occupancies(
+    session: AsyncSession, restaurant_id: str, service_date: date
+) -> list[Occupancy]:
+    """Return one item per booked sitting, however many bookings share it."""
+    start, end = col(TableBooking.slot_start), col(TableBooking.slot_end)
+    statement = (
+        select(start, end, func.sum(col(TableBooking.party_size)))
+        .where(
+            TableBooking.restaurant_id == restaurant_id,
+            TableBooking.service_date == service_date,
+            col(TableBooking.status).in_(SEATED_STATUSES),
+        )
+        .group_by(start, end)
     )
-    return (await session.exec(statement)).all()
+    return [Occupancy(*row) for row in await session.exec(statement)]

@@ -8,6 +8,7 @@ from collections.abc import Mapping
 from datetime import date, datetime
 from typing import Any
 
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from marvento.catalogue.editing import create_record, update_record
@@ -15,12 +16,13 @@ from marvento.catalogue.models import Poi
 from marvento.clock import Period, create_period, get_service_date
 from marvento.dining.errors import SeatsBelowBookedError
 from marvento.dining.locks import lock_restaurant
-from marvento.dining.models import TableBooking, TableService
+from marvento.dining.models import SEATED_STATUSES, TableBooking, TableService
+from marvento.dining.service import list_bookings
 from marvento.dining.slots import (
+    Occupancy,
     count_peak_seats,
     find_service_period,
     list_active_services,
-    list_seated_bookings,
 )
 from marvento.errors import InvalidInputError, NotFoundError
 
@@ -106,13 +108,19 @@ async def count_peak_seats_by_date(
     session: AsyncSession, service: TableService, now: datetime
 ) -> dict[date, int]:
     """Return the most seats that the unfinished bookings of `service` occupy at once."""
-    bookings_by_date: dict[date, list[TableBooking]] = defaultdict(list)
-    for booking in await list_seated_bookings(
-        session, service.restaurant_id, get_service_date(now)
-    ):
-        if booking.slot_end > now and is_served_by(booking, service):
-            bookings_by_date[booking.service_date].append(booking)
+    bookings = await list_bookings(
+        session,
+        col(TableBooking.restaurant_id) == service.restaurant_id,
+        col(TableBooking.service_date) >= get_service_date(now),
+        col(TableBooking.slot_end) > now,
+        col(TableBooking.status).in_(SEATED_STATUSES),
+    )
+    occupancies_by_date: dict[date, list[Occupancy]] = defaultdict(list)
+    for booking in bookings:
+        if is_served_by(booking, service):
+            occupancy = Occupancy(booking.slot_start, booking.slot_end, booking.party_size)
+            occupancies_by_date[booking.service_date].append(occupancy)
     return {
-        day: count_peak_seats(bookings, Period(now, max(item.slot_end for item in bookings)))
-        for day, bookings in bookings_by_date.items()
+        day: count_peak_seats(occupancies, Period(now, max(item.end for item in occupancies)))
+        for day, occupancies in occupancies_by_date.items()
     }

@@ -6,8 +6,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from marvento.clock import Period
-from marvento.dining.models import TableBooking
-from marvento.dining.slots import count_peak_seats
+from marvento.dining.slots import Occupancy, count_peak_seats
 from marvento.poi_live.models import PoiOverride
 from tests.factories.base import save
 from tests.factories.catalogue import create_park, create_restaurant
@@ -130,6 +129,13 @@ def test_booking_blocks_every_sitting_that_overlaps_it(db, list_free_times):
     assert list_free_times(party_size=2) == ["13:00", "16:00"]
 
 
+def test_parties_of_one_sitting_add_up(db, list_free_times):
+    for _ in range(3):
+        create_table_booking(db, party_size=3)
+
+    assert list_free_times() == ["15:30", "15:45"]
+
+
 def test_consecutive_sittings_reuse_their_seats(db, list_free_times):
     create_table_booking(db, slot_start=get_slot_start("13:00"), party_size=6)
     create_table_booking(db, slot_start=get_slot_start("14:30"), party_size=6)
@@ -200,10 +206,8 @@ def get_instant(minute):
 
 @given(st.lists(st.tuples(st.integers(0, 60), st.integers(1, 30), st.integers(1, 12)), max_size=8))
 def test_peak_equals_the_maximum_over_every_minute(parties):
-    bookings = [
-        TableBooking(
-            slot_start=get_instant(start), slot_end=get_instant(start + length), party_size=size
-        )
+    occupancies = [
+        Occupancy(get_instant(start), get_instant(start + length), size)
         for start, length, size in parties
     ]
     expected_peak = max(
@@ -211,4 +215,4 @@ def test_peak_equals_the_maximum_over_every_minute(parties):
         for minute in range(20, 50)
     )
 
-    assert count_peak_seats(bookings, Period(get_instant(20), get_instant(50))) == expected_peak
+    assert count_peak_seats(occupancies, Period(get_instant(20), get_instant(50))) == expected_peak
