@@ -7,6 +7,7 @@ import marvento.dining.models
 import marvento.favourites.models
 import marvento.forecasts.models
 import marvento.hotels.models
+import marvento.importing.models
 import marvento.mail.models
 import marvento.payments.models
 import marvento.poi_live.models

@@ -212,3 +212,5 @@ class Photo(TableModel, table=True):
     content: bytes
     thumbnail: bytes
     dominant_color: str
+    # When `photo_cleanup` first found that no record refers to the photo.
+    unused_since: dt.datetime | None = None
