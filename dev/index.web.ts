@@ -1,6 +1,7 @@
 // Browser entry for screenshots and end-to-end tests: every device service is a fake.
 import { registerApp } from '@/app/register-app';
 
+import { simulateFontScale } from './fakes/font-scale';
 import { DEV_API_PORT } from './ports';
 import { createPreviewServices } from './preview-services';
 
@@ -13,4 +14,5 @@ declare global {
 
 const apiUrl = window.previewApiUrl ?? `http://${window.location.hostname}:${DEV_API_PORT}`;
 
+simulateFontScale();
 registerApp(createPreviewServices(apiUrl));

@@ -11,6 +11,14 @@ export async function setUpPhone(page: Page) {
   await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
 }
 
+/** Sets the phone's text size, where 2 is 200%. Call before the first `page.goto`. */
+export async function setFontScale(page: Page, fontScale: number) {
+  await page.addInitScript(
+    (value) => localStorage.setItem('preview:font-scale', value),
+    String(fontScale),
+  );
+}
+
 /** Photos stay reachable, as they do from a phone's disk cache. */
 const isApiRequest = (url: URL) => url.origin === API_URL && !url.pathname.startsWith('/photos/');
 
