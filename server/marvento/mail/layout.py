@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import datetime
 
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
 
@@ -42,6 +43,7 @@ class MailContent:
     images: Sequence[MailImage] = ()
     notes: Sequence[str] = ()
     attachments: Sequence[MailAttachment] = ()
+    expires_at: datetime | None = None
 
 
 def render_mail(recipient: str, locale: Locale, content: MailContent) -> Mail:
@@ -61,4 +63,5 @@ def render_mail(recipient: str, locale: Locale, content: MailContent) -> Mail:
         text=templates.get_template("layout.txt").render(variables),
         html=templates.get_template("layout.html").render(variables),
         attachments=[*inline_images, *content.attachments],
+        expires_at=content.expires_at,
     )

@@ -1,6 +1,7 @@
 """Mail delivery by SMTP."""
 
 import asyncio
+import re
 import smtplib
 import ssl
 from concurrent.futures import ThreadPoolExecutor
@@ -16,11 +17,33 @@ MAX_CONNECTION_COUNT = 16
 # code verification and the payment webhook, which renders QR codes there.
 smtp_executor = ThreadPoolExecutor(MAX_CONNECTION_COUNT, thread_name_prefix="smtp")
 
+# The replies to RCPT that mean "no such mailbox", in RFC 5321 and as RFC 3463 status codes.
+MAILBOX_REPLY_CODES = {501, 550, 551, 553}
+MAILBOX_STATUS_CODES = {b"5.1.1", b"5.1.2", b"5.1.3", b"5.1.6", b"5.1.10", b"5.2.1"}
+
 SmtpSecurity = Literal["starttls", "tls", "none"]
 
 
 class MailDeliveryError(Exception):
     """The SMTP server did not accept the mail. The message contains no address."""
+
+
+class RecipientRefusedError(MailDeliveryError):
+    """The recipient's mailbox does not exist, so a retry cannot succeed."""
+
+
+def is_recipient_refused(error: OSError) -> bool:
+    """smtplib raises `SMTPRecipientsRefused` for any reply to RCPT other than 250 and 251.
+
+    That includes 4xx replies, and 5xx replies that blame this server's settings, such as a denied
+    relay. Both can end, like an outage.
+    """
+    if not isinstance(error, smtplib.SMTPRecipientsRefused):
+        return False
+    reply_code, text = next(iter(error.recipients.values()))
+    if status_code := re.match(rb"\d\.\d+\.\d+", text):
+        return status_code[0] in MAILBOX_STATUS_CODES
+    return reply_code in MAILBOX_REPLY_CODES and not re.search(rb"(?i)relay|auth|sender", text)
 
 
 class Mailer(Protocol):
@@ -44,8 +67,9 @@ class SmtpMailer:
         try:
             await loop.run_in_executor(smtp_executor, self._send_blocking, mail)
         except OSError as error:  # The base class of SMTP, TLS and socket errors.
+            error_type = RecipientRefusedError if is_recipient_refused(error) else MailDeliveryError
             # SMTP replies quote the recipient, so only the error type is kept for logs.
-            raise MailDeliveryError(
+            raise error_type(
                 f"SMTP delivery through {self.host}:{self.port} failed: {type(error).__name__}"
             ) from None
 

@@ -1,5 +1,6 @@
 """A rendered mail, independent of how it is stored or delivered."""
 
+from datetime import datetime
 from email.message import EmailMessage
 from email.policy import SMTP
 from email.utils import formatdate, make_msgid, parseaddr
@@ -24,6 +25,8 @@ class Mail(BaseModel):
     text: str
     html: str
     attachments: list[MailAttachment] = []
+    # From then on the outbox no longer retries the mail.
+    expires_at: datetime | None = None
 
 
 def build_mime_message(mail: Mail, sender: str) -> EmailMessage:

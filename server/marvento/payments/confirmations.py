@@ -55,4 +55,5 @@ async def build_confirmation_content(
             translate("calendar_note"),
         ],
         attachments=[build_calendar_attachment(event, now)],
+        expires_at=period.end,
     )

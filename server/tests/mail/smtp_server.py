@@ -31,6 +31,8 @@ class SmtpHandler(socketserver.StreamRequestHandler):
                 self.start_tls()
             case "AUTH":
                 self.send_reply("235 accepted")
+            case "RCPT":
+                self.send_reply(self.server.recipient_reply)
             case "DATA":
                 self.send_reply("354 continue")
                 content = b"".join(iter(self.rfile.readline, b".\r\n"))
@@ -50,9 +52,10 @@ class SmtpHandler(socketserver.StreamRequestHandler):
 
 
 @contextmanager
-def run_smtp_server(security, tls_context):
+def run_smtp_server(security, tls_context, recipient_reply="250 accepted"):
     with socketserver.TCPServer(("127.0.0.1", 0), SmtpHandler) as server:
         server.security, server.tls_context = security, tls_context
+        server.recipient_reply = recipient_reply
         server.commands, server.messages = [], []
         Thread(target=server.serve_forever, args=[0.01]).start()
         try:

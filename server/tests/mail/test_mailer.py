@@ -7,7 +7,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
-from marvento.mail.mailer import MailDeliveryError, SmtpMailer
+from marvento.mail.mailer import MailDeliveryError, RecipientRefusedError, SmtpMailer
 from marvento.mail.message import Mail
 from tests.mail.smtp_server import run_smtp_server
 
@@ -85,6 +85,27 @@ def test_default_refuses_a_server_without_starttls():
         pytest.raises(MailDeliveryError, match="SMTPNotSupportedError"),
     ):
         send_mail(server)
+
+
+@pytest.mark.parametrize(
+    ("reply", "expected_type"),
+    [
+        ("550 5.1.1 <ana@example.com>: User unknown", RecipientRefusedError),
+        ("550 No such user here", RecipientRefusedError),
+        ("450 4.2.0 Greylisted", MailDeliveryError),
+        ("421 Shutting down", MailDeliveryError),
+        ("552 5.2.2 Mailbox full", MailDeliveryError),
+        ("554 5.7.1 Relay access denied", MailDeliveryError),
+        ("550 relay not permitted", MailDeliveryError),
+        ("553 5.1.8 Sender address rejected", MailDeliveryError),
+        ("530 Authentication required", MailDeliveryError),
+    ],
+)
+def test_only_a_missing_mailbox_is_a_permanent_refusal(reply, expected_type):
+    with run_smtp_server("none", None, reply) as server, pytest.raises(MailDeliveryError) as error:
+        send_mail(server, security="none")
+
+    assert error.type is expected_type
 
 
 def test_unresponsive_server_does_not_block_the_default_executor():
