@@ -3,6 +3,7 @@
 from datetime import timedelta
 
 from marvento.auth.cleanup import delete_expired_auth_records
+from marvento.catalogue.photo_cleanup import delete_unused_photos
 from marvento.forecasts.history import delete_expired_waits, record_waits
 from marvento.forecasts.training import train_forecasts
 from marvento.mail.outbox import deliver_outbox_mails
@@ -18,4 +19,5 @@ JOBS: list[Job] = [
     Job(record_waits, timedelta(minutes=5)),
     Job(train_forecasts, timedelta(hours=6)),
     Job(delete_expired_waits, timedelta(hours=6)),
+    Job(delete_unused_photos, timedelta(hours=6)),
 ]

@@ -5,12 +5,11 @@ from dataclasses import asdict
 from typing import Any
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from marvento.catalogue.images import InvalidPhotoError, process_image
 from marvento.catalogue.models import Photo
-from marvento.catalogue.photos import compute_photo_id
+from marvento.catalogue.photos import compute_photo_id, retain_photos
 from marvento.importing.source import ImportSource, SourceRecord
 
 PHOTO_DIRECTORY = "photos"
@@ -40,7 +39,7 @@ class PhotoImport:
         return [self.add_photo(record, "photos", name) for name in record.value.photos]
 
     async def store_new_photos(self, session: AsyncSession) -> None:
-        new_ids = self._files_by_id.keys() - set(await session.exec(select(Photo.id)))
+        new_ids = self._files_by_id.keys() - await retain_photos(session, list(self._files_by_id))
         results = await asyncio.gather(
             *(asyncio.to_thread(self._convert_photo, photo_id) for photo_id in sorted(new_ids))
         )

@@ -2,12 +2,12 @@
 
 import asyncio
 import hashlib
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from dataclasses import asdict
 from enum import StrEnum, auto
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import select
+from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from marvento.catalogue.images import process_image
@@ -36,8 +36,19 @@ async def store_photo(session: AsyncSession, data: bytes) -> str:
     """Store an uploaded image and return its id. Raises `InvalidPhotoError`."""
     photo_id = compute_photo_id(data)
     image = await asyncio.to_thread(process_image, data)
-    await session.exec(insert(Photo).values(id=photo_id, **asdict(image)).on_conflict_do_nothing())
+    statement = insert(Photo).values(id=photo_id, **asdict(image))
+    await session.exec(
+        statement.on_conflict_do_update(index_elements=["id"], set_={"unused_since": None})
+    )
     return photo_id
+
+
+async def retain_photos(session: AsyncSession, photo_ids: Collection[str]) -> set[str]:
+    """Return the stored ones of `photo_ids`, which `photo_cleanup` then does not delete."""
+    is_listed = col(Photo.id).in_(photo_ids)
+    is_unused = col(Photo.unused_since).is_not(None)
+    await session.exec(update(Photo).where(is_listed, is_unused).values(unused_since=None))
+    return set(await session.exec(select(Photo.id).where(is_listed)))
 
 
 async def get_photo_content(session: AsyncSession, photo_id: str, size: PhotoSize) -> bytes:
