@@ -2,7 +2,9 @@ from datetime import UTC, datetime, timedelta
 
 import jwt
 import pytest
+from sqlmodel import select
 
+from marvento.auth.models import UserSession
 from tests.factories.accounts import create_auth_headers
 
 
@@ -28,18 +30,37 @@ def test_token_signed_with_another_key_is_unauthorized(client, auth_headers):
     assert get_account_status(client, token) == 401
 
 
-@pytest.mark.parametrize("changed_claims", [{"exp": 1}, {"aud": "another-audience"}])
-def test_expired_or_foreign_token_is_unauthorized(client, auth_headers, settings, changed_claims):
-    claims = decode_claims(auth_headers) | changed_claims
+def test_token_of_another_audience_is_unauthorized(client, auth_headers, settings):
+    claims = decode_claims(auth_headers) | {"aud": "another-audience"}
     token = jwt.encode(claims, settings.secret_key.get_secret_value())
 
     assert get_account_status(client, token) == 401
 
 
-def test_token_outlasts_a_booking_made_a_year_ahead(auth_headers):
-    expires_at = datetime.fromtimestamp(decode_claims(auth_headers)["exp"], UTC)
+def test_expired_session_is_unauthorized(client, db, auth_headers):
+    db.exec(select(UserSession)).one().expires_at = datetime.now(UTC)
+    db.commit()
 
-    assert expires_at > datetime.now(UTC) + timedelta(days=400)
+    assert client.get("/account", headers=auth_headers).status_code == 401
+
+
+@pytest.mark.parametrize("remaining_days", [1, 730])
+def test_a_session_in_use_outlasts_a_booking_a_year_ahead(client, db, auth_headers, remaining_days):
+    row = db.exec(select(UserSession)).one()
+    row.expires_at = datetime.now(UTC) + timedelta(days=remaining_days)
+    db.commit()
+
+    client.get("/account", headers=auth_headers)
+
+    db.refresh(row)
+    assert row.expires_at > datetime.now(UTC) + timedelta(days=400)
+
+
+def test_a_renewed_session_outlasts_the_exp_claim_of_its_token(client, auth_headers, settings):
+    claims = decode_claims(auth_headers) | {"exp": 1}
+    token = jwt.encode(claims, settings.secret_key.get_secret_value())
+
+    assert get_account_status(client, token) == 200
 
 
 def test_sign_out_revokes_the_token(client, auth_headers):
