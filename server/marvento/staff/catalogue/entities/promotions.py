@@ -32,7 +32,7 @@ def list_target_options(references: References) -> list[Option]:
     ticket, hotel = PromotionTargetType.TICKET, PromotionTargetType.HOTEL
     return [
         create_target_option(PromotionTargetType.NONE, "Nothing"),
-        create_target_option(ticket, "Tickets"),
+        create_target_option(ticket, "Tickets for all parks"),
         *(create_target_option(ticket, "Tickets", park) for park in references.parks.values()),
         create_target_option(hotel, "All hotels"),
         *(create_target_option(hotel, "Hotel", record) for record in references.hotels.values()),
