@@ -26,15 +26,29 @@ export interface LocalNotification {
 }
 
 const LEAD_MINUTES: Record<Reminder['kind'], number> = { show: 20, table: 30 };
+/** Replaces `LEAD_MINUTES` for an event that is added too late for it. */
+const SHORT_LEAD_MINUTES: Record<Reminder['kind'], number> = { show: 5, table: 10 };
 
 /** iOS keeps only 64 pending notifications per app. */
 export const MAX_SCHEDULED_COUNT = 64;
 /** iOS rejects a trigger that has passed by the time that it is scheduled. */
 const MIN_SCHEDULING_DELAY_MS = 2_000;
 
-/** Returns when to notify, in the phone's time. `clockOffsetMs` is server minus phone time. */
-export function getFiringTime(reminder: Reminder, clockOffsetMs: number): number {
-  return reminder.startsAt - LEAD_MINUTES[reminder.kind] * MINUTE_MS - clockOffsetMs;
+/** Changes with the start time, because a moved event needs a new reminder. */
+export function getReminderKey({ kind, id, startsAt }: Reminder): string {
+  return `${kind}:${id}@${startsAt}`;
+}
+
+/** Returns when to notify, in server time. */
+export function getFiringTime({ startsAt }: Reminder, leadMinutes: number): number {
+  return startsAt - leadMinutes * MINUTE_MS;
+}
+
+/** The regular lead time, or the short one if the regular one has passed at server time `now`. */
+export function chooseLeadMinutes(reminder: Reminder, now: number): number {
+  const { kind } = reminder;
+  const canSchedule = getFiringTime(reminder, LEAD_MINUTES[kind]) > now + MIN_SCHEDULING_DELAY_MS;
+  return canSchedule ? LEAD_MINUTES[kind] : SHORT_LEAD_MINUTES[kind];
 }
 
 function isSameNotification(a: LocalNotification, b: LocalNotification): boolean {

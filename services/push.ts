@@ -16,7 +16,11 @@ export interface PushService {
   schedule(notification: LocalNotification): Promise<void>;
   cancel(notificationId: string): Promise<void>;
   openSettings(): Promise<void>;
-  /** Null unless the system delays notifications until the user allows exact alarms. */
+  /**
+   * Null unless the system delays notifications until the user allows exact alarms. The choice
+   * cannot be read: expo-notifications does not expose `canScheduleExactAlarms()`, and
+   * `PermissionsAndroid.check` reads the manifest's grant, not the user's.
+   */
   openExactAlarmSettings: (() => Promise<void>) | null;
 }
 

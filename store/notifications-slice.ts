@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { MigrationManifest } from 'redux-persist';
 
 import type { NotificationPermission } from '@/domain/reminders';
 
@@ -7,9 +8,22 @@ interface NotificationsState {
   permission: NotificationPermission | null;
   /** Android allows a second prompt, which the app shows only when the visitor asks for it. */
   hasPrompted: boolean;
+  /** No library reports whether exact alarms are allowed, so the app records only the visit. */
+  hasOpenedExactAlarmSettings: boolean;
+  /** The lead time that each active reminder was first scheduled with, by `getReminderKey`. */
+  leadMinutesByKey: Record<string, number>;
 }
 
-const initialState: NotificationsState = { permission: null, hasPrompted: false };
+const initialState: NotificationsState = {
+  permission: null,
+  hasPrompted: false,
+  hasOpenedExactAlarmSettings: false,
+  leadMinutesByKey: {},
+};
+
+export const notificationsMigrations: MigrationManifest = {
+  2: (state) => state && { ...state, hasOpenedExactAlarmSettings: false, leadMinutesByKey: {} },
+};
 
 export const notificationsSlice = createSlice({
   name: 'notifications',
@@ -21,12 +35,26 @@ export const notificationsSlice = createSlice({
     permissionPrompted(state) {
       state.hasPrompted = true;
     },
+    exactAlarmSettingsOpened(state) {
+      state.hasOpenedExactAlarmSettings = true;
+    },
+    leadTimesAssigned(state, action: PayloadAction<Record<string, number>>) {
+      state.leadMinutesByKey = action.payload;
+    },
   },
   selectors: {
     selectNotificationPermission: (state) => state.permission,
     selectHasPrompted: (state) => state.hasPrompted,
+    selectHasOpenedExactAlarmSettings: (state) => state.hasOpenedExactAlarmSettings,
+    selectLeadMinutesByKey: (state) => state.leadMinutesByKey,
   },
 });
 
-export const { permissionPrompted, permissionRead } = notificationsSlice.actions;
-export const { selectHasPrompted, selectNotificationPermission } = notificationsSlice.selectors;
+export const { exactAlarmSettingsOpened, leadTimesAssigned, permissionPrompted, permissionRead } =
+  notificationsSlice.actions;
+export const {
+  selectHasOpenedExactAlarmSettings,
+  selectHasPrompted,
+  selectLeadMinutesByKey,
+  selectNotificationPermission,
+} = notificationsSlice.selectors;

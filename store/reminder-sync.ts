@@ -1,6 +1,10 @@
+import { shallowEqual } from 'react-redux';
+
 import {
+  chooseLeadMinutes,
   diffNotifications,
   getFiringTime,
+  getReminderKey,
   type LocalNotification,
   type Reminder,
 } from '@/domain/reminders';
@@ -9,9 +13,12 @@ import { i18n } from '@/i18n';
 
 import { selectClockOffsetMs, selectNow } from './clock-slice';
 import {
+  exactAlarmSettingsOpened,
+  leadTimesAssigned,
   permissionPrompted,
   permissionRead,
   selectHasPrompted,
+  selectLeadMinutesByKey,
   selectNotificationPermission,
 } from './notifications-slice';
 import { REMINDER_SOURCES } from './reminder-sources';
@@ -27,6 +34,25 @@ export function selectActiveReminders(state: RootState): Reminder[] {
   );
 }
 
+/** A scheduled reminder keeps its lead time, or it would fire again with the short one. */
+function getLeadMinutes(reminder: Reminder, state: RootState): number {
+  return (
+    selectLeadMinutesByKey(state)[getReminderKey(reminder)] ??
+    chooseLeadMinutes(reminder, Date.now() + selectClockOffsetMs(state))
+  );
+}
+
+function storeLeadTimes(reminders: readonly Reminder[]): AppThunk {
+  return (dispatch, getState) => {
+    const leadMinutesByKey = Object.fromEntries(
+      reminders.map((reminder) => [getReminderKey(reminder), getLeadMinutes(reminder, getState())]),
+    );
+    if (!shallowEqual(leadMinutesByKey, selectLeadMinutesByKey(getState()))) {
+      dispatch(leadTimesAssigned(leadMinutesByKey));
+    }
+  };
+}
+
 function createNotification(reminder: Reminder, state: RootState): LocalNotification {
   const { id, kind, name, path, startsAt } = reminder;
   const t = i18n.getFixedT(selectLocale(state));
@@ -35,7 +61,14 @@ function createNotification(reminder: Reminder, state: RootState): LocalNotifica
     title: t(`reminders.${kind}.title`, { name }),
     body: t(`reminders.${kind}.body`, { time: getResortTime(startsAt) }),
     path,
-    firesAt: getFiringTime(reminder, selectClockOffsetMs(state)),
+    firesAt: getFiringTime(reminder, getLeadMinutes(reminder, state)) - selectClockOffsetMs(state),
+  };
+}
+
+export function openExactAlarmSettings(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { push }) => {
+    await push.openExactAlarmSettings?.();
+    dispatch(exactAlarmSettingsOpened());
   };
 }
 
@@ -60,11 +93,13 @@ export function syncReminders(canPrompt: boolean): AppThunk<Promise<void>> {
     }
 
     const scheduled = await push.listScheduled();
-    const state = getState();
-    const expected = selectActiveReminders(state).map((item) => createNotification(item, state));
+    const reminders = selectActiveReminders(getState());
+    const isGranted = selectNotificationPermission(getState()) === 'granted';
+    if (isGranted) dispatch(storeLeadTimes(reminders));
+    const expected = reminders.map((reminder) => createNotification(reminder, getState()));
     const { idsToCancel, toSchedule } = diffNotifications(scheduled, expected, Date.now());
     for (const id of idsToCancel) await push.cancel(id);
-    if (selectNotificationPermission(state) !== 'granted') return;
+    if (!isGranted) return;
     for (const notification of toSchedule) await push.schedule(notification);
   };
 }

@@ -13,7 +13,7 @@ import { itinerarySlice } from './itinerary-slice';
 import { liveSlice } from './live-slice';
 import { locationSlice } from './location-slice';
 import { mapSlice } from './map-slice';
-import { notificationsSlice } from './notifications-slice';
+import { notificationsMigrations, notificationsSlice } from './notifications-slice';
 import { parkingSlice } from './parking-slice';
 import { partySlice } from './party-slice';
 import { paymentSlice } from './payment-slice';
@@ -39,7 +39,10 @@ export function createRootReducer() {
     itinerary: persistSlice(itinerarySlice, { keys: ['byDate'] }),
     live: persistSlice(liveSlice, { keys: ['byPoiId', 'receivedAt'] }),
     forecast: persistSlice(forecastSlice, { keys: ['forecasts'] }),
-    notifications: persistSlice(notificationsSlice, { keys: ['hasPrompted'] }),
+    notifications: persistSlice(notificationsSlice, {
+      keys: ['hasPrompted', 'hasOpenedExactAlarmSettings', 'leadMinutesByKey'],
+      migrations: notificationsMigrations,
+    }),
     party: persistSlice(partySlice, { keys: ['members'] }),
     location: locationSlice.reducer,
     map: persistSlice(mapSlice, { keys: ['content'], storage: chunkedStorage }),

@@ -1,6 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { HOUR_MS } from '@/domain/resort-time';
+import { HOUR_MS, MINUTE_MS } from '@/domain/resort-time';
+import { createPushService } from '@/services/push';
 
 import { createTableBooking } from '../support/dining-factories';
 import { setServerClockOffset } from '../support/fake-api';
@@ -49,6 +51,27 @@ test('a table is announced 30 minutes ahead, with its time at the resort', async
   ]);
 });
 
+test('a table booked less than 30 minutes ahead is announced 10 minutes ahead', async () => {
+  jest.setSystemTime(FIRING_TIME + MINUTE_MS);
+
+  await renderApp();
+
+  expect(listScheduledNotifications()).toMatchObject([
+    { trigger: { date: Date.parse('2027-07-10T14:05:00+02:00') } },
+  ]);
+});
+
+test('a delivered reminder is not repeated with the short lead time', async () => {
+  await renderApp();
+  screen.unmount();
+  jest.setSystemTime(FIRING_TIME + MINUTE_MS);
+  tapNotification(listScheduledNotifications()[0]);
+
+  await renderApp();
+
+  expect(listScheduledNotifications()).toEqual([]);
+});
+
 test('a phone whose clock is an hour fast gets a trigger an hour later', async () => {
   setServerClockOffset(-HOUR_MS);
 
@@ -74,6 +97,25 @@ test('a refused prompt is not repeated, even where the system would allow it', a
   await restartApp();
 
   expect(notificationsModule.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a prompt recorded in stored format 1 is not repeated', async () => {
+  const storedSlice = { hasPrompted: 'true', _persist: '{"version":1}' };
+  await AsyncStorage.setItem('persist:notifications', JSON.stringify(storedSlice));
+
+  await renderApp();
+
+  expect(notificationsModule.requestPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('the notification settings offer exact alarms where they are opt-in', async () => {
+  const openExactAlarmSettings = jest.fn();
+  await renderApp('account', { push: { ...createPushService(), openExactAlarmSettings } });
+  await pressButton(/Notifications/);
+
+  await pressButton(/^On-time reminders/);
+
+  expect(openExactAlarmSettings).toHaveBeenCalledTimes(1);
 });
 
 test('the notification settings say when the phone blocks reminders', async () => {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ExactAlarmNotice } from '@/components/reminders/exact-alarm-notice';
 import { ReminderPermissionNotice } from '@/components/reminders/permission-notice';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
@@ -79,7 +80,7 @@ export function ItineraryView({ itinerary }: ItineraryProps): ReactElement {
   const { settings, schedule, status } = itinerary;
   const isToday = useAppSelector(selectServiceDate) === settings.date;
   const [firstStop, ...laterStops] = schedule.stops;
-  const hasShow = schedule.stops.some((stop) => stop.kind === 'show');
+  const hasReminder = schedule.stops.some(({ kind }) => kind === 'show' || kind === 'table');
 
   if (status === 'pending') return <ItinerarySkeleton />;
   if (status === 'failed') {
@@ -107,7 +108,8 @@ export function ItineraryView({ itinerary }: ItineraryProps): ReactElement {
         <NoStopsLeft itinerary={itinerary} />
       )}
       <MissingForecastNotice itinerary={itinerary} />
-      {hasShow && <ReminderPermissionNotice />}
+      {hasReminder && <ReminderPermissionNotice />}
+      {hasReminder && <ExactAlarmNotice />}
       <DroppedStops stops={schedule.droppedStops} date={settings.date} isToday={isToday} />
       <HistoryList itinerary={itinerary} />
     </>

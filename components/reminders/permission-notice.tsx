@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { selectHasPrompted, selectNotificationPermission } from '@/store/notifications-slice';
 import { requestNotificationPermission } from '@/store/reminder-sync';
 
-/** Names the system setting that keeps reminders from arriving on time, if there is one. */
+/** Names the missing permission that keeps reminders from arriving, if there is one. */
 export function ReminderPermissionNotice(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -34,16 +34,6 @@ export function ReminderPermissionNotice(): ReactElement | null {
           label: t('reminders.allow'),
           onPress: () => void dispatch(requestNotificationPermission()),
         }}
-      />
-    );
-  }
-  if (permission === 'granted' && push.openExactAlarmSettings) {
-    return (
-      <Notice
-        tone="neutral"
-        icon="clock"
-        message={t('reminders.exactAlarms')}
-        action={{ label: t('common.openSettings'), onPress: push.openExactAlarmSettings }}
       />
     );
   }

@@ -6,6 +6,8 @@ export interface FakePushState {
   /** The permission after the prompt, which is shown when `permission` is `requestable`. */
   promptResult: NotificationPermission;
   scheduled: LocalNotification[];
+  /** As on Android 14 and later. */
+  isExactAlarmOptIn: boolean;
 }
 
 declare global {
@@ -30,6 +32,7 @@ const DEFAULT_STATE: FakePushState = {
   permission: 'requestable',
   promptResult: 'granted',
   scheduled: [],
+  isExactAlarmOptIn: false,
 };
 
 const listeners = new Set<(notification: LocalNotification) => void>();
@@ -88,5 +91,7 @@ export const fakePush: PushService = {
     setState({ scheduled: [...listOthers(notification.id), notification] }),
   cancel: async (notificationId) => setState({ scheduled: listOthers(notificationId) }),
   openSettings: async () => setState({ permission: 'granted' }),
-  openExactAlarmSettings: null,
+  get openExactAlarmSettings() {
+    return getState().isExactAlarmOptIn ? async () => undefined : null;
+  },
 };
