@@ -108,6 +108,14 @@ describe('wait chart', () => {
     );
   });
 
+  test('rounds the waits of its summary to five minutes', async () => {
+    stubForecast([10, 50, 59, 22]);
+
+    await renderApp('poi/tramontana');
+
+    expect(screen.getByText('About 20 min at best, and 60 min around 12:00.')).toBeOnTheScreen();
+  });
+
   test('follows the forecast while it is open', async () => {
     stubForecast([10, 50, 60, 20]);
     await renderApp('poi/tramontana');

@@ -7,8 +7,8 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { Pill } from '@/components/ui/pill';
-import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
 import { spacing } from '@/constants/theme';
+import { roundExpectedWait } from '@/domain/forecast';
 import {
   countDaysBetween,
   formatMinute,
@@ -27,9 +27,8 @@ import { selectIsOffline } from '@/store/connectivity-slice';
 import { selectForecast } from '@/store/forecast-slice';
 import { selectPoiLive } from '@/store/live-slice';
 
+import { ForecastSkeleton } from './forecast-skeleton';
 import { WaitBars } from './wait-bars';
-
-const SKELETON_HEIGHT = 210;
 
 /** A ride's expected waits on the current or next opening day. Other POIs render nothing. */
 export function WaitForecastCard({ poi }: { poi: Poi }): ReactElement | null {
@@ -69,11 +68,7 @@ function ForecastLoader({ poiId, parkId, date }: ForecastLoaderProps): ReactElem
       />
     );
   }
-  return (
-    <SkeletonGroup>
-      <Skeleton height={SKELETON_HEIGHT} />
-    </SkeletonGroup>
-  );
+  return <ForecastSkeleton />;
 }
 
 interface ForecastChartProps {
@@ -125,10 +120,11 @@ function ForecastChart({ forecast, date }: ForecastChartProps): ReactElement | n
 }
 
 function getSummary({ kind, shortestWaitMinutes, busiestHour }: BestTime, t: TFunction): string {
-  if (kind === 'any') return t('forecast.summary.steady', { wait: busiestHour.waitMinutes });
+  const longest = roundExpectedWait(busiestHour.waitMinutes);
+  if (kind === 'any') return t('forecast.summary.steady', { wait: longest });
   return t(busiestHour.phase === 'current' ? 'forecast.summary.peakNow' : 'forecast.summary.peak', {
-    shortest: shortestWaitMinutes,
-    longest: busiestHour.waitMinutes,
+    shortest: roundExpectedWait(shortestWaitMinutes),
+    longest,
     time: formatMinute(busiestHour.startMinute),
   });
 }

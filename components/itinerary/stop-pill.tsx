@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { WAIT_TONES } from '@/components/poi/status-appearance';
 import { Pill } from '@/components/ui/pill';
+import { roundExpectedWait } from '@/domain/forecast';
 import type { ScheduledStop } from '@/domain/itinerary/types';
 import { getWaitLevel } from '@/domain/poi/live-status';
 import { useTheme } from '@/hooks/use-theme';
-
-/** Forecasts are not precise to the minute, and the park's signs count in fives. */
-const WAIT_STEP_MINUTES = 5;
 
 function getAppearance(stop: ScheduledStop, t: TFunction): ComponentProps<typeof Pill> {
   switch (stop.kind) {
@@ -20,7 +18,7 @@ function getAppearance(stop: ScheduledStop, t: TFunction): ComponentProps<typeof
     case 'meal':
       return { label: t('poi.minutes', { minutes: stop.finishMinute - stop.startMinute }) };
     case 'ride': {
-      const minutes = Math.round(stop.waitMinutes / WAIT_STEP_MINUTES) * WAIT_STEP_MINUTES;
+      const minutes = roundExpectedWait(stop.waitMinutes);
       return {
         icon: 'clock',
         tone: WAIT_TONES[getWaitLevel(minutes)],
