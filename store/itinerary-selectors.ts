@@ -10,7 +10,8 @@ import { getResortTimestamp } from '@/domain/resort-time';
 import { selectOrders, selectTables } from './bookings-slice';
 import { selectParks, selectPoisById } from './catalogue-slice';
 import { selectNow } from './clock-slice';
-import { selectServiceDate, selectUpcomingItineraries } from './itinerary-slice';
+import { selectItinerary, selectServiceDate, selectUpcomingItineraries } from './itinerary-slice';
+import { selectPoiLive } from './live-slice';
 import type { RootState } from './types';
 
 /** Minutes from midnight of the service date. */
@@ -36,7 +37,7 @@ export const selectReservations = createSelector(
       })),
 );
 
-const selectTicketParkIdsByDate = createSelector(selectOrders, (orders) => {
+export const selectTicketParkIdsByDate = createSelector(selectOrders, (orders) => {
   const parkIdsByDate = new Map<string, string[]>();
   for (const { visitDate, lines } of orders.filter(isOrderValid)) {
     const parkIds = getLineParkIds(lines);
@@ -61,6 +62,14 @@ export const selectSettingsContext = createSelector(
     plannedDates: itineraries.map(({ settings }) => settings.date),
   }),
 );
+
+/** The stops that the weather keeps out of the itinerary of `date`. Compare it shallowly. */
+export function selectWeatherClosedStopIds(state: RootState, date: string): string[] {
+  if (date !== selectServiceDate(state)) return [];
+  return (selectItinerary(state, date)?.schedule.droppedStops ?? [])
+    .filter(({ poiId }) => poiId && selectPoiLive(state, poiId)?.status === 'weather_closed')
+    .map(({ id }) => id);
+}
 
 /** The first date after today with an itinerary or tickets. */
 export function selectNextVisitDate(state: RootState): string | undefined {

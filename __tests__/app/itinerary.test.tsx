@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
+import { createPushService } from '@/services/push';
+
 import { createOrder } from '../support/booking-factories';
 import { createTableBooking } from '../support/dining-factories';
 import { createLive, createPoi, TOMORROW } from '../support/factories';
@@ -43,6 +45,11 @@ async function createPlan(...names: string[]) {
   await submitPlan(...names);
 }
 
+async function setArrivalHour(hour: number) {
+  await press('button', /^Arriving/);
+  fireEvent(screen.getByLabelText('Arriving'), 'valueChange', {}, new Date(2001, 0, 15, hour));
+}
+
 const getNextStop = () => screen.getByTestId('next-stop-name');
 
 beforeEach(() => {
@@ -79,6 +86,16 @@ describe('in the park', () => {
     expect(getNextStop()).toHaveTextContent('Abismo');
   });
 
+  it('names the weather when it closes a ride', async () => {
+    await createPlan('Tramontana', 'Abismo');
+    const closure = createLive({ poiId: 'abismo', status: 'weather_closed', waitMinutes: null });
+
+    act(() => sendLiveMessage({ type: 'live', changes: [closure] }));
+
+    expect(await screen.findByText(/^Abismo has closed for the weather/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Closed for the weather/)).toBeOnTheScreen();
+  });
+
   it('shows the next stop on Home after a restart', async () => {
     await createPlan('Abismo');
 
@@ -102,6 +119,26 @@ describe('editor', () => {
 
     expect(screen.getByRole('checkbox', { name: /^Abismo/ })).toBeChecked();
     expect(screen.getByRole('checkbox', { name: /^Tramontana/ })).not.toBeChecked();
+  });
+
+  it('lists only the rides and shows that match the search', async () => {
+    await renderApp('my-day/edit');
+    await press('button', 'Choose rides and shows');
+
+    fireEvent.changeText(screen.getByLabelText('Find a ride or show'), 'gale');
+
+    expect(await screen.findByRole('checkbox')).toHaveTextContent(/^Galerna/);
+  });
+
+  it('mounts only the first rows of 400 rides', async () => {
+    stubResort({
+      pois: Array.from({ length: 400 }, (_, index) => createPoi({ id: `ride-${index}` })),
+    });
+    await renderApp('my-day/edit');
+
+    await press('button', 'Choose rides and shows');
+
+    expect(screen.getAllByText('Tramontana').length).toBeLessThan(50);
   });
 
   it('asks before it discards choices', async () => {
@@ -165,12 +202,33 @@ describe('bookings', () => {
     expect(screen.getByRole('button', { name: /^Date/ })).toHaveTextContent(/11 Jul/);
   });
 
+  it("lead from the tickets to a new plan for the tickets' date", async () => {
+    stubBookings({ orders: [createOrder({ visitDate: TOMORROW })] });
+    await renderApp('orders/order-1');
+
+    await press('button', /^Plan this day/);
+
+    expect(screen.getByRole('button', { name: /^Date/ })).toHaveTextContent(/11 Jul/);
+  });
+
   it('put a table in the timeline at its time', async () => {
     stubBookings({ tables: [table] });
 
     await createPlan('Abismo');
 
     expect(screen.getByTestId('timeline-stop')).toHaveTextContent(/14:15.*La Barca/);
+  });
+
+  it('warn of a table before the arrival time, and offer an earlier arrival', async () => {
+    stubBookings({ tables: [table] });
+    await renderApp('my-day/edit');
+    await setArrivalHour(15);
+    expect(screen.getByText("You'd arrive too late for your table at 14:15.")).toBeOnTheScreen();
+
+    await press('button', 'Arrive at 13:45');
+
+    expect(screen.getByRole('button', { name: /^Arriving/ })).toHaveTextContent(/13:45/);
+    expect(screen.queryByText(/too late for your table/)).toBeNull();
   });
 
   it('take a cancelled table out of the plan', async () => {
@@ -204,6 +262,19 @@ describe('show reminders', () => {
     expect(listScheduledNotifications()).toMatchObject([
       { content: { body: expect.stringContaining('17:00') } },
     ]);
+  });
+
+  it('suggest exact alarms only until their setting has been opened', async () => {
+    const services = { push: { ...createPushService(), openExactAlarmSettings: jest.fn() } };
+    await renderApp('my-day/edit', services);
+    await submitPlan('Circo');
+
+    await press('button', 'Open Settings');
+    screen.unmount();
+    await renderApp('my-day', services);
+
+    expect(getNextStop()).toHaveTextContent('Circo');
+    expect(screen.queryByText(/Alarms & reminders/)).toBeNull();
   });
 
   it('are removed with the plan', async () => {

@@ -1,7 +1,7 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { ChoicesForm } from '@/components/itinerary/editor/choices-form';
@@ -34,7 +34,6 @@ function ItineraryEditor({ navigation, route }: EditorProps): ReactElement {
   const openTab = useOpenTab();
   const draft = useItineraryDraft(route.params?.date, route.params?.poiId);
   const { settings, context, choices, savedDate } = draft;
-  const scrollRef = useRef<ScrollView>(null);
   const [step, setStep] = useState<(typeof STEPS)[number]>(savedDate ? 'choices' : 'visit');
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
@@ -48,11 +47,6 @@ function ItineraryEditor({ navigation, route }: EditorProps): ReactElement {
   useEffect(() => {
     if (isFinished) openTab('Itinerary', { date: settings.date });
   }, [isFinished, openTab, settings.date]);
-
-  function showStep(newStep: typeof step): void {
-    setStep(newStep);
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }
 
   function saveDraft(): void {
     dispatch(saveItinerary({ ...settings, choices }, savedDate));
@@ -81,7 +75,7 @@ function ItineraryEditor({ navigation, route }: EditorProps): ReactElement {
         <Button
           label={t('itinerary.editor.next')}
           isDisabled={error !== null}
-          onPress={() => showStep('choices')}
+          onPress={() => setStep('choices')}
         />
       ) : (
         <Button
@@ -115,12 +109,12 @@ function ItineraryEditor({ navigation, route }: EditorProps): ReactElement {
           <SegmentedControl
             options={STEPS.map((value) => ({ value, label: t(`itinerary.editor.steps.${value}`) }))}
             value={step}
-            onChange={showStep}
+            onChange={setStep}
           />
         </View>
       }
       footer={footer}
-      scrollRef={scrollRef}
+      isScrollable={step === 'visit'}
     >
       {step === 'visit' ? (
         <VisitForm settings={settings} context={context} onChange={draft.setSettings} />

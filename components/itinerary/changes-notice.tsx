@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 
 import { Notice } from '@/components/ui/notice';
 import { isClosure, sortChangesByImportance } from '@/domain/itinerary/changes';
@@ -10,6 +11,7 @@ import { formatMinute } from '@/domain/resort-time';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import type { Poi } from '@/store/api/generated';
 import { selectPoisById } from '@/store/catalogue-slice';
+import { selectWeatherClosedStopIds } from '@/store/itinerary-selectors';
 import { changesDismissed } from '@/store/itinerary-slice';
 
 import { getStopName } from './stop-texts';
@@ -19,6 +21,7 @@ const MAX_LINE_COUNT = 3;
 function describeChange(
   change: ScheduleChange,
   poisById: ReadonlyMap<string, Poi>,
+  weatherClosedStopIds: readonly string[],
   t: TFunction,
 ): string {
   if (change.type === 'reordered') {
@@ -28,9 +31,8 @@ function describeChange(
   }
   const name = getStopName(change.stop, poisById, t);
   if (change.type === 'dropped') {
-    return t(isClosure(change) ? 'itinerary.changes.closed' : 'itinerary.changes.dropped', {
-      name,
-    });
+    const closure = weatherClosedStopIds.includes(change.stop.id) ? 'weatherClosed' : 'closed';
+    return t(`itinerary.changes.${isClosure(change) ? closure : 'dropped'}`, { name });
   }
   return t(`itinerary.changes.${change.type}`, {
     name,
@@ -43,11 +45,15 @@ export function ChangesNotice({ itinerary }: { itinerary: Itinerary }): ReactEle
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const poisById = useAppSelector(selectPoisById);
+  const weatherClosedStopIds = useAppSelector(
+    (state) => selectWeatherClosedStopIds(state, itinerary.settings.date),
+    shallowEqual,
+  );
   if (itinerary.changes.length === 0) return null;
 
   const lines = sortChangesByImportance(itinerary.changes)
     .slice(0, MAX_LINE_COUNT)
-    .map((change) => describeChange(change, poisById, t));
+    .map((change) => describeChange(change, poisById, weatherClosedStopIds, t));
   const hiddenCount = itinerary.changes.length - lines.length;
   if (hiddenCount > 0) lines.push(t('itinerary.changes.more', { count: hiddenCount }));
 

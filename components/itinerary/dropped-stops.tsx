@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { joinDetails } from '@/components/poi/poi-appearance';
 import { SectionHeader } from '@/components/ui/section-header';
 import { spacing } from '@/constants/theme';
 import type { DroppedStop } from '@/domain/itinerary/types';
+import { useAppSelector } from '@/hooks/use-store';
+import { selectWeatherClosedStopIds } from '@/store/itinerary-selectors';
 
 import { StopCard } from './stop-card';
 import { describeDropReason } from './stop-texts';
@@ -18,6 +21,10 @@ interface DroppedStopsProps {
 
 export function DroppedStops({ stops, date, isToday }: DroppedStopsProps): ReactElement | null {
   const { t } = useTranslation();
+  const weatherClosedStopIds = useAppSelector(
+    (state) => selectWeatherClosedStopIds(state, date),
+    shallowEqual,
+  );
   if (stops.length === 0) return null;
 
   return (
@@ -30,7 +37,9 @@ export function DroppedStops({ stops, date, isToday }: DroppedStopsProps): React
           date={date}
           caption={joinDetails([
             stop.isRepeat && t('itinerary.again'),
-            describeDropReason(stop, isToday, t),
+            weatherClosedStopIds.includes(stop.id)
+              ? t('itinerary.leftOut.weatherClosed')
+              : describeDropReason(stop, isToday, t),
           ])}
         />
       ))}

@@ -3,12 +3,14 @@ import type { Park, Poi } from '@/store/api/generated';
 
 import { addChoices } from './choices';
 import { getCombinedWindow, getParkWindow } from './opening-hours';
-import type { ItinerarySettings, MealBreak } from './types';
+import type { ItinerarySettings, MealBreak, TableReservation } from './types';
 
 const USUAL_MEAL_MINUTES = [14 * 60, 20 * 60 + 30];
 const DEFAULT_MEAL_DURATION_MINUTES = 45;
 /** A day with less time left than this is not suggested for a new itinerary. */
 const MIN_REMAINING_MINUTES = 60;
+/** Time to pass the gates and walk to a restaurant. */
+const ARRIVAL_TO_TABLE_MINUTES = 30;
 
 /** What the defaults and the validation of settings depend on. */
 export interface SettingsContext {
@@ -126,6 +128,20 @@ export function createMealBreak(settings: ItinerarySettings, context: SettingsCo
     startMinute: usualMinute ?? Math.ceil((earliest + 1) / 60) * 60,
     durationMinutes: DEFAULT_MEAL_DURATION_MINUTES,
   };
+}
+
+/** Whether `reservation` is still to come and starts no later than the party's arrival. */
+export function isTableBeforeArrival(
+  { startMinute }: TableReservation,
+  { date, arrivalMinute }: ItinerarySettings,
+  context: SettingsContext,
+): boolean {
+  const hasStarted = date === context.today && startMinute <= context.nowMinute;
+  return !hasStarted && startMinute <= arrivalMinute;
+}
+
+export function suggestArrivalMinute({ startMinute }: TableReservation): number {
+  return startMinute - ARRIVAL_TO_TABLE_MINUTES;
 }
 
 export function findSettingsError(

@@ -7,8 +7,10 @@ export function getNextStopName(page: Page) {
 /** Completes the open editor with the rides and shows called `names`. */
 export async function submitPlan(page: Page, names: string[]) {
   await page.getByRole('button', { name: 'Choose rides and shows' }).click();
-  for (const name of names)
+  for (const name of names) {
+    await page.getByRole('searchbox', { name: 'Find a ride or show' }).fill(name);
     await page.getByRole('checkbox', { name: new RegExp(`^${name}`) }).click();
+  }
   await page.getByRole('button', { name: /^Plan \d+ stops?$/ }).click();
   await expect(page.getByText(/done by about/)).toBeVisible();
 }

@@ -6,6 +6,7 @@ import {
   createMealBreak,
   createSettings,
   findSettingsError,
+  isTableBeforeArrival,
   type SettingsContext,
 } from '@/domain/itinerary/settings';
 
@@ -22,6 +23,26 @@ function createContext(fields: Partial<SettingsContext> = {}): SettingsContext {
     ...fields,
   };
 }
+
+describe('isTableBeforeArrival', () => {
+  it.each([
+    ['before the arrival', 780, true],
+    ['at the arrival', 840, true],
+    ['after the arrival', 855, false],
+    ['that has started', 660, false],
+  ])('for a table %s', (_name, startMinute, expected) => {
+    const settings = { ...createSettings(createContext()), arrivalMinute: 840 };
+    const table = {
+      id: 'table',
+      restaurantId: 'la-barca',
+      partySize: 4,
+      startMinute,
+      endMinute: startMinute + 75,
+    };
+
+    expect(isTableBeforeArrival(table, settings, createContext())).toBe(expected);
+  });
+});
 
 describe('createSettings', () => {
   it('starts from today in the first park, from opening to closing', () => {

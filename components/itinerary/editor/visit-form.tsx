@@ -8,7 +8,12 @@ import { Counter } from '@/components/ui/counter';
 import { ListGroup, ListRow, SwitchRow } from '@/components/ui/list-row';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { spacing } from '@/constants/theme';
-import { changeVisit, createMealBreak, type SettingsContext } from '@/domain/itinerary/settings';
+import {
+  changeVisit,
+  createMealBreak,
+  isTableBeforeArrival,
+  type SettingsContext,
+} from '@/domain/itinerary/settings';
 import type { ItinerarySettings, WalkingPace } from '@/domain/itinerary/types';
 import { formatMinute } from '@/domain/resort-time';
 import { useAppSelector } from '@/hooks/use-store';
@@ -17,6 +22,7 @@ import { selectReservations } from '@/store/itinerary-selectors';
 import { selectParty } from '@/store/party-slice';
 
 import { DateRow } from './date-row';
+import { EarlyTableNotice } from './early-table-notice';
 import { ParkChips } from './park-chips';
 import { TimeRow } from './time-row';
 
@@ -39,6 +45,9 @@ export function VisitForm({ settings, context, onChange }: VisitFormProps): Reac
   const reservations = useAppSelector((state) => selectReservations(state, settings.date));
   const [openField, setOpenField] = useState<TimeField | null>(null);
   const { mealBreak } = settings;
+  const earlyTables = reservations
+    .filter((reservation) => isTableBeforeArrival(reservation, settings, context))
+    .sort((first, second) => first.startMinute - second.startMinute);
 
   const update = (change: Partial<ItinerarySettings>) => onChange({ ...settings, ...change });
   const getTimeFieldProps = (field: TimeField) => ({
@@ -70,6 +79,12 @@ export function VisitForm({ settings, context, onChange }: VisitFormProps): Reac
           onChange={(departureMinute) => update({ departureMinute })}
         />
       </ListGroup>
+      {earlyTables[0] && (
+        <EarlyTableNotice
+          reservation={earlyTables[0]}
+          onArrivalChange={(arrivalMinute) => update({ arrivalMinute })}
+        />
+      )}
       <ParkChips
         settings={settings}
         context={context}
@@ -102,7 +117,11 @@ export function VisitForm({ settings, context, onChange }: VisitFormProps): Reac
             icon="lock"
             accent="teal"
             title={poisById.get(restaurantId)?.name ?? t('itinerary.unknownStop')}
-            subtitle={t('itinerary.editor.tableIncluded')}
+            subtitle={t(
+              earlyTables.some((table) => table.id === id)
+                ? 'itinerary.editor.earlyTable.hint'
+                : 'itinerary.editor.tableIncluded',
+            )}
             value={formatMinute(startMinute)}
           />
         ))}
