@@ -1,6 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createRoomOffer, createRoomType, createStay } from '../support/booking-factories';
+import {
+  createOrder,
+  createRoomOffer,
+  createRoomType,
+  createStay,
+} from '../support/booking-factories';
 import { createHotel } from '../support/factories';
 import { createErrorResponse, getRequests, stubRoute } from '../support/fake-api';
 import { renderApp } from '../support/render-app';
@@ -37,6 +42,14 @@ beforeEach(async () => {
 });
 
 describe('booking a room', () => {
+  test('the calendar marks a day with tickets', async () => {
+    stubBookings({ orders: [createOrder({ visitDate: '2027-07-21' })] });
+
+    await chooseDates();
+
+    expect(screen.getByRole('button', { name: /21.*Tickets$/ })).toBeOnTheScreen();
+  });
+
   test('a party that fits no room blocks the search', async () => {
     await chooseDates();
 

@@ -14,7 +14,7 @@ import { selectCatalogue } from '@/store/catalogue-slice';
 const DEFAULT_QUANTITIES = { adult: 1, child: 0, senior: 0 };
 
 export function TicketsScreen({ route }: StackScreenProps<'Tickets'>): ReactElement {
-  const { parkId = '', templateOrderId = '' } = route.params ?? {};
+  const { parkId = '', templateOrderId = '', hasAllParks = false } = route.params ?? {};
   const { t } = useTranslation();
   const parks = useAppSelector(selectCatalogue)?.parks;
   const template = useAppSelector((state) => selectBooking(state, 'tickets', templateOrderId));
@@ -27,11 +27,13 @@ export function TicketsScreen({ route }: StackScreenProps<'Tickets'>): ReactElem
     );
   }
 
-  const requestedParks = findParks(parks, template ? getLineParkIds(template.lines) : [parkId]);
+  const requestedParks = hasAllParks
+    ? parks
+    : findParks(parks, template ? getLineParkIds(template.lines) : [parkId]);
   const initialParks = requestedParks.length > 0 ? requestedParks : parks.slice(0, 1);
   return (
     <TicketForm
-      key={`${parkId}/${templateOrderId}`}
+      key={`${parkId}/${templateOrderId}/${hasAllParks}`}
       parks={parks}
       initialParkIds={initialParks.map((park) => park.id)}
       initialQuantities={template ? getLineQuantities(template.lines) : DEFAULT_QUANTITIES}

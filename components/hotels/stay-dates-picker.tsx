@@ -9,7 +9,9 @@ import { Touchable } from '@/components/ui/touchable';
 import { BOOKING_HORIZON_DAYS, type StayDraft } from '@/domain/bookings/stays';
 import { addDaysToDate } from '@/domain/resort-time';
 import { useFormat } from '@/hooks/use-format';
+import { useAppSelector } from '@/hooks/use-store';
 import { createThemedStyles } from '@/hooks/use-theme';
+import { selectTicketParkIdsByDate } from '@/store/itinerary-selectors';
 
 const FIELDS = ['checkIn', 'checkOut'] as const;
 
@@ -30,6 +32,7 @@ export function StayDatesPicker({
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const styles = useStyles();
+  const ticketParkIdsByDate = useAppSelector(selectTicketParkIdsByDate);
   const [activeField, setActiveField] = useState<(typeof FIELDS)[number]>('checkIn');
 
   function selectDate(date: string): void {
@@ -68,6 +71,11 @@ export function StayDatesPicker({
         maxDate={addDaysToDate(today, BOOKING_HORIZON_DAYS)}
         selectedDate={draft.checkIn}
         rangeEndDate={errorText === undefined ? draft.checkOut : undefined}
+        getDayState={(date) =>
+          date >= today && ticketParkIdsByDate.has(date)
+            ? { caption: t('itinerary.editor.dayTickets'), captionColor: 'success' }
+            : undefined
+        }
         onSelectDate={selectDate}
       />
     </>

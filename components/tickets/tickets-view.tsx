@@ -18,6 +18,7 @@ import { OrderSummary } from './order-summary';
 import { SharedTicketImage } from './shared-ticket-image';
 import { TicketCard } from './ticket-card';
 import { TicketPager } from './ticket-pager';
+import { VisitLinks } from './visit-links';
 
 interface TicketsViewProps {
   order: TicketOrder;
@@ -84,6 +85,7 @@ export function TicketsView({ order, isJustPaid }: TicketsViewProps): ReactEleme
       />
       <SavedOfflineNote />
       <BookingsNotice isPinned={false} />
+      <VisitLinks date={order.visitDate} />
       {!isJustPaid && addDayButton}
       <OrderSummary order={order} />
       <RefundTerms kind="tickets" purchase={order} />
