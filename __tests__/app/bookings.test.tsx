@@ -52,6 +52,16 @@ describe('My bookings', () => {
     expect(screen.getByText('No upcoming bookings')).toBeOnTheScreen();
   });
 
+  test('mounts only the first cards of 200 bookings', async () => {
+    await stubTicketAccount(
+      Array.from({ length: 200 }, (_, index) => createOrder({ id: `order-${index}` })),
+    );
+
+    await renderApp('bookings');
+
+    expect((await screen.findAllByText('Paid')).length).toBeLessThan(50);
+  });
+
   test('keeps an earlier visit under Past', async () => {
     await stubTicketAccount([createOrder({ visitDate: '2027-07-01', status: 'used' })]);
     await renderApp('bookings');

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { TabScreenProps } from '@/app/navigation/routes';
-import { BookingCard } from '@/components/booking/booking-card';
+import { BookingList } from '@/components/booking/booking-list';
 import { BookingsFallback } from '@/components/booking/bookings-fallback';
 import { BookingsNotice } from '@/components/booking/bookings-notice';
 import { NoBookings } from '@/components/booking/no-bookings';
@@ -13,7 +13,6 @@ import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { spacing } from '@/constants/theme';
 import { groupBookings } from '@/domain/bookings/summary';
-import { useAsyncAction } from '@/hooks/use-async-action';
 import { useBookingsRefresh } from '@/hooks/use-bookings-refresh';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectHasLoadedBookings } from '@/store/bookings-slice';
@@ -28,7 +27,6 @@ export function BookingsScreen({ navigation }: TabScreenProps<'Bookings'>): Reac
   const now = useAppSelector(selectNow);
   const hasLoaded = useAppSelector(selectHasLoadedBookings);
   const refreshBookings = useBookingsRefresh();
-  const pullRefresh = useAsyncAction();
 
   if (!hasLoaded && summaries.length === 0) {
     return (
@@ -53,28 +51,28 @@ export function BookingsScreen({ navigation }: TabScreenProps<'Bookings'>): Reac
         />
       }
       banner={<BookingsNotice />}
-      isRefreshing={pullRefresh.isRunning}
-      onRefresh={() => void pullRefresh.run(refreshBookings)}
+      isScrollable={false}
     >
       {summaries.length > 0 && (
-        <SegmentedControl
-          label={t('bookings.title')}
-          options={PERIODS.map((value) => ({ value, label: t(`bookings.period.${value}`) }))}
-          value={period}
-          onChange={setPeriod}
-        />
-      )}
-      {visibleSummaries.length === 0 ? (
-        <NoBookings period={period} />
-      ) : (
-        <View style={styles.list}>
-          {visibleSummaries.map((summary) => (
-            <BookingCard key={summary.id} summary={summary} />
-          ))}
+        <View style={styles.periods}>
+          <SegmentedControl
+            label={t('bookings.title')}
+            options={PERIODS.map((value) => ({ value, label: t(`bookings.period.${value}`) }))}
+            value={period}
+            onChange={setPeriod}
+          />
         </View>
       )}
+      <BookingList
+        key={period}
+        summaries={visibleSummaries}
+        emptyState={<NoBookings period={period} />}
+        onRefresh={refreshBookings}
+      />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  periods: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.md },
+});

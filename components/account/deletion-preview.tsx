@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { KIND_SYMBOLS } from '@/components/booking/booking-appearance';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
@@ -9,12 +10,6 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import type { DeletionPreviewItem } from '@/store/api/generated';
-
-const KIND_BADGES = {
-  tickets: { icon: 'ticket', accent: 'orange' },
-  hotel: { icon: 'bed', accent: 'violet' },
-  table: { icon: 'dining', accent: 'green' },
-} as const;
 
 const OUTCOME_TONES = { refunded: 'success', cancelled: 'neutral', kept: 'warning' } as const;
 
@@ -32,7 +27,7 @@ export function DeletionPreview({ items }: { items: DeletionPreviewItem[] }): Re
       {items.map(({ kind, name, outcome, reference, refundCents, startsOn }) => (
         <Card key={reference} isPadded={false}>
           <ListRow
-            {...KIND_BADGES[kind]}
+            {...KIND_SYMBOLS[kind]}
             title={name}
             subtitle={`${t(`account.deletion.kind.${kind}`)} · ${formatDate(startsOn, 'long')}`}
           />

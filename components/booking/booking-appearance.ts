@@ -4,7 +4,7 @@ import type { BookingKind } from '@/domain/bookings/purchase';
 import type { BookingStatus } from '@/domain/bookings/summary';
 
 export const KIND_SYMBOLS: Record<BookingKind, { icon: IconName; accent: Accent }> = {
-  tickets: { icon: 'ticket', accent: 'blue' },
+  tickets: { icon: 'ticket', accent: 'orange' },
   hotel: { icon: 'bed', accent: 'violet' },
   table: { icon: 'dining', accent: 'green' },
 };

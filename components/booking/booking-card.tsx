@@ -41,7 +41,8 @@ export function BookingCard({ summary }: { summary: BookingSummary }): ReactElem
         <Icon name="chevronRight" size={20} color={colors.textSecondary} />
       </Touchable>
       {purchase && status === 'pending' && (
-        <PendingActions kind={kind as PurchaseKind} purchase={purchase} />
+        // The list recycles cards, and an open confirmation must not pass to another booking.
+        <PendingActions key={purchase.id} kind={kind as PurchaseKind} purchase={purchase} />
       )}
     </Card>
   );
