@@ -7,6 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from marvento.catalogue.models import RESORT_ID
 from marvento.dependencies import SessionDep
 from marvento.staff.catalogue import map_image
+from marvento.staff.catalogue.bookings.router import router as bookings_router
 from marvento.staff.catalogue.entities.registry import ENTITIES_BY_SLUG, ENTITY_GROUPS
 from marvento.staff.catalogue.records.entity import Entity
 from marvento.staff.catalogue.records.router import router as records_router
@@ -16,6 +17,7 @@ from marvento.staff.pages import render_page
 
 router = APIRouter(prefix="/catalogue")
 router.include_router(map_image.router)
+router.include_router(bookings_router)
 router.include_router(records_router)
 router.include_router(schedules_router)
 

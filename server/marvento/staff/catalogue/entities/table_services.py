@@ -1,19 +1,16 @@
 """The lunches and dinners at which a restaurant takes table bookings."""
 
-from collections import Counter
 from collections.abc import Iterator
 from contextlib import contextmanager
-from datetime import date, datetime
+from datetime import datetime
 from typing import ClassVar
 
-from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from marvento.dining import table_services
 from marvento.dining.errors import SeatsBelowBookedError
 from marvento.dining.inputs import TableServiceInput
-from marvento.dining.models import Meal, TableBooking, TableBookingStatus, TableService
-from marvento.dining.service import list_bookings
+from marvento.dining.models import Meal, TableService
 from marvento.importing.fields import Weekday
 from marvento.staff.catalogue import fields
 from marvento.staff.catalogue.composite_fields import ReferenceField
@@ -64,22 +61,6 @@ def translate_service_errors() -> Iterator[None]:
         raise RefusedValueError("seat_count", message) from None
 
 
-async def ensure_no_bookings(
-    session: AsyncSession, service_id: str, dates: set[date], now: datetime
-) -> None:
-    bookings = await list_bookings(
-        session,
-        col(TableBooking.service_id) == service_id,
-        col(TableBooking.service_date).in_(dates),
-        col(TableBooking.status) == TableBookingStatus.CONFIRMED,
-        col(TableBooking.slot_start) > now,
-    )
-    if bookings:
-        counts = format_date_counts(Counter(booking.service_date for booking in bookings))
-        message = f"Tables are booked: {counts}. Cancel them under Tables, which emails the guests."
-        raise RefusedValueError("closed_dates", message)
-
-
 class TableServiceWriter(RecordWriter):
     async def create_record(
         self, session: AsyncSession, record: TableService, now: datetime
@@ -95,12 +76,10 @@ class TableServiceWriter(RecordWriter):
         version: int,
         now: datetime,
     ) -> None:
-        newly_closed_dates = set(values.get("closed_dates", ())) - set(record.closed_dates)
         with translate_service_errors():
             await table_services.update_table_service(
                 session, record.id, values, expected_version=version, now=now
             )
-        await ensure_no_bookings(session, record.id, newly_closed_dates, now)
 
 
 def get_service_title(service: TableService, references: References) -> str:

@@ -11,7 +11,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from marvento.catalogue.models import EditableRecord
 from marvento.resort_map.schemas import MapBounds
-from marvento.staff.catalogue.affected_bookings import (
+from marvento.staff.catalogue.bookings.affected import AffectedBookings, BookingAction
+from marvento.staff.catalogue.bookings.sittings import (
     UnservedTablesError,
     check_booked_tables,
     match_restaurants,
@@ -86,19 +87,24 @@ class RecordEditor:
         return record
 
     async def update_record(
-        self, record: EditableRecord, values: Values, expected_version: int, *, keep_bookings: bool
-    ) -> None:
-        """A refused update is rolled back, and leaves `record` in its stored state."""
+        self,
+        record: EditableRecord,
+        values: Values,
+        expected_version: int,
+        action: BookingAction | None,
+    ) -> AffectedBookings:
+        """Return the tables that lost their sitting. A refused update is rolled back."""
         try:
             async with check_booked_tables(
-                self.session, match_restaurants(record), self.now, keep_bookings=keep_bookings
-            ):
+                self.session, match_restaurants(record), self.now, action
+            ) as bookings:
                 await self.entity.writer.update_record(
                     self.session, record, values, expected_version, self.now
                 )
         except (RefusedValueError, UnservedTablesError):
             await self.session.refresh(record)
             raise
+        return bookings
 
     def _validate_positions(self, form: RecordForm) -> None:
         if (bounds := self.map_bounds) is None:

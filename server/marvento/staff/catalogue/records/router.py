@@ -1,6 +1,6 @@
 """The list and form pages that every entity shares."""
 
-import math
+from collections.abc import Sequence
 from typing import Annotated, Literal
 
 from fastapi import APIRouter, Query, Request, Response
@@ -8,12 +8,16 @@ from fastapi import APIRouter, Query, Request, Response
 from marvento.catalogue.editing import EditConflictError
 from marvento.catalogue.images import MAX_UPLOAD_BYTES
 from marvento.dependencies import SessionDep
+from marvento.dining.models import TableBooking
 from marvento.errors import NotFoundError
-from marvento.staff.catalogue.affected_bookings import (
-    UnservedTablesError,
-    describe_upcoming_bookings,
-    read_keep_bookings,
+from marvento.staff.catalogue.bookings.affected import (
+    AffectedBookings,
+    BookingAction,
+    cancel_bookings,
+    load_record_bookings,
+    read_booking_action,
 )
+from marvento.staff.catalogue.bookings.sittings import UnservedTablesError
 from marvento.staff.catalogue.records.dependencies import (
     EditorDep,
     EntityDep,
@@ -23,13 +27,11 @@ from marvento.staff.catalogue.records.dependencies import (
 from marvento.staff.catalogue.records.differences import Difference, list_differences
 from marvento.staff.catalogue.records.editor import RecordEditor
 from marvento.staff.catalogue.records.entity import RecordForm
-from marvento.staff.catalogue.records.listing import ListFilter, create_row, list_rows, search_rows
-from marvento.staff.catalogue.references import load_references
+from marvento.staff.catalogue.records.listing import ListFilter, create_row, list_rows, load_page
 from marvento.staff.catalogue.validation import RefusedValueError
 from marvento.staff.change_log import ChangeLogDep, redirect_after_change
 from marvento.staff.pages import redirect_to, render_page
 
-PAGE_SIZE = 25
 INVALID_FORM_MESSAGE = "Nothing was saved. Check the marked fields."
 
 router = APIRouter(prefix="/records/{entity_slug}")
@@ -41,14 +43,15 @@ async def render_form(
     form: RecordForm,
     status_code: int = 200,
     conflicts: list[Difference] | None = None,
-    unserved_table_count: int = 0,
+    unserved_tables: Sequence[TableBooking] = (),
 ) -> Response:
     if status_code == 422 and not form.form_errors:
         form.add_error(None, INVALID_FORM_MESSAGE)
     child_lists = []
-    bookings_text = ""
+    kept_bookings = AffectedBookings()
     if editor.record:
-        bookings_text = await describe_upcoming_bookings(editor.session, editor.record, editor.now)
+        if editor.record.is_archived:
+            kept_bookings = await load_record_bookings(editor.session, editor.record, editor.now)
         for child in editor.entity.children:
             parent_filter = {str(child.parent_column): editor.record.id}
             rows = await list_rows(editor.session, child, editor.references, **parent_filter)
@@ -65,8 +68,8 @@ async def render_form(
         max_upload_bytes=MAX_UPLOAD_BYTES,
         child_lists=child_lists,
         conflicts=conflicts,
-        bookings_text=bookings_text,
-        unserved_table_count=unserved_table_count,
+        kept_bookings=kept_bookings,
+        unserved_tables=unserved_tables,
     )
 
 
@@ -79,23 +82,17 @@ async def list_records(
     show: ListFilter = ListFilter.ACTIVE,
     page: Annotated[int, Query(ge=1)] = 1,
 ) -> Response:
-    matches = search_rows(await list_rows(session, entity, await load_references(session)), query)
-    rows_by_filter = {
-        list_filter: [row for row in matches if row.matches_filter(list_filter)]
-        for list_filter in ListFilter
-    }
-    page_count = max(1, math.ceil(len(rows_by_filter[show]) / PAGE_SIZE))
-    page = min(page, page_count)
+    list_page = await load_page(session, entity, query, show, page)
     return render_page(
         request,
         "catalogue/list.html",
         entity=entity,
-        rows=rows_by_filter[show][(page - 1) * PAGE_SIZE : page * PAGE_SIZE],
-        counts={list_filter: len(rows) for list_filter, rows in rows_by_filter.items()},
+        rows=list_page.rows,
+        counts=list_page.counts,
         query=query.strip(),
         show=show,
-        page=page,
-        page_count=page_count,
+        page=list_page.number,
+        page_count=list_page.page_count,
     )
 
 
@@ -142,11 +139,11 @@ async def edit_record(
     path = editor.entity.build_record_path(record.id)
     if not differences:
         return redirect_to(request, path, "There were no changes to save.")
-    version, keep_bookings = form.version.data or 0, await read_keep_bookings(request)
+    version, booking_action = form.version.data or 0, await read_booking_action(request)
     try:
-        await editor.update_record(record, values, version, keep_bookings=keep_bookings)
+        bookings = await editor.update_record(record, values, version, booking_action)
     except UnservedTablesError as error:
-        return await render_form(request, editor, form, 409, unserved_table_count=error.table_count)
+        return await render_form(request, editor, form, 409, unserved_tables=error.tables)
     except RefusedValueError as error:
         form.add_error(error.field_name, error.message)
         return await render_form(request, editor, form, 422)
@@ -157,6 +154,7 @@ async def edit_record(
         return await render_form(request, editor, form, 409, list_differences(stored_form, form))
     labels = ", ".join(dict.fromkeys(difference.labels[0].lower() for difference in differences))
     description = f"Edited {editor.entity.describe_record(record, editor.references)}: {labels}"
+    description += bookings.format_action(booking_action)
     return redirect_after_change(request, change_log, path, description)
 
 
@@ -168,23 +166,39 @@ async def set_archived(
     change_log: ChangeLogDep,
     action: Literal["archive", "restore"],
 ) -> Response:
-    """Changes one column, so it need not be refused after someone else's edit."""
+    """Shows the record's upcoming bookings before archiving it, unless an action was chosen.
+
+    Changes one column, so it need not be refused after someone else's edit.
+    """
     if editor.entity.is_singleton:
         raise NotFoundError(f"Entity {editor.entity.slug!r} cannot be archived.")
     path = editor.entity.build_record_path(record.id)
     is_archived = action == "archive"
     if record.is_archived == is_archived:
         return redirect_to(request, path)
-    if is_archived and not await read_keep_bookings(request):
-        bookings_text = await describe_upcoming_bookings(editor.session, record, editor.now)
-        if bookings_text:
-            message = f"Not archived yet: it now has {bookings_text} coming up. Archive it again."
-            return redirect_to(request, path, message, "warning")
+    booking_action = await read_booking_action(request)
+    if is_archived and booking_action is None:
+        bookings = await load_record_bookings(editor.session, record, editor.now)
+        if bookings:
+            return render_page(
+                request,
+                "catalogue/archive.html",
+                entity=editor.entity,
+                record_title=editor.entity.get_title(record, editor.references),
+                record_path=path,
+                bookings=bookings,
+            )
     values = {"is_archived": is_archived}
     try:
-        await editor.update_record(record, values, record.version, keep_bookings=True)
+        await editor.update_record(record, values, record.version, BookingAction.KEEP)
     except RefusedValueError as error:
         return redirect_to(request, path, f"Nothing was changed. {error.message}", "danger")
     verb = "Archived" if is_archived else "Restored"
     description = f"{verb} {editor.entity.describe_record(record, editor.references)}"
+    if is_archived:
+        # Loaded after the update, to include a booking that committed while it waited for a lock.
+        bookings = await load_record_bookings(editor.session, record, editor.now)
+        description += bookings.format_action(booking_action)
+        if booking_action is BookingAction.CANCEL:
+            await cancel_bookings(editor.session, bookings, editor.now)
     return redirect_after_change(request, change_log, path, description)

@@ -12,6 +12,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from marvento.clock import get_local_date, list_dates
 from marvento.dependencies import NowDep, SessionDep
+from marvento.dining.models import TableBooking
 from marvento.errors import NotFoundError
 from marvento.schemas import BoundedDate
 from marvento.staff.catalogue.references import Option, load_references
@@ -65,7 +66,7 @@ class SchedulePage:
         form: DateRangeForm,
         status_code: int = 200,
         conflicts: Sequence[ChangeLogEntry] = (),
-        unserved_table_count: int = 0,
+        unserved_tables: Sequence[TableBooking] = (),
     ) -> Response:
         dates = self._list_month_dates()
         cells = await self.schedule.load_cells(self.session, self.subject.values, dates)
@@ -76,7 +77,7 @@ class SchedulePage:
             page=self,
             form=form,
             conflicts=conflicts,
-            unserved_table_count=unserved_table_count,
+            unserved_tables=unserved_tables,
             dates=dates,
             cells=cells,
             previous_month=dates[0] - timedelta(days=1),

@@ -1,7 +1,5 @@
 """The pages that set values by date range, and the closure of park days."""
 
-from enum import StrEnum, auto
-
 from fastapi import APIRouter, Request, Response
 from sqlalchemy import false
 from sqlmodel import col
@@ -12,13 +10,12 @@ from marvento.dependencies import NowDep, SessionDep
 from marvento.dining.administration import cancel_affected_bookings, list_affected_bookings
 from marvento.errors import NotFoundError
 from marvento.importing.fields import DateRange
-from marvento.staff.bookings.purchases import build_purchase_path
-from marvento.staff.bookings.tables import build_table_path
-from marvento.staff.catalogue.affected_bookings import (
-    UnservedTablesError,
-    check_booked_tables,
-    read_keep_bookings,
+from marvento.staff.catalogue.bookings.affected import (
+    AffectedBookings,
+    BookingAction,
+    read_booking_action,
 )
+from marvento.staff.catalogue.bookings.sittings import UnservedTablesError, check_booked_tables
 from marvento.staff.catalogue.schedules.declarations import OPENING_CALENDAR
 from marvento.staff.catalogue.schedules.page import OptionalPageDep, PageDep, ScheduleDep
 from marvento.staff.catalogue.schedules.schedule import describe_range
@@ -29,11 +26,6 @@ from marvento.staff.pages import render_page
 from marvento.tickets.administration import cancel_affected_orders, list_affected_orders
 
 router = APIRouter(prefix="/dates/{schedule_slug}")
-
-
-class BookingAction(StrEnum):
-    CANCEL = auto()
-    KEEP = auto()
 
 
 @router.get("")
@@ -55,16 +47,17 @@ async def save_range(
     if conflicts := await page.list_conflicts(form):
         return await page.render_conflicts(request, form, conflicts)
     restaurants = col(Poi.park_id) == page.subject.key if schedule is OPENING_CALENDAR else false()
-    keep_bookings = await read_keep_bookings(request)
+    booking_action = await read_booking_action(request)
     try:
-        async with check_booked_tables(session, restaurants, now, keep_bookings=keep_bookings):
+        async with check_booked_tables(session, restaurants, now, booking_action) as bookings:
             values_text = await schedule.save_range(session, date_range)
     except UnservedTablesError as error:
-        return await page.render_form(request, form, 409, unserved_table_count=error.table_count)
+        return await page.render_form(request, form, 409, unserved_tables=error.tables)
     except RefusedValueError as error:
         form.add_error(error.field_name, error.message)
         return await page.render_form(request, form, 422)
     description = f"Set {page.subject.label} to {values_text} {describe_range(date_range)}"
+    description += bookings.format_action(booking_action)
     path = schedule.build_path(page.subject, date_range.first_date)
     return redirect_after_change(request, change_log, path, description, page.resource_key)
 
@@ -100,10 +93,7 @@ async def close_days(
                 form=form,
                 date_range=date_range,
                 range_text=describe_range(date_range),
-                orders=orders,
-                tables=tables,
-                build_purchase_path=build_purchase_path,
-                build_table_path=build_table_path,
+                bookings=AffectedBookings(orders=list(orders), tables=list(tables)),
             )
 
     await close_park(session, park_id, dates)

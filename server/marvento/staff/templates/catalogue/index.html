@@ -19,6 +19,7 @@
     {% for schedule in schedules %}
       {{ tile(schedule.path, schedule.icon, "blue", schedule.title, schedule.description) }}
     {% endfor %}
+    {{ tile("/staff/catalogue/affected-bookings", "warning", "blue", "Affected bookings", "Refund what is closed or archived.") }}
   </section>
   {% for heading, entities in entity_groups.items() %}
     {% set accent = loop.cycle("violet", "orange", "teal", "green") %}

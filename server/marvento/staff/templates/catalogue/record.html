@@ -4,7 +4,7 @@
 {% from "catalogue/menu_editor.html" import menu_editor with context %}
 {% from "catalogue/record_fields.html" import record_field with context %}
 {% from "catalogue/record_rows.html" import record_rows %}
-{% from "catalogue/unserved_tables.html" import unserved_tables_warning %}
+{% from "catalogue/affected_bookings.html" import unserved_tables_warning %}
 
 {% block head %}
   {{ super() }}
@@ -27,18 +27,17 @@
 
 {% block actions %}
   {% if record and not record.is_archived and not entity.is_singleton %}
-    {% set warning = " It has " ~ bookings_text ~ " coming up. Nothing is cancelled or refunded, and visitors aren’t told." if bookings_text else "" %}
     {{ forms.action_button(
       entity.path ~ "/" ~ record.id ~ "/archive", "Archive", icon="archive",
-      values={"keep_bookings": "true"} if bookings_text else {},
-      confirm="Archive “" ~ row.title ~ "”? It disappears from the app until you restore it." ~ warning,
+      confirm="Archive “" ~ row.title ~ "”? It disappears from the app until you restore it. If it has bookings, you see them first.",
     ) }}
   {% endif %}
 {% endblock %}
 
 {% block content %}
   {% if record and record.is_archived %}
-    {% call ui.alert("This " ~ entity.singular ~ " is archived. Visitors can’t see it." ~ (" It still has " ~ bookings_text ~ " coming up." if bookings_text else ""), "warning") %}
+    {% call ui.alert("This " ~ entity.singular ~ " is archived. Visitors can’t see it." ~ (" It still has " ~ kept_bookings.format_counts() ~ " coming up." if kept_bookings else ""), "warning") %}
+      {% if kept_bookings %}<a class="button" href="/staff/catalogue/affected-bookings">Review bookings</a>{% endif %}
       {{ forms.action_button(entity.path ~ "/" ~ record.id ~ "/restore", "Restore", icon="restart") }}
     {% endcall %}
   {% endif %}
@@ -60,7 +59,7 @@
     </section>
   {% endif %}
 
-  {{ unserved_tables_warning(unserved_table_count, "record-form") }}
+  {{ unserved_tables_warning(unserved_tables, "record-form") }}
 
   {% if child_lists %}
     <div class="columns">

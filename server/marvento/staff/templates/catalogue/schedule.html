@@ -2,7 +2,7 @@
 {% import "macros/ui.html" as ui %}
 {% import "macros/forms.html" as forms with context %}
 {% from "macros/changes.html" import change_table %}
-{% from "catalogue/unserved_tables.html" import unserved_tables_warning %}
+{% from "catalogue/affected_bookings.html" import unserved_tables_warning %}
 
 {% set schedule = page.schedule %}
 
@@ -22,7 +22,7 @@
       {{ change_table(conflicts) }}
     </section>
   {% endif %}
-  {{ unserved_tables_warning(unserved_table_count, "range-form") }}
+  {{ unserved_tables_warning(unserved_tables, "range-form") }}
 
   <div class="schedule">
     <section class="stack">

@@ -102,3 +102,13 @@
   grid-template-columns: repeat(auto-fit, minmax(140px, 1fr));
   gap: 12px;
 }
+
+.choice-buttons .plain {
+  padding-inline: 12px;
+}
+
+@media (max-width: 699px) {
+  .choice-buttons .button {
+    flex-basis: 100%;
+  }
+}
