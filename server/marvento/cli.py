@@ -20,6 +20,7 @@ from marvento.clock import SystemClock
 from marvento.config import DatabaseSettings, ProductionSettings
 from marvento.database import Database
 from marvento.importing.runner import ImportFailedError, import_directory
+from marvento.importing.source import EditPolicy
 from marvento.logs import create_log_config
 from marvento.migrations import migrate_database
 from marvento.server import UVICORN_OPTIONS
@@ -99,13 +100,24 @@ def migrate() -> None:
 @app.command()
 def import_catalogue(
     directory: Annotated[Path, typer.Argument(exists=True, file_okay=False)],
+    staff_edits: Annotated[
+        EditPolicy | None,
+        typer.Option(
+            help="Keep or overwrite everything that staff edited in the console. By default an"
+            " edit is kept, and is an error if its record also changed in the files."
+        ),
+    ] = None,
 ) -> None:
     """Validate and load a catalogue directory. Nothing changes unless all of it is valid."""
     now = SystemClock().now()
     try:
-        source = run_in_transaction(lambda session: import_directory(session, directory, now))
+        source = run_in_transaction(
+            lambda session: import_directory(session, directory, now, staff_edits)
+        )
     except ImportFailedError as error:
         raise SystemExit(f"{error}\nNothing was imported. Errors: {len(error.issues)}.") from None
+    for kept_edit in source.kept_edits:
+        typer.echo(kept_edit)
     counts = (f"{table}: {len(ids)}" for table, ids in source.declared_ids.items() if ids)
     typer.echo(f"Imported {', '.join(counts)}.")
 

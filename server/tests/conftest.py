@@ -202,9 +202,9 @@ def import_files(tmp_path):
 def run_import(call_service, import_files, clock):
     """Import `import_files`, and return its errors as the lines that the command prints."""
 
-    def run():
+    def run(edit_policy=None):
         try:
-            call_service(import_directory, import_files.path, clock.now())
+            call_service(import_directory, import_files.path, clock.now(), edit_policy)
         except ImportFailedError as error:
             return [str(issue) for issue in error.issues]
         return []

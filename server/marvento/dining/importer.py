@@ -2,11 +2,11 @@ from datetime import datetime
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from marvento.catalogue.importer import save_rows
 from marvento.dining.errors import SeatsBelowBookedError
 from marvento.dining.inputs import TableServiceInput
 from marvento.dining.models import TableService
 from marvento.dining.table_services import InvalidTableServiceError, validate_table_service
+from marvento.importing.records import Row, save_rows
 from marvento.importing.source import ImportSource
 
 
@@ -21,7 +21,8 @@ async def import_table_services(session: AsyncSession, source: ImportSource, now
             source.report_field(record, field_name, message)
     if source.issues:
         return
-    await save_rows(session, TableService, [record.value.model_dump() for record in records], now)
+    rows = [Row(record, record.value.model_dump()) for record in records]
+    await save_rows(session, source, TableService, rows, now)
     for record in records:
         service = await session.get_one(TableService, record.value.id)
         try:

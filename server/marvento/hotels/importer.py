@@ -3,11 +3,21 @@ from datetime import datetime
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from marvento.hotels.administration import set_room_rates
+from marvento.hotels.models import RoomNight
+from marvento.importing.dated_values import DatedTable, select_writable_dates
 from marvento.importing.fields import DateRange
 from marvento.importing.source import ImportSource
 from marvento.payments.errors import CapacityBelowSoldError
 from marvento.payments.schemas import Capacity, PriceCents
 from marvento.schemas import Slug
+
+ROOM_NIGHTS = DatedTable(
+    model=RoomNight,
+    subject_column="room_type_id",
+    get_subject=lambda rate: rate.room_type_id,
+    value_columns=("price_cents", "room_count"),
+    schedule_slug="room-rates",
+)
 
 
 class RoomRateInput(DateRange):
@@ -23,13 +33,13 @@ async def import_room_rates(session: AsyncSession, source: ImportSource, now: da
         source.check_reference(record, "room_type_id", "room_types", record.value.room_type_id)
     if source.issues:
         return
-    for record in records:
+    for record, dates in await select_writable_dates(session, source, ROOM_NIGHTS, records):
         rate = record.value
         try:
             await set_room_rates(
                 session,
                 rate.room_type_id,
-                rate.list_dates(),
+                dates,
                 price_cents=rate.price_cents,
                 room_count=rate.room_count,
             )

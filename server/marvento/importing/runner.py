@@ -9,7 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from marvento.catalogue.importer import import_calendar, import_records
 from marvento.dining.importer import import_table_services
 from marvento.hotels.importer import import_room_rates
-from marvento.importing.source import ImportIssue, ImportSource
+from marvento.importing.source import EditPolicy, ImportIssue, ImportSource
 from marvento.resort_map.importer import import_map
 from marvento.tickets.importer import import_park_capacity, import_ticket_prices
 from marvento.transport.importer import import_transport
@@ -35,9 +35,11 @@ class ImportFailedError(Exception):
         self.issues = issues
 
 
-async def import_directory(session: AsyncSession, directory: Path, now: datetime) -> ImportSource:
+async def import_directory(
+    session: AsyncSession, directory: Path, now: datetime, edit_policy: EditPolicy | None = None
+) -> ImportSource:
     """Raise `ImportFailedError` with every problem found, which rolls the transaction back."""
-    source = ImportSource(directory)
+    source = ImportSource(directory, edit_policy)
     for step in IMPORT_STEPS:
         await step(session, source, now)
     if not source.issues:

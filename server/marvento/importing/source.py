@@ -5,6 +5,7 @@ import tomllib
 from collections import defaultdict
 from collections.abc import Callable
 from dataclasses import dataclass, field
+from enum import StrEnum, auto
 from pathlib import Path
 from typing import Any, Generic, TypeVar
 
@@ -15,6 +16,13 @@ ModelT = TypeVar("ModelT", bound=BaseModel)
 Document = dict[str, Any]
 
 DATA_SUFFIXES = {".toml", ".geojson"}
+
+
+class EditPolicy(StrEnum):
+    """What happens to every value that staff edited. Without a policy, a conflict is an error."""
+
+    KEEP = auto()
+    OVERWRITE = auto()
 
 
 @dataclass(frozen=True)
@@ -40,7 +48,9 @@ class SourceRecord(Generic[ModelT]):
 @dataclass
 class ImportSource:
     directory: Path
+    edit_policy: EditPolicy | None = None
     issues: list[ImportIssue] = field(default_factory=list)
+    kept_edits: list[ImportIssue] = field(default_factory=list)
     # Ids by table name ("parks", "pois"), including those of invalid records, so that one mistake
     # is not reported again for each reference to its record.
     declared_ids: dict[str, set[str]] = field(default_factory=lambda: defaultdict(set))

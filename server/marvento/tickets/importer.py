@@ -4,13 +4,30 @@ from datetime import datetime
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from marvento.importing.dated_values import DatedTable, select_writable_dates
 from marvento.importing.fields import DateRange
 from marvento.importing.source import ImportSource
 from marvento.payments.errors import CapacityBelowSoldError
 from marvento.payments.schemas import Capacity, PriceCents
 from marvento.schemas import Slug
 from marvento.tickets.administration import set_park_capacity, set_ticket_prices
+from marvento.tickets.models import ParkCapacity, TicketPrice, get_combination_key
 from marvento.tickets.schemas import ParkIds, TicketPrices
+
+TICKET_PRICES = DatedTable(
+    model=TicketPrice,
+    subject_column="combination_key",
+    get_subject=lambda prices: get_combination_key(prices.park_ids),
+    value_columns=("adult_cents", "child_cents", "senior_cents"),
+    schedule_slug="ticket-prices",
+)
+PARK_CAPACITIES = DatedTable(
+    model=ParkCapacity,
+    subject_column="park_id",
+    get_subject=lambda capacity: capacity.park_id,
+    value_columns=("capacity",),
+    schedule_slug="capacity",
+)
 
 
 class TicketPriceInput(DateRange):
@@ -34,9 +51,9 @@ async def import_ticket_prices(session: AsyncSession, source: ImportSource, now:
             source.check_reference(record, "park_ids", "parks", park_id)
     if source.issues:
         return
-    for value in (record.value for record in records):
-        prices = TicketPrices.model_validate(value)
-        await set_ticket_prices(session, value.park_ids, value.list_dates(), prices)
+    for record, dates in await select_writable_dates(session, source, TICKET_PRICES, records):
+        prices = TicketPrices.model_validate(record.value)
+        await set_ticket_prices(session, record.value.park_ids, dates, prices)
 
 
 async def import_park_capacity(session: AsyncSession, source: ImportSource, now: datetime) -> None:
@@ -47,9 +64,9 @@ async def import_park_capacity(session: AsyncSession, source: ImportSource, now:
         source.check_reference(record, "park_id", "parks", record.value.park_id)
     if source.issues:
         return
-    for record in records:
+    for record, dates in await select_writable_dates(session, source, PARK_CAPACITIES, records):
         value = record.value
         try:
-            await set_park_capacity(session, value.park_id, value.list_dates(), value.capacity)
+            await set_park_capacity(session, value.park_id, dates, value.capacity)
         except CapacityBelowSoldError as error:
             source.report_field(record, "capacity", error.message)

@@ -2,7 +2,8 @@ from datetime import datetime
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from marvento.catalogue.importer import create_row, save_rows
+from marvento.catalogue.importer import create_row
+from marvento.importing.records import save_rows
 from marvento.importing.source import ImportSource
 from marvento.transport.inputs import TransportConnectionInput
 from marvento.transport.models import TransportConnection
@@ -13,4 +14,5 @@ async def import_transport(session: AsyncSession, source: ImportSource, now: dat
         "transport.toml", "connections", TransportConnectionInput, is_required=False
     )
     if not source.issues:
-        await save_rows(session, TransportConnection, [create_row(item) for item in records], now)
+        rows = [create_row(record) for record in records]
+        await save_rows(session, source, TransportConnection, rows, now)

@@ -5,6 +5,7 @@ from sqlmodel import select
 from typer.testing import CliRunner
 
 from dev.databases import create_temporary_database, replace_database_name
+from marvento.catalogue.models import Hotel
 from marvento.cli import app as cli
 from marvento.staff.models import StaffUser
 
@@ -45,6 +46,27 @@ def test_failed_import_prints_its_errors(run_command, import_files):
 
     assert result.exit_code == 1
     assert result.output.startswith("hotels.toml: hotels['harbour-hotel']: stars:")
+
+
+@pytest.fixture
+def edited_hotel(run_command, import_files, db):
+    run_command("import-catalogue", import_files.path)
+    hotel = db.get(Hotel, "harbour-hotel")
+    hotel.stars = 5
+    db.commit()
+    return hotel
+
+
+def test_import_lists_the_staff_edits_that_it_kept(run_command, import_files, edited_hotel):
+    result = run_command("import-catalogue", import_files.path)
+
+    assert "hotels.toml: hotels['harbour-hotel']: stars: kept the staff edit" in result.output
+
+
+def test_import_overwrites_staff_edits_on_request(run_command, import_files, edited_hotel):
+    run_command("import-catalogue", import_files.path, "--staff-edits", "overwrite")
+
+    assert edited_hotel.stars == 4
 
 
 def test_unreachable_database_is_explained_in_one_line(run_command, database_url):
