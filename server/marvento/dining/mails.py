@@ -36,6 +36,7 @@ async def enqueue_confirmation_mail(
             PAYMENT_TEXTS.get_translator(user.locale)("calendar_note"),
         ],
         attachments=[build_calendar_attachment(event, now)],
+        expires_at=booking.slot_end,
     )
     enqueue_mail(session, user.id, render_mail(user.email, user.locale, content))
 
@@ -48,6 +49,7 @@ def enqueue_cancellation_mail(session: AsyncSession, user: User, booking: TableB
         heading=translate("cancellation_heading"),
         paragraphs=[translate(text_key)],
         details=_list_details(booking, user.locale),
+        expires_at=booking.slot_end,
     )
     enqueue_mail(session, user.id, render_mail(user.email, user.locale, content))
 
