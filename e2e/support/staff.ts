@@ -16,13 +16,13 @@ export const PHONE_VIEWPORT = { width: 390, height: 844 };
 /** Each role signs in once per worker, because an address gets five codes in 15 minutes. */
 const storageStates: Partial<Record<StaffRole, BrowserContextOptions['storageState']>> = {};
 
-async function signIn(page: Page, email: string) {
-  await page.goto('/staff/sign-in');
+/** Fills in both steps of signing in, on their pages or in the dialog. */
+export async function submitSignIn(page: Page, role: StaffRole) {
+  const email = STAFF_EMAILS[role];
   await page.getByLabel('Work email').fill(email);
   await page.getByRole('button', { name: 'Send code' }).click();
-  await page.getByLabel('Code').fill(await readSignInCode(email));
+  await page.getByLabel('Code', { exact: true }).fill(await readSignInCode(email));
   await page.getByRole('button', { name: 'Sign in' }).click();
-  await expect(page.getByRole('link', { name: 'Live board', exact: true })).toBeVisible();
 }
 
 /** Returns a signed-in page in its own context, on which `goto('/staff/…')` works. */
@@ -38,7 +38,9 @@ export async function openConsole(
     ...contextOptions,
   });
   if (!storageStates[role]) {
-    await signIn(page, STAFF_EMAILS[role]);
+    await page.goto('/staff/sign-in');
+    await submitSignIn(page, role);
+    await expect(page.getByRole('link', { name: 'Live board', exact: true })).toBeVisible();
     storageStates[role] = await page.context().storageState();
   }
   return page;

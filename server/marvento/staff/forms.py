@@ -75,7 +75,7 @@ def normalize_with(normalize: Callable[[str], str], message: str) -> Callable[[F
     return validate_field
 
 
-def create_email_field(label: str) -> StringField:
+def create_email_field(label: str, **options: Any) -> StringField:
     return StringField(
         label,
         [
@@ -85,6 +85,7 @@ def create_email_field(label: str) -> StringField:
         ],
         widget=EmailInput(),
         render_kw={"autocomplete": "email", "autocapitalize": "none"},
+        **options,
     )
 
 

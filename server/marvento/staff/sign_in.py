@@ -1,6 +1,8 @@
 """Sign-in by email code. These routes hold no `SessionDep`, because `email_codes` commits."""
 
 import logging
+from datetime import timedelta
+from uuid import UUID
 
 from fastapi import APIRouter, BackgroundTasks, Request, Response
 from wtforms import StringField
@@ -16,24 +18,29 @@ from marvento.errors import RateLimitedError
 from marvento.i18n import Locale
 from marvento.mail.mailer import MailDeliveryError
 from marvento.staff.accounts import find_staff_user
+from marvento.staff.csrf import get_csrf_token
 from marvento.staff.dependencies import CurrentStaffUser
 from marvento.staff.error_pages import RETURN_PATH_KEY, SIGN_IN_PATH
 from marvento.staff.forms import StaffForm, create_email_field, normalize_with
+from marvento.staff.models import StaffRole
 from marvento.staff.navigation import list_navigation_items
 from marvento.staff.pages import redirect_to, render_page
-from marvento.staff.sessions import end_session, start_session
+from marvento.staff.sessions import SESSION_ID_KEY, end_session, find_session_user, start_session
 
 logger = logging.getLogger(__name__)
 
 PENDING_EMAIL_KEY = "pending_email"
 REFUSED_CODE_MESSAGE = "That code is wrong or has expired. Check it, or send a new one."
+# A session must outlast the upload of a form with photos, which a proxy buffers.
+MIN_REMAINING_LIFETIME = timedelta(minutes=15)
 
 public_router = APIRouter(prefix="/sign-in")
 router = APIRouter()
 
 
 class EmailForm(StaffForm):
-    email = create_email_field("Work email")
+    # These fields also appear in a dialog, on pages that have their own "email" or "code".
+    email = create_email_field("Work email", id="sign-in-email")
 
 
 class CodeForm(StaffForm):
@@ -41,6 +48,7 @@ class CodeForm(StaffForm):
         "Code",
         [normalize_with(normalize_code, f"Enter the {CODE_LENGTH} digits from the email.")],
         render_kw={"autocomplete": "one-time-code", "inputmode": "numeric"},
+        id="sign-in-code",
     )
 
 
@@ -112,6 +120,21 @@ async def verify_code(request: Request, context: ContextDep, now: NowDep) -> Res
             return redirect_to(request, SIGN_IN_PATH, "This account was removed.", "danger")
         await start_session(session, request, staff_user, now)
     return redirect_to(request, return_path)
+
+
+@public_router.get("/status")
+async def get_session_status(
+    request: Request, context: ContextDep, now: NowDep, role: StaffRole
+) -> Response:
+    """Has the header X-Csrf-Token if a form that was rendered for `role` can be posted now."""
+    response = Response(status_code=204)
+    if SESSION_ID_KEY in request.session:
+        session_id = UUID(request.session[SESSION_ID_KEY])
+        async with context.database.begin() as session:
+            staff_user = await find_session_user(session, session_id, now + MIN_REMAINING_LIFETIME)
+        if staff_user and (staff_user.is_administrator or staff_user.role == role):
+            response.headers["X-Csrf-Token"] = get_csrf_token(request)
+    return response
 
 
 @router.get("/")

@@ -10,7 +10,7 @@ from marvento.staff import sign_in
 from marvento.staff.console import COOKIE_NAME, create_console
 from tests.staff.console_client import ConsoleClient, read_text
 
-PUBLIC_PATHS = {"/staff/sign-in", "/staff/sign-in/code"}
+PUBLIC_PATHS = {"/staff/sign-in", "/staff/sign-in/code", "/staff/sign-in/status"}
 OPERATOR_PATH = re.compile(r"/staff/($|sign-out|live|gate|bookings|tables|arrivals)")
 ADMINISTRATOR_ACTIONS = ("/refund", "/cancel")
 

@@ -119,3 +119,27 @@ def test_a_sixth_code_request_is_refused(anonymous):
     responses = [anonymous.request_code("stranger@example.com") for _ in range(6)]
 
     assert "Too many codes were requested" in read_text(responses[-1])
+
+
+def get_status_token(console, role="administrator"):
+    return console.get("/staff/sign-in/status", params={"role": role}).headers.get("x-csrf-token")
+
+
+def test_the_status_of_a_session_has_its_csrf_token(administrator):
+    assert get_status_token(administrator) == administrator.csrf_token
+
+
+def test_the_status_has_no_token_without_a_session(anonymous):
+    anonymous.get("/staff/sign-in")
+
+    assert get_status_token(anonymous, "operator") is None
+
+
+def test_the_status_has_no_token_shortly_before_the_session_expires(administrator, clock):
+    clock.advance(hours=15, minutes=50)
+
+    assert get_status_token(administrator) is None
+
+
+def test_the_status_has_no_token_for_a_form_of_a_higher_role(operator):
+    assert get_status_token(operator, "administrator") is None

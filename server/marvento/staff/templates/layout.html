@@ -11,7 +11,9 @@
 {% macro account() %}
   <div class="account">
     <p><strong>{{ staff_user.email }}</strong><span class="secondary">{{ staff_user.role | label }}</span></p>
-    {{ forms.action_button("/staff/sign-out", "Sign out", icon="logout") }}
+    {% call forms.post_form("/staff/sign-out", class="inline-form", checks_session=false) %}
+      <button class="button">{{ ui.icon("logout") }}Sign out</button>
+    {% endcall %}
   </div>
 {% endmacro %}
 
@@ -57,6 +59,24 @@
         <button class="button danger" value="confirm"></button>
         <button class="button" value="" autofocus>Go back</button>
       </div>
+    </form>
+  </dialog>
+
+  <dialog id="session" class="sheet" aria-labelledby="session-heading" data-role="{{ staff_user.role }}">
+    <div class="stack">
+      <h2 id="session-heading">Sign in again{{ " as an administrator" if staff_user.is_administrator }}</h2>
+      {{ ui.alert("Your session has ended. What you entered is still here, and is sent once you sign in.") }}
+      {{ ui.alert("The server isn’t answering. Check the connection and try again.", "danger", class="unreachable-alert") }}
+      <div id="sign-in-step"></div>
+      <form method="dialog" class="stack"><button class="button">Go back</button></form>
+    </div>
+  </dialog>
+
+  <dialog id="unreachable" class="sheet" aria-labelledby="unreachable-heading">
+    <form method="dialog" class="stack">
+      <h2 id="unreachable-heading">The server isn’t answering</h2>
+      <p class="secondary">Nothing was sent, and what you entered is still here. Check the connection and try again.</p>
+      <button class="button primary">Go back</button>
     </form>
   </dialog>
 {% endblock %}

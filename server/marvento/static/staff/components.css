@@ -311,6 +311,10 @@ dialog.sheet::backdrop {
   background: var(--scrim);
 }
 
+#session:not(.is-unreachable) .unreachable-alert {
+  display: none;
+}
+
 .sheet .question {
   font-size: 1.0625rem;
   font-weight: 600;

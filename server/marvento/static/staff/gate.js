@@ -1,6 +1,7 @@
 // Checks a code without leaving the page, so that no keystroke of the next scan is lost.
 
-import { fetchFragment } from './fetch-fragment.js';
+import { fetchFragment, SessionEndedError } from './fetch-fragment.js';
+import { ensureSession } from './session.js';
 
 const form = document.getElementById('scan-form');
 const codeInput = form.elements.code;
@@ -11,12 +12,24 @@ function cloneTemplate(id) {
   return document.getElementById(id).content.cloneNode(true);
 }
 
-async function checkCode(body) {
+function postCode(code) {
+  const body = new URLSearchParams({ csrf_token: form.elements.csrf_token.value, code });
+  return fetchFragment(form.action, resultPanel.id, { method: 'POST', body });
+}
+
+async function fetchResult(code) {
+  try {
+    return await postCode(code);
+  } catch (error) {
+    if (error instanceof SessionEndedError && (await ensureSession())) return postCode(code);
+    throw error;
+  }
+}
+
+async function checkCode(code) {
   const scanNumber = ++latestScanNumber;
   resultPanel.replaceChildren(cloneTemplate('scan-pending'));
-  const result = await fetchFragment(form.action, resultPanel.id, { method: 'POST', body }).catch(
-    () => cloneTemplate('scan-failed'),
-  );
+  const result = await fetchResult(code).catch(() => cloneTemplate('scan-failed'));
   // A late response must not replace the result of a later scan.
   if (scanNumber === latestScanNumber) {
     resultPanel.replaceChildren(...result.childNodes);
@@ -26,7 +39,7 @@ async function checkCode(body) {
 form.addEventListener('submit', (event) => {
   event.preventDefault();
   if (codeInput.value.trim()) {
-    void checkCode(new URLSearchParams(new FormData(form)));
+    void checkCode(codeInput.value);
   }
   codeInput.value = '';
   codeInput.focus();

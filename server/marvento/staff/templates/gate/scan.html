@@ -16,7 +16,7 @@
 {% endblock %}
 
 {% block content %}
-  {% call forms.post_form(path ~ ("?reentry=true" if reentry else ""), class="scan-form", id="scan-form") %}
+  {% call forms.post_form(path ~ ("?reentry=true" if reentry else ""), class="scan-form", id="scan-form", checks_session=false) %}
     <div class="field">
       <label class="field-label" for="code">Ticket code</label>
       <input id="code" name="code" class="code-input" autofocus autocomplete="off" autocapitalize="characters" spellcheck="false" enterkeyhint="go">

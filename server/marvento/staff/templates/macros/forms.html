@@ -1,14 +1,15 @@
-{# Import `with context`: the macros read `csrf_token`. #}
+{# Import `with context`: the macros read `csrf_token`, `request` and `staff_user`. #}
 {% import "macros/ui.html" as ui %}
 
 {# Passing `form` shows its errors above the fields, and asks before unsaved edits are discarded. #}
-{% macro post_form(action, form=none, class="stack", is_multipart=false, confirm=none, id=none) %}
+{% macro post_form(action, form=none, class="stack", is_multipart=false, confirm=none, id=none, checks_session=true) %}
   <form method="post" action="{{ action }}" novalidate{{ {
     "id": id,
     "class": class,
     "enctype": "multipart/form-data" if is_multipart else none,
     "data-confirm": confirm,
-    "data-guard-edits": "" if form is not none else none,
+    "data-check-session": "" if checks_session and staff_user else none,
+    "data-guard-edits": none if form is none else "unsaved" if request.method == "POST" else "",
   } | xmlattr }}>
     <input type="hidden" name="csrf_token" value="{{ csrf_token }}">
     {% if form is not none and form.errors %}

@@ -2,8 +2,8 @@
 
 const button = document.querySelector('.save-bar button');
 
-button.form.addEventListener('submit', () => {
-  button.disabled = true;
+button.form.addEventListener('submit', ({ defaultPrevented }) => {
+  button.disabled = !defaultPrevented;
 });
 
 // The back button can restore the page in its disabled state.
