@@ -2,7 +2,7 @@
 
 from collections.abc import Mapping
 from dataclasses import dataclass
-from typing import Any
+from typing import Any, NamedTuple
 
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -10,9 +10,22 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from marvento.catalogue.enums import PoiType
 from marvento.catalogue.models import Hotel, Park, Poi, RoomType, Zone
 from marvento.catalogue.queries import RecordT
+from marvento.i18n import TranslatedText
 from marvento.staff.formatting import translate_to_english
 
-NamedRecord = Park | Zone | Hotel | RoomType | Poi
+
+class PoiReference(NamedTuple):
+    """The columns that an option or a title needs. Whole POIs are many times slower to load."""
+
+    id: str
+    name: TranslatedText
+    is_archived: bool
+    park_id: str | None
+    zone_id: str | None
+    hotel_id: str | None
+
+
+NamedRecord = Park | Zone | Hotel | RoomType | Poi | PoiReference
 Values = dict[str, Any]
 
 
@@ -24,8 +37,8 @@ class References:
     zones: dict[str, Zone]
     hotels: dict[str, Hotel]
     room_types: dict[str, RoomType]
-    restaurants: dict[str, Poi]
-    services: dict[str, Poi]
+    restaurants: dict[str, PoiReference]
+    services: dict[str, PoiReference]
 
 
 @dataclass(frozen=True)
@@ -49,14 +62,23 @@ async def load_records(
     return {record.id: record for record in records}
 
 
+async def load_poi_references(session: AsyncSession, poi_type: PoiType) -> dict[str, PoiReference]:
+    statement = (
+        select(*(getattr(Poi, name) for name in PoiReference._fields))
+        .where(Poi.type == poi_type)
+        .order_by(col(Poi.sort_order), col(Poi.id))
+    )
+    return {row.id: PoiReference(*row) for row in await session.exec(statement)}
+
+
 async def load_references(session: AsyncSession) -> References:
     return References(
         parks=await load_records(session, Park),
         zones=await load_records(session, Zone),
         hotels=await load_records(session, Hotel),
         room_types=await load_records(session, RoomType),
-        restaurants=await load_records(session, Poi, type=PoiType.RESTAURANT),
-        services=await load_records(session, Poi, type=PoiType.SERVICE),
+        restaurants=await load_poi_references(session, PoiType.RESTAURANT),
+        services=await load_poi_references(session, PoiType.SERVICE),
     )
 
 

@@ -14,7 +14,7 @@ from marvento.staff.catalogue.entities.menus import MENUS
 from marvento.staff.catalogue.entities.table_services import TABLE_SERVICES
 from marvento.staff.catalogue.fields import INTEGER, TIME, ParsedField
 from marvento.staff.catalogue.records.entity import Entity, FieldGroups, RecordForm
-from marvento.staff.catalogue.references import Option, References, get_name
+from marvento.staff.catalogue.references import Option, PoiReference, References, get_name
 
 OUTSIDE_LABEL = "Outside the parks and hotels"
 NO_AREA = {"park_id": None, "zone_id": None, "hotel_id": None}
@@ -44,7 +44,7 @@ def list_area_options(references: References) -> list[Option]:
     return [*zone_options, *hotel_options, Option("outside", OUTSIDE_LABEL, {**NO_AREA})]
 
 
-def format_area(poi: Poi, references: References) -> str:
+def format_area(poi: Poi | PoiReference, references: References) -> str:
     areas = (
         references.parks.get(poi.park_id or ""),
         references.zones.get(poi.zone_id or ""),
