@@ -14,6 +14,7 @@ import marvento.poi_live.models
 import marvento.resort_map.models
 import marvento.scheduler
 import marvento.staff.models
+import marvento.staff.sales.models
 import marvento.tickets.models
 import marvento.transport.models
 from marvento.tables import TableModel

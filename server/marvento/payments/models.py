@@ -55,7 +55,12 @@ class Purchase(TableModel, table=True):
     __table_args__ = (
         UniqueConstraint("user_id", "idempotency_key"),
         CheckConstraint("total_cents > 0", name="positive_total"),
-        Index("ix_purchases_paid_at", "paid_at", postgresql_where=text("paid_at IS NOT NULL")),
+        Index(
+            "ix_purchases_paid_at_covering",
+            "paid_at",
+            postgresql_include=["kind", "total_cents"],
+            postgresql_where=text("paid_at IS NOT NULL"),
+        ),
     )
 
     id: UUID = Field(primary_key=True)

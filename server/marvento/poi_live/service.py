@@ -3,6 +3,7 @@
 from collections.abc import Collection, Iterable, Mapping
 from datetime import date, datetime, timedelta
 
+from sqlalchemy import ARRAY, String, any_, literal
 from sqlalchemy.orm import load_only
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -34,10 +35,12 @@ async def load_poi_live(session: AsyncSession, now: datetime, _key: None = None)
     return await build_entries(session, pois, now)
 
 
-async def build_entries(session: AsyncSession, pois: Iterable[Poi], now: datetime) -> list[PoiLive]:
+async def build_entries(
+    session: AsyncSession, pois: Collection[Poi], now: datetime
+) -> list[PoiLive]:
     minute = truncate_to_minute(now)
     park_days = await load_current_park_days(session, now)
-    readings = {row.poi_id: row for row in await session.exec(select(PoiReading))}
+    readings = await load_readings(session, pois)
     overrides = await load_current_overrides(session, now)
     cancellations = await session.exec(
         select(CancelledPerformance).where(CancelledPerformance.starts_at >= minute)
@@ -54,6 +57,13 @@ async def build_entries(session: AsyncSession, pois: Iterable[Poi], now: datetim
         starts = list_performance_starts(poi, day, period) if period else []
         entries.append(create_entry(state, starts, cancelled, minute))
     return entries
+
+
+async def load_readings(session: AsyncSession, pois: Iterable[Poi]) -> dict[str, PoiReading]:
+    """Return the readings of those `pois` that have a feed, by POI id."""
+    poi_ids = literal([poi.id for poi in pois if poi.has_feed], ARRAY(String))
+    readings = await session.exec(select(PoiReading).where(PoiReading.poi_id == any_(poi_ids)))
+    return {reading.poi_id: reading for reading in readings}
 
 
 async def load_current_overrides(session: AsyncSession, now: datetime) -> dict[str, PoiOverride]:

@@ -3,7 +3,7 @@ from collections.abc import Iterable
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, CheckConstraint, String, UniqueConstraint
+from sqlalchemy import ARRAY, CheckConstraint, Index, String, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field, Relationship
 from typing_extensions import TypedDict
@@ -55,10 +55,13 @@ class Admission(TableModel, table=True):
     """The first entry of a ticket into one of its parks."""
 
     __tablename__ = "admissions"
+    __table_args__ = (
+        Index("ix_admissions_admitted_at_covering", "admitted_at", postgresql_include=["park_id"]),
+    )
 
     ticket_code: str = Field(foreign_key="tickets.code", primary_key=True)
     park_id: str = Field(foreign_key="parks.id", primary_key=True)
-    admitted_at: dt.datetime = Field(index=True)
+    admitted_at: dt.datetime
 
 
 class Ticket(TableModel, table=True):

@@ -24,3 +24,18 @@ def test_a_stored_photo_survives_and_is_not_marked_unused(initial_database_url):
 
         rows = connection.execute("SELECT id, content, unused_since FROM photos").fetchall()
     assert rows == [("a1", b"full", None)]
+
+
+def test_a_paid_purchase_survives_the_change_of_its_index(initial_database_url):
+    with psycopg.connect(initial_database_url, autocommit=True) as connection:
+        connection.execute(
+            "INSERT INTO purchases (id, kind, reference, idempotency_key, request_hash, status,"
+            " total_cents, refunded_cents, payment_ref, payment_deadline, cancellable_until,"
+            " created_at, paid_at) VALUES (gen_random_uuid(), 'tickets', 'A-1', '', '', 'paid',"
+            " 4900, 0, 'a1', now(), now(), now(), now())"
+        )
+
+        migrate_database(initial_database_url)
+
+        rows = connection.execute("SELECT total_cents FROM purchases WHERE paid_at <= now()")
+        assert rows.fetchall() == [(4900,)]

@@ -4,7 +4,10 @@ import io
 
 import pytest
 
+from marvento.catalogue.models import Hotel, Park
 from tests.factories.base import save
+from tests.factories.catalogue import HOTEL_ID, PARK_ID, create_park
+from tests.factories.sales import VISIT_DATE, build_line, create_ticket_sale
 from tests.fake_clock import TODAY, TOMORROW
 from tests.staff.console_client import read_text
 
@@ -79,6 +82,40 @@ def test_an_address_never_becomes_a_formula(export, db, user, order, email):
     save(db, user)
 
     assert read_rows(export())[0]["Customer"] == f"'{email}"
+
+
+@pytest.mark.parametrize(
+    ("name", "expected"),
+    [
+        ('The "Old"; Port,\n100%s', 'The "Old"; Port,\n100%s'),
+        ('=SUM("1")', '\'=SUM("1")'),
+        ("@home", "'@home"),
+        ("\t=1", "'\t=1"),
+    ],
+)
+def test_a_name_stays_one_text_field(export, db, order, stay, name, expected):
+    db.get(Park, PARK_ID).name = db.get(Hotel, HOTEL_ID).name = {"es": name}
+    db.commit()
+
+    assert [row["Description"] for row in read_rows(export())] == [expected, expected]
+
+
+def test_an_order_names_its_parks_in_display_order(export, db, visitor):
+    create_park(db, id="aqua", name={"es": "Agua", "en": "Water"}, sort_order=1)
+    create_ticket_sale(db, park_ids=("aqua", PARK_ID))
+    visitor.pay(visitor.create_order(lines=[build_line(park_ids=("aqua", PARK_ID))]))
+
+    (row,) = read_rows(export())
+
+    assert (row["Description"], row["Visit date"]) == ("Main Park + Water", str(VISIT_DATE))
+
+
+def test_a_deleted_account_leaves_its_sale_without_a_customer(export, client, order, auth_headers):
+    client.delete("/account", headers=auth_headers)
+
+    (row,) = read_rows(export())
+
+    assert (row["Customer"], row["Amount (EUR)"]) == ("", "100.00")
 
 
 @pytest.mark.parametrize(

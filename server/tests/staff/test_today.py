@@ -1,12 +1,15 @@
 import pytest
 
+from marvento.catalogue.models import Poi
 from marvento.mail.models import OutboxMail
 from marvento.payments.models import Refund
+from marvento.poi_live.models import PoiReading
 from tests.factories.base import save
 from tests.factories.catalogue import PARK_ID, create_attraction
 from tests.factories.dining import create_table_booking, get_slot_start
-from tests.fake_clock import NOW, TODAY
+from tests.fake_clock import NOW, TODAY, TOMORROW
 from tests.staff.console_client import read_text
+from tests.staff.loaded_rows import record_loaded_rows
 
 
 @pytest.fixture
@@ -22,6 +25,24 @@ def test_shows_admitted_and_expected_visitors(administrator, read_today, order):
 
 def test_shows_revenue_by_product(read_today, order, stay):
     assert "Revenue €300.00 Tickets €100.00 Hotels €200.00" in read_today()
+
+
+@pytest.mark.parametrize(
+    ("local_time", "day", "revenue"),
+    [("04:59", "Wed 16 Jun", "€200.00"), ("05:00", "Thu 17 Jun", "€0.00")],
+)
+def test_revenue_is_that_of_the_service_day(
+    administrator, mailer, read_today, clock, visitor, order, local_time, day, revenue
+):
+    clock.set_local("00:30", TOMORROW)
+    visitor.pay(visitor.create_order())
+    clock.set_local(local_time, TOMORROW)
+    administrator.sign_in("admin@marvento.example", mailer)
+
+    text = read_today()
+
+    assert f"{day} 2027, since 05:00" in text
+    assert f"Revenue {revenue}" in text
 
 
 def test_shows_hotel_occupancy(read_today, stay):
@@ -45,6 +66,38 @@ def test_lists_a_feed_that_never_reported(read_today, db):
     create_attraction(db)
 
     assert "Stale feeds 1 Coaster Never reported" in read_today()
+
+
+def test_lists_a_ride_that_staff_closed(administrator, read_today, db, put_readings):
+    create_attraction(db)
+    put_readings({"poiId": "coaster", "status": "open"})
+
+    administrator.post("/staff/live/pois/coaster/override", {"status": "temp_closed"})
+
+    assert "Rides down 1 Coaster Temporarily closed" in read_today()
+
+
+@pytest.mark.parametrize(("minutes", "stale_count"), [(10, 0), (11, 1)])
+def test_a_feed_is_stale_after_ten_minutes(
+    read_today, db, clock, put_readings, minutes, stale_count
+):
+    create_attraction(db)
+    put_readings({"poiId": "coaster", "status": "open"})
+
+    clock.advance(minutes=minutes)
+
+    assert f"Stale feeds {stale_count}" in read_today()
+
+
+@pytest.mark.parametrize("model", [Poi, PoiReading])
+def test_a_ride_that_is_reported_open_is_not_loaded(read_today, db, put_readings, model):
+    create_attraction(db)
+    put_readings({"poiId": "coaster", "status": "open"})
+
+    with record_loaded_rows(model) as rows:
+        read_today()
+
+    assert rows == []
 
 
 def test_a_ride_outside_its_hours_is_neither_down_nor_stale(read_today, db, clock):

@@ -4,7 +4,6 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 from sqlalchemy import ColumnElement
-from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from marvento.catalogue.hours import list_performance_starts
@@ -18,6 +17,7 @@ from marvento.poi_live.service import (
     find_current_period,
     load_current_overrides,
     load_current_park_days,
+    load_readings,
 )
 
 # The age at which the app greys out a wait.
@@ -68,7 +68,7 @@ async def load_board(
     pois = (await session.exec(select_visible_pois().where(*conditions))).all()
     park_days = await load_current_park_days(session, now)
     overrides = await load_current_overrides(session, now)
-    readings = {row.poi_id: row for row in await session.exec(select(PoiReading))}
+    readings = await load_readings(session, pois)
 
     def create_row(poi: Poi, live: PoiLive) -> BoardRow:
         day, period = find_current_period(poi, park_days, minute)

@@ -1,4 +1,4 @@
-from datetime import date, timedelta
+from datetime import date
 
 from fastapi import APIRouter, Request, Response
 from fastapi.responses import StreamingResponse
@@ -9,10 +9,9 @@ from marvento.clock import get_local_date
 from marvento.dependencies import ContextDep, NowDep, SessionDep
 from marvento.staff.forms import BoundedDateField, StaffForm
 from marvento.staff.pages import render_page
+from marvento.staff.sales.daily_revenue import list_recent_revenue
 from marvento.staff.sales.export import CSV_FORMATS, stream_sales_csv
-from marvento.staff.sales.ledger import list_daily_revenue
 
-RECENT_DAY_COUNT = 14
 MAX_EXPORT_DAY_COUNT = 366
 
 router = APIRouter(prefix="/sales")
@@ -44,13 +43,12 @@ def read_export_form(request: Request, today: date) -> ExportForm:
 async def render_sales(
     request: Request, session: AsyncSession, form: ExportForm, today: date
 ) -> Response:
-    first_date = today - timedelta(days=RECENT_DAY_COUNT - 1)
     return render_page(
         request,
         "sales.html",
         status_code=422 if form.errors else 200,
         form=form,
-        days=await list_daily_revenue(session, first_date, today),
+        days=await list_recent_revenue(session, today),
     )
 
 

@@ -11,7 +11,7 @@
 {% endmacro %}
 
 {% block title %}Today{% endblock %}
-{% block subtitle %}{{ day | date }}{% endblock %}
+{% block subtitle %}{{ day | date }}, since {{ day_start | time }}{% endblock %}
 {% block head %}<link rel="stylesheet" href="/static/staff/today.css">{% endblock %}
 
 {% block content %}

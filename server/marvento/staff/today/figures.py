@@ -1,8 +1,9 @@
 """The day's totals. Each reads counters or one day's rows, however many orders exist."""
 
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, datetime
 
+from sqlalchemy import ColumnElement
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -10,6 +11,8 @@ from marvento.catalogue.models import Hotel, Park, ParkDay, Poi, RoomType
 from marvento.catalogue.queries import list_active, list_park_days
 from marvento.dining.administration import count_guests
 from marvento.hotels.models import RoomNight
+from marvento.poi_live.models import PoiOverride, PoiReading, PoiStatus
+from marvento.staff.live.board import STALE_AGE
 from marvento.tickets.admissions import count_admissions
 from marvento.tickets.models import ParkCapacity
 
@@ -64,3 +67,12 @@ async def list_restaurant_guests(session: AsyncSession, day: date) -> list[tuple
     restaurants = await session.exec(select(Poi).where(col(Poi.id).in_(guest_counts)))
     pairs = [(restaurant, guest_counts[restaurant.id]) for restaurant in restaurants]
     return sorted(pairs, key=lambda pair: pair[1], reverse=True)
+
+
+def match_alert_candidates(now: datetime) -> ColumnElement[bool]:
+    """Match the POIs that can be down or stale: overridden, or not recently reported open."""
+    reported_open_ids = select(PoiReading.poi_id).where(
+        PoiReading.status == PoiStatus.OPEN, PoiReading.confirmed_at >= now - STALE_AGE
+    )
+    has_override = col(Poi.id).in_(select(PoiOverride.poi_id))
+    return has_override | (col(Poi.has_feed) & col(Poi.id).not_in(reported_open_ids))

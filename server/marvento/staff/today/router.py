@@ -1,16 +1,14 @@
 from fastapi import APIRouter, Request, Response
-from sqlmodel import col
 
 from marvento.catalogue.enums import PoiType
-from marvento.catalogue.models import Poi
-from marvento.clock import get_local_date, get_service_date
+from marvento.clock import SERVICE_DAY_START, create_period, get_service_date
 from marvento.dependencies import NowDep, SessionDep
 from marvento.mail.outbox import count_stuck_mails
 from marvento.payments.refunds import count_stuck_refunds
 from marvento.staff.live.board import load_board
 from marvento.staff.live.router import build_row_path
 from marvento.staff.pages import render_page
-from marvento.staff.sales.ledger import list_daily_revenue
+from marvento.staff.sales.ledger import sum_revenue
 from marvento.staff.today import figures
 
 router = APIRouter(prefix="/today")
@@ -18,16 +16,16 @@ router = APIRouter(prefix="/today")
 
 @router.get("")
 async def show_today(request: Request, session: SessionDep, now: NowDep) -> Response:
-    day, calendar_date = get_service_date(now), get_local_date(now)
-    is_ride_or_has_feed = (col(Poi.type) == PoiType.ATTRACTION) | col(Poi.has_feed)
-    board = await load_board(session, now, is_ride_or_has_feed)
-    (revenue,) = await list_daily_revenue(session, calendar_date, calendar_date)
+    day = get_service_date(now)
+    period = create_period(day, SERVICE_DAY_START, SERVICE_DAY_START)
+    board = await load_board(session, now, figures.match_alert_candidates(now))
     return render_page(
         request,
         "today.html",
         now=now,
         day=day,
-        revenue=revenue,
+        day_start=SERVICE_DAY_START,
+        revenue=await sum_revenue(session, day, period),
         parks=await figures.list_park_attendance(session, day),
         hotels=await figures.list_hotel_occupancy(session, day),
         restaurants=await figures.list_restaurant_guests(session, day),
