@@ -24,6 +24,9 @@ export const fontFamilies = {
 
 export type FontWeight = keyof typeof fontFamilies;
 
+/** Large titles grow less than body text, as the system's do, so that a name stays unbroken. */
+export const maxFontScales = { content: 2, title: 1.5, pinned: 1.35 } as const;
+
 const FONT_SCALE_FACTOR = 0.2;
 
 interface TextMetrics {

@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/card';
 import { Touchable } from '@/components/ui/touchable';
 import type { ColorName } from '@/constants/theme';
 import type { ParkSchedule } from '@/domain/poi/park-hours';
+import { useIsSingleColumn } from '@/hooks/use-is-narrow';
 import { useOpenTab } from '@/hooks/use-open-tab';
 import { useParkSchedule } from '@/hooks/use-park-schedule';
 import { useAppSelector } from '@/hooks/use-store';
@@ -54,11 +55,13 @@ function ParkHoursCell({ park }: { park: Park }): ReactElement {
 export function ParkHours(): ReactElement {
   const styles = useStyles();
   const parks = useAppSelector(selectParks);
+  const isSingleColumn = useIsSingleColumn();
+  const divider = isSingleColumn ? styles.rowDivider : styles.divider;
 
   return (
-    <Card isPadded={false} style={styles.card}>
+    <Card isPadded={false} style={!isSingleColumn && styles.card}>
       {parks.map((park, index) => (
-        <View key={park.id} style={[styles.column, index > 0 && styles.divider]}>
+        <View key={park.id} style={[styles.column, index > 0 && divider]}>
           <ParkHoursCell park={park} />
         </View>
       ))}
@@ -70,6 +73,7 @@ const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
   card: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: spacing.sm },
   column: { flexGrow: 1, flexShrink: 1 },
   divider: { borderLeftWidth: 1, borderLeftColor: colors.border },
+  rowDivider: { borderTopWidth: 1, borderTopColor: colors.border },
   cell: {
     minHeight: sizes.touchTarget,
     gap: 1,

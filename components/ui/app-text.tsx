@@ -1,12 +1,15 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
-import { fontFamilies, type ColorName, type FontWeight, type TextVariant } from '@/constants/theme';
+import {
+  fontFamilies,
+  maxFontScales,
+  type ColorName,
+  type FontWeight,
+  type TextVariant,
+} from '@/constants/theme';
+import { MaxFontScaleContext } from '@/hooks/use-font-scale';
 import { useTheme } from '@/hooks/use-theme';
-
-const MAX_FONT_SCALE = 2;
-/** Large titles grow less than body text, as the system's do, so that a name stays unbroken. */
-const MAX_TITLE_FONT_SCALE = 1.5;
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -24,11 +27,12 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors, typography } = useTheme();
+  const maxFontScale = use(MaxFontScaleContext);
   const isTitle = variant === 'display' || variant === 'title';
 
   return (
     <Text
-      maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isTitle ? Math.min(maxFontScale, maxFontScales.title) : maxFontScale}
       {...textProps}
       style={[
         typography[variant],

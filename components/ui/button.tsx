@@ -69,7 +69,7 @@ export function Button({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radius, sizes, spacing, tones }) => {
+const useStyles = createThemedStyles(({ colors, sizes, spacing, tones }) => {
   const outline = { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border };
   return {
     button: {
@@ -78,7 +78,9 @@ const useStyles = createThemedStyles(({ colors, radius, sizes, spacing, tones })
       justifyContent: 'center',
       gap: spacing.sm,
       paddingVertical: spacing.xs,
-      borderRadius: radius.full,
+      maxWidth: '100%',
+      // Fully round on one line; a taller button keeps its corners clear of the label.
+      borderRadius: sizes.button / 2,
     },
     regular: { minHeight: sizes.button, paddingHorizontal: spacing.lg },
     small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },

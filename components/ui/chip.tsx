@@ -98,7 +98,12 @@ export function ChipGroup({
 }
 
 const useStyles = createThemedStyles(({ colors, radius, sizes, spacing }) => ({
-  target: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   chip: {
     minHeight: 36,
     flexDirection: 'row',
@@ -106,7 +111,7 @@ const useStyles = createThemedStyles(({ colors, radius, sizes, spacing }) => ({
     justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
-    borderRadius: radius.full,
+    borderRadius: radius.sheet,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,

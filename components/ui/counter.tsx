@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useIsSingleColumn } from '@/hooks/use-is-narrow';
 
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
@@ -30,10 +31,11 @@ export function Counter({
   onChange,
 }: CounterProps): ReactElement {
   const { t } = useTranslation();
+  const isSingleColumn = useIsSingleColumn();
 
   return (
     <View style={styles.counter}>
-      <View style={styles.texts}>
+      <View style={isSingleColumn ? styles.fullWidthTexts : styles.texts}>
         <AppText variant="label">{label}</AppText>
         {caption !== undefined && (
           <AppText variant="caption" color="textSecondary">
@@ -65,7 +67,8 @@ export function Counter({
 }
 
 const styles = StyleSheet.create({
-  counter: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  counter: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
   texts: { flex: 1 },
+  fullWidthTexts: { width: '100%' },
   value: { minWidth: spacing.xxl, paddingHorizontal: spacing.xs },
 });

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, type Accent } from '@/constants/theme';
+import { useIsSingleColumn } from '@/hooks/use-is-narrow';
 
 import { AppText } from './app-text';
 import { Button, type ButtonProps } from './button';
@@ -27,8 +28,10 @@ export function EmptyState({
   secondaryAction,
   children,
 }: EmptyStateProps): ReactElement {
+  const isSingleColumn = useIsSingleColumn();
+
   return (
-    <View style={styles.state}>
+    <View style={[styles.state, isSingleColumn && styles.fullWidth]}>
       <View style={styles.illustration}>
         <IconBadge icon={icon} accent={accent} size={124} />
         <View style={styles.leftBadge}>
@@ -57,6 +60,7 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   state: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.xl },
+  fullWidth: { paddingHorizontal: 0 },
   illustration: {
     alignSelf: 'center',
     width: 212,

@@ -2,6 +2,7 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
 import type { Accent } from '@/constants/theme';
+import { useIsSingleColumn } from '@/hooks/use-is-narrow';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
@@ -40,11 +41,12 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isSingleColumn = useIsSingleColumn();
   const isOption = isSelected !== undefined;
 
   const content = (
     <>
-      {icon && <IconBadge icon={icon} accent={accent} />}
+      {icon && !isSingleColumn && <IconBadge icon={icon} accent={accent} />}
       <View style={styles.texts}>
         <AppText variant="label" color={isDestructive ? 'danger' : 'text'}>
           {title}
@@ -54,8 +56,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {value !== undefined && isSingleColumn && <AppText color="textSecondary">{value}</AppText>}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !isSingleColumn && (
         <AppText color="textSecondary" align="right" style={styles.value}>
           {value}
         </AppText>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radius, sizes, spacing, type Tone } from '@/constants/theme';
-import { useIsNarrow } from '@/hooks/use-is-narrow';
+import { useIsNarrow, useIsSingleColumn } from '@/hooks/use-is-narrow';
 import { useTheme } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
@@ -40,7 +40,8 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { text: color, background } = useTheme().tones[tone];
   const isNarrow = useIsNarrow();
-  const isActionBelow = isNarrow && message.length > MAX_INLINE_MESSAGE_LENGTH;
+  const isSingleColumn = useIsSingleColumn();
+  const isActionBelow = isSingleColumn || (isNarrow && message.length > MAX_INLINE_MESSAGE_LENGTH);
 
   const actionButton = action && (
     <Touchable
@@ -96,6 +97,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   actionBeside: { maxWidth: '36%' },
-  actionBelow: { alignSelf: 'flex-start', marginTop: -spacing.xs, marginBottom: -spacing.md },
+  actionBelow: { alignSelf: 'flex-start', marginTop: -spacing.xs, marginBottom: -spacing.sm },
   actionLabel: { textDecorationLine: 'underline' },
 });

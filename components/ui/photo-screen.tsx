@@ -8,6 +8,7 @@ import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
 import { ImagePager } from './image-pager';
+import { PinnedBar } from './pinned-bar';
 import { ScreenFooter } from './screen';
 import { BackButton } from './screen-header';
 import { useTabBarClearance } from './use-tab-bar-clearance';
@@ -47,7 +48,7 @@ export function PhotoScreen({
   return (
     <View style={styles.screen}>
       {isFocused && hasPhotos && !isCollapsed && <StatusBar style="light" />}
-      <View
+      <PinnedBar
         style={[
           styles.header,
           { paddingTop: insets.top + spacing.sm },
@@ -67,7 +68,7 @@ export function PhotoScreen({
           </AppText>
         )}
         <View style={styles.actions}>{headerRight}</View>
-      </View>
+      </PinnedBar>
       <ScrollView
         showsVerticalScrollIndicator={false}
         scrollEventThrottle={32}

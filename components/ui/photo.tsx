@@ -50,7 +50,7 @@ function Scrim(): ReactElement {
   return (
     <LinearGradient
       colors={[colors.scrimClear, colors.scrim]}
-      locations={fontScale > LARGE_FONT_SCALE ? [0, 0.6] : [0.35, 0.92]}
+      locations={fontScale > LARGE_FONT_SCALE ? [0, 0.5] : [0.35, 0.92]}
       style={StyleSheet.absoluteFill}
     />
   );

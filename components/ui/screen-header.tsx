@@ -7,6 +7,7 @@ import { sizes, spacing } from '@/constants/theme';
 
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
+import { PinnedBar } from './pinned-bar';
 
 interface BackButtonProps {
   variant?: 'outline' | 'floating';
@@ -47,7 +48,7 @@ export function ScreenHeader({
   const align = isStack ? 'center' : 'left';
 
   return (
-    <View style={styles.header}>
+    <PinnedBar style={styles.header}>
       {isStack && <BackButton onPress={onBack} />}
       <View style={styles.titles}>
         <AppText
@@ -65,7 +66,7 @@ export function ScreenHeader({
         )}
       </View>
       <View style={styles.actions}>{headerRight}</View>
-    </View>
+    </PinnedBar>
   );
 }
 

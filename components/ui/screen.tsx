@@ -11,12 +11,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
+import { PinnedBar } from './pinned-bar';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { useBottomOffset, useTabBarClearance } from './use-tab-bar-clearance';
 
 export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
-  return <View style={[styles.footer, { paddingBottom: useBottomOffset() }]}>{children}</View>;
+  return (
+    <PinnedBar style={[styles.footer, { paddingBottom: useBottomOffset() }]}>{children}</PinnedBar>
+  );
 }
 
 interface ScreenProps extends Partial<ScreenHeaderProps> {
@@ -58,7 +61,7 @@ export function Screen({
       style={[styles.fill, { paddingTop: insets.top, backgroundColor: colors[background] }]}
     >
       {title !== undefined && <ScreenHeader title={title} {...headerProps} />}
-      {banner}
+      <PinnedBar>{banner}</PinnedBar>
       {isScrollable ? (
         <ScrollView
           ref={scrollRef}

@@ -1,7 +1,8 @@
-import type { ReactElement, Ref } from 'react';
+import { use, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
+import { MaxFontScaleContext } from '@/hooks/use-font-scale';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
 import { Icon } from './icon';
@@ -32,10 +33,10 @@ export function SearchField({ label, style, ...inputProps }: SearchFieldProps): 
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={use(MaxFontScaleContext)}
         placeholderTextColor={colors.textSecondary}
         {...inputProps}
-        style={styles.input}
+        style={[styles.input, inputProps.value === '' && styles.emptyInput]}
       />
       {inputProps.value !== '' && (
         <IconButton
@@ -71,4 +72,5 @@ const useStyles = createThemedStyles(({ colors, radius, sizes, spacing, typograp
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  emptyInput: { marginRight: spacing.md },
 }));

@@ -10,10 +10,13 @@ import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { maxFontScales } from '@/constants/theme';
+import { MaxFontScaleContext } from '@/hooks/use-font-scale';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
+import { PinnedBar } from './pinned-bar';
 import { ScreenFooter } from './screen';
 import { useBottomOffset } from './use-tab-bar-clearance';
 
@@ -40,7 +43,7 @@ function SheetHeader(): ReactElement {
   const slots = useContext(SheetSlotsContext);
 
   return (
-    <View style={styles.header}>
+    <PinnedBar style={styles.header}>
       <View style={styles.handle} />
       <View style={styles.titleRow}>
         <AppText variant="title" role="heading" style={styles.title}>
@@ -48,7 +51,7 @@ function SheetHeader(): ReactElement {
         </AppText>
         <IconButton icon="close" label={t('common.close')} onPress={slots?.onClose} />
       </View>
-    </View>
+    </PinnedBar>
   );
 }
 
@@ -110,7 +113,8 @@ export function Sheet({ isOpen, onClose, title, footer, children }: SheetProps):
                   { paddingBottom: (footer ? footerHeight : bottomOffset) + spacing.lg },
                 ]}
               >
-                {children}
+                {/* A sheet may open from a pinned bar, whose limit must not apply here. */}
+                <MaxFontScaleContext value={maxFontScales.content}>{children}</MaxFontScaleContext>
               </View>
             </BottomSheetScrollView>
           </BottomSheet>

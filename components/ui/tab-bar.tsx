@@ -128,6 +128,7 @@ const useStyles = createThemedStyles(({ colors, radius, shadows, sizes, spacing 
     alignItems: 'center',
     justifyContent: 'center',
     gap: 1,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.full,
   },
   selectedTab: { backgroundColor: colors.white },

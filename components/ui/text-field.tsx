@@ -2,6 +2,7 @@ import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { maxFontScales } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
@@ -36,7 +37,7 @@ export function TextField({
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={maxFontScales.content}
         {...inputProps}
         onFocus={(event) => {
           const { target } = event.nativeEvent;
