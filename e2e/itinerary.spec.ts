@@ -18,7 +18,7 @@ test('a plan has a next stop and a timeline with times and walks', async ({ page
   await createPlan(page, [...RIDES, 'Circo del Viento']);
 
   await expect(getNextStopName(page)).toBeVisible();
-  await expect(getTimelineStops(page)).toHaveText(Array(3).fill(/\d+ min walk.*\d\d:\d\d/));
+  await expect(getTimelineStops(page)).toHaveText(Array(3).fill(/\d+\smin\swalk.*\d\d:\d\d/));
 });
 
 test('a ride that closes in the middle of the plan is replaced, and returns when it reopens', async ({

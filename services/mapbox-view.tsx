@@ -10,12 +10,12 @@ import Mapbox, {
 } from '@rnmapbox/maps';
 import { memo, useCallback, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import type { ComponentRef, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { MAX_ZOOM, MIN_ZOOM, type MapCamera } from '@/domain/map/camera';
 import { toCoordinates, toLngLat } from '@/domain/map/geometry';
 
-import type { MapLayer, MapSource, MapViewComponent, MapViewProps } from './map-view';
+import type { MapLayer, MapMarker, MapSource, MapViewComponent, MapViewProps } from './map-view';
 
 const ANCHORS = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
 const LOGO_LEFT = 16;
@@ -41,6 +41,34 @@ const Source = memo(function Source({ source }: { source: MapSource }) {
     </ShapeSource>
   );
 });
+
+/**
+ * On iOS a `MarkerView` moves into a native wrapper that ignores `pointerEvents` and takes every
+ * touch within its bounds. Here those are one point, which the centred `children` overflow.
+ */
+function PointFrame({ children }: { children: ReactElement }): ReactElement {
+  return (
+    <View style={styles.point}>
+      <View style={styles.overflow}>{children}</View>
+    </View>
+  );
+}
+
+function renderMarker({ key, coordinates, anchor, role, element }: MapMarker): ReactElement {
+  const isPressable = role === 'pin' || role === 'selected';
+  return (
+    <MarkerView
+      key={key}
+      coordinate={toLngLat(coordinates)}
+      anchor={ANCHORS[anchor]}
+      allowOverlap
+      isSelected={role === 'selected' || role === 'position'}
+      pointerEvents={isPressable ? 'auto' : 'none'}
+    >
+      {!isPressable && Platform.OS === 'ios' ? <PointFrame>{element}</PointFrame> : element}
+    </MarkerView>
+  );
+}
 
 /** A style without tiles, sprites or glyphs, which therefore loads without a network. */
 function buildStyleJson(backgroundColor: string): string {
@@ -109,18 +137,7 @@ function MapboxView({
       {props.sources.map((source) => (
         <Source key={source.id} source={source} />
       ))}
-      {props.markers.map(({ key, coordinates, anchor, role, element }) => (
-        <MarkerView
-          key={key}
-          coordinate={toLngLat(coordinates)}
-          anchor={ANCHORS[anchor]}
-          allowOverlap
-          isSelected={role === 'selected' || role === 'position'}
-          pointerEvents={role === 'label' || role === 'position' ? 'none' : 'auto'}
-        >
-          {element}
-        </MarkerView>
-      ))}
+      {props.markers.map(renderMarker)}
     </MapView>
   );
 }
@@ -137,3 +154,8 @@ export function createMapboxView(accessToken: string | undefined): MapViewCompon
   void configureMapbox(accessToken);
   return MapboxView;
 }
+
+const styles = StyleSheet.create({
+  point: { width: 1, height: 1 },
+  overflow: { position: 'absolute', inset: -150, alignItems: 'center', justifyContent: 'center' },
+});

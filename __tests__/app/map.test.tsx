@@ -1,36 +1,20 @@
-import Mapbox, { MapView } from '@rnmapbox/maps';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, Linking } from 'react-native';
+import Mapbox, { MapView, MarkerView } from '@rnmapbox/maps';
+import { act, screen, within } from '@testing-library/react-native';
+import { BackHandler, Platform, View } from 'react-native';
 
-import { getDistanceMetres, toLngLat } from '@/domain/map/geometry';
+import { getDistanceMetres } from '@/domain/map/geometry';
 import { createMapboxView } from '@/services/mapbox-view';
 
-import { pressControl } from '../support/explore';
-import { createHotel, createLive, createPark, createPoi } from '../support/factories';
+import { pressControl, queryButton } from '../support/explore';
+import { createHotel, createLive, createPark } from '../support/factories';
 import { createErrorResponse, stubRoute } from '../support/fake-api';
-import { createPoint, createResortMap, WALKWAYS } from '../support/map';
-import {
-  getRequestedCamera,
-  getRouteLine,
-  layOutMap,
-  moveCamera,
-  pressMap,
-  renderMap,
-} from '../support/mapbox';
+import { createPoint, createResortMap } from '../support/map';
+import { coaster, stubMappedResort, tower } from '../support/map-fixtures';
+import { getRequestedCamera, layOutMap, moveCamera, pressMap, renderMap } from '../support/mapbox';
 import { device } from '../support/native-modules/device';
-import {
-  countPositionWatchers,
-  deviceLocation,
-  moveDevice,
-} from '../support/native-modules/location';
-import { advanceTime, renderApp, restartApp, setAppState } from '../support/render-app';
+import { renderApp, restartApp } from '../support/render-app';
 import { stubResort } from '../support/stub-resort';
 
-const ENABLE_BANNER = 'Enable location to see where you are';
-const WEST_SHORE = createPoint(0, 100);
-
-const coaster = createPoi({ id: 'tramontana', name: 'Tramontana', ...createPoint(140, 100) });
-const tower = createPoi({ id: 'el-faro', name: 'El Faro', ...createPoint(0, -100) });
 const lagoon = createPark({
   id: 'laguna',
   name: 'Laguna',
@@ -39,22 +23,7 @@ const lagoon = createPark({
   entranceLng: 1.106,
 });
 
-function createService(id: string, serviceKind: 'toilets' | 'parking', point) {
-  return createPoi({ id, name: id, type: 'service', serviceKind, ...point });
-}
-
-function getButton(name: string | RegExp) {
-  return screen.queryByRole('button', { name });
-}
-
-function grantLocation(position = WEST_SHORE) {
-  Object.assign(deviceLocation, { permission: 'granted', position });
-}
-
-beforeEach(() => {
-  stubResort({ pois: [coaster, tower] });
-  stubRoute('GET /map', createResortMap());
-});
+beforeEach(stubMappedResort);
 
 describe('the map view', () => {
   it('uses a style that needs no network', async () => {
@@ -99,7 +68,7 @@ describe('the map view', () => {
     await restartApp('map');
     await layOutMap();
 
-    expect(getButton(/^Tramontana/)).toBeVisible();
+    expect(queryButton(/^Tramontana/)).toBeVisible();
   });
 
   it('shows the notices of the current park only', async () => {
@@ -133,7 +102,30 @@ describe('pins', () => {
 
     await renderMap();
 
-    expect(getButton('El Faro · Temporarily closed')).toHaveTextContent('Closed');
+    expect(queryButton('El Faro · Temporarily closed')).toHaveTextContent('Closed');
+  });
+
+  it('show the opening time of a ride that opens later today', async () => {
+    stubResort({ pois: [{ ...tower, openTime: '12:00', closeTime: '20:00' }] }, [
+      createLive({ poiId: 'el-faro', status: 'closed', waitMinutes: null }),
+    ]);
+
+    await renderMap();
+
+    expect(queryButton(/^El Faro/)).toHaveTextContent('Opens 12:00');
+  });
+
+  it('lose no taps to the label of a zone', async () => {
+    await renderMap();
+
+    const label = screen
+      .UNSAFE_getAllByType(MarkerView)
+      .find((marker) => within(marker).queryByText('Cabo Norte'));
+
+    // Android honours `pointerEvents`; iOS takes every touch within the bounds of the content.
+    expect(label.props.pointerEvents).toBe('none');
+    const content = label.findAllByType(View).find(({ props }) => props.style?.width);
+    expect(content?.props.style).toEqual(Platform.select({ ios: { width: 1, height: 1 } }));
   });
 
   it('are unmounted when far out of view', async () => {
@@ -141,8 +133,8 @@ describe('pins', () => {
 
     await moveCamera({ center: coaster, zoom: 19 });
 
-    expect(getButton(/^Tramontana/)).toBeVisible();
-    expect(getButton(/^El Faro/)).toBeNull();
+    expect(queryButton(/^Tramontana/)).toBeVisible();
+    expect(queryButton(/^El Faro/)).toBeNull();
   });
 
   it('come out of a cluster when it is pressed', async () => {
@@ -153,7 +145,7 @@ describe('pins', () => {
     await pressControl('button', '2 places, zoom in');
     await moveCamera(getRequestedCamera());
 
-    expect(getButton(/^El Faro/)).toBeVisible();
+    expect(queryButton(/^El Faro/)).toBeVisible();
   });
 
   it('follow the type chips', async () => {
@@ -161,7 +153,7 @@ describe('pins', () => {
 
     await pressControl('checkbox', 'Shows');
 
-    expect(getButton(/^Tramontana/)).toBeNull();
+    expect(queryButton(/^Tramontana/)).toBeNull();
     expect(screen.getByText('Nothing in this park matches your filters')).toBeVisible();
   });
 
@@ -193,7 +185,7 @@ describe('the selection', () => {
 
     await renderMap('?poiId=el-faro');
 
-    expect(getButton('Park: Laguna')).toBeVisible();
+    expect(queryButton('Park: Laguna')).toBeVisible();
     expect(screen.getByTestId('poi-row-el-faro')).toBeVisible();
   });
 
@@ -226,205 +218,7 @@ describe('the selection', () => {
   it('ignores an unknown id', async () => {
     await renderMap('?poiId=removed&showRoute=true');
 
-    expect(getButton(/^Tramontana/)).toBeVisible();
-    expect(getButton('End route')).toBeNull();
-  });
-});
-
-describe('location', () => {
-  it('shows the dot once the prompt is accepted', async () => {
-    deviceLocation.position = WEST_SHORE;
-    await renderMap();
-
-    await pressControl('button', ENABLE_BANNER);
-
-    expect(screen.getByLabelText('You are here')).toBeVisible();
-    expect(getButton(ENABLE_BANNER)).toBeNull();
-  });
-
-  it('opens Settings once refused for good', async () => {
-    deviceLocation.permission = 'blocked';
-    await renderMap();
-
-    await pressControl('button', ENABLE_BANNER);
-
-    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
-  });
-
-  it('shows the dot on returning from Settings', async () => {
-    deviceLocation.permission = 'blocked';
-    await renderMap();
-    await setAppState('background');
-
-    grantLocation();
-    await setAppState('active');
-
-    expect(await screen.findByLabelText('You are here')).toBeVisible();
-  });
-
-  it.each([
-    [/^Location is switched off/, { hasServices: false }],
-    [/^Turn on precise location/, { isApproximate: true }],
-    [/^You're away from the parks$/, { position: { lat: 41.39, lng: 2.17 } }],
-  ])('shows %s instead of the dot', async (message, state) => {
-    grantLocation();
-    Object.assign(deviceLocation, state);
-
-    await renderMap();
-
-    expect(screen.getByText(message)).toBeVisible();
-    expect(screen.queryByLabelText('You are here')).toBeNull();
-  });
-
-  it('is centred by the locate button after its prompt', async () => {
-    deviceLocation.position = WEST_SHORE;
-    await renderMap();
-
-    await pressControl('button', 'Show where I am');
-
-    expect(getDistanceMetres(getRequestedCamera().center, WEST_SHORE)).toBeLessThan(30);
-  });
-
-  it('stops in the background', async () => {
-    grantLocation();
-    await renderMap();
-    expect(countPositionWatchers()).toBe(1);
-
-    await setAppState('background');
-
-    expect(countPositionWatchers()).toBe(0);
-  });
-
-  it('stops on a screen that does not need it', async () => {
-    grantLocation();
-    await renderMap();
-
-    await pressControl('tab', 'Bookings');
-
-    expect(countPositionWatchers()).toBe(0);
-  });
-
-  it('is forgotten after a long time in the background', async () => {
-    grantLocation();
-    await renderMap();
-    await setAppState('background');
-    deviceLocation.position = null;
-    jest.setSystemTime(Date.now() + 10 * 60_000);
-
-    await setAppState('active');
-
-    expect(screen.queryByLabelText('You are here')).toBeNull();
-  });
-});
-
-describe('a route', () => {
-  it('is drawn along the walkways from the user', async () => {
-    grantLocation();
-    await renderMap('?poiId=tramontana');
-
-    await pressControl('button', 'Route');
-
-    expect(getRouteLine()).toEqual(
-      expect.arrayContaining([toLngLat(WEST_SHORE), WALKWAYS.nodes[1]]),
-    );
-    expect(screen.getByText('620 m from where you are')).toBeVisible();
-  });
-
-  it('follows the user to the destination', async () => {
-    grantLocation();
-    await renderMap('?poiId=tramontana&showRoute=true');
-
-    await act(async () => moveDevice(createPoint(140, 90)));
-
-    expect(screen.getByText("You've arrived")).toBeVisible();
-  });
-
-  it('starts at the entrance without a position', async () => {
-    await renderMap('?poiId=tramontana&showRoute=true');
-
-    expect(screen.getByText('410 m from the Marvento Park entrance')).toBeVisible();
-  });
-
-  it('survives a tap on the map and a change of tab', async () => {
-    await renderMap('?poiId=tramontana&showRoute=true');
-
-    await pressMap();
-    await pressControl('tab', 'Bookings');
-    await pressControl('tab', 'Map');
-
-    expect(getRouteLine()).not.toBeNull();
-  });
-
-  it('is removed by "End route"', async () => {
-    await renderMap('?poiId=tramontana&showRoute=true');
-
-    await pressControl('button', 'End route');
-
-    expect(getRouteLine()).toBeNull();
-  });
-
-  it('numbers the stops of an itinerary, including a repeated one', async () => {
-    await renderMap('?routePoiIds=el-faro,tramontana,el-faro');
-
-    expect(getButton('Stop 1, 3: El Faro')).toBeVisible();
-    expect(screen.getByText('840 m · 12 min of walking')).toBeVisible();
-  });
-
-  it('leads to the toilets with the shortest walk in two taps', async () => {
-    const acrossTheLake = createService('east-toilets', 'toilets', createPoint(140, 100));
-    const downThePath = createService('south-toilets', 'toilets', createPoint(0, -110));
-    stubResort({ pois: [acrossTheLake, downThePath] });
-    grantLocation();
-    await renderMap();
-
-    await pressControl('button', 'Find');
-    await pressControl('button', /^Nearest toilets/);
-
-    expect(getRouteLine().at(-1)).toEqual(toLngLat(downThePath));
-  });
-});
-
-describe('the parking spot', () => {
-  async function saveSpot(note: string) {
-    await pressControl('button', 'Find');
-    await pressControl('button', /^Save where I parked/);
-    fireEvent.changeText(screen.getByLabelText('Row or space (optional)'), note);
-    await pressControl('button', 'Save');
-  }
-
-  it('is a car park when there is no position', async () => {
-    stubResort({ pois: [createService('Mestral', 'parking', createPoint(0, -140))] });
-    await renderMap();
-
-    await saveSpot(' Row C ');
-
-    expect(screen.getByText('Mestral · Row C')).toBeVisible();
-  });
-
-  it('stays where it was saved when its note is edited elsewhere', async () => {
-    grantLocation();
-    await renderMap();
-    await saveSpot('Row C');
-    await act(async () => moveDevice(createPoint(140, 100)));
-
-    await pressControl('button', 'Change parking spot');
-    await pressControl('button', 'Save');
-    await pressControl('button', 'Route');
-
-    expect(getRouteLine().at(-1)).toEqual(toLngLat(WEST_SHORE));
-  });
-
-  it('can be forgotten and restored', async () => {
-    grantLocation();
-    await renderMap();
-    await saveSpot('');
-    await pressControl('button', 'Change parking spot');
-
-    await pressControl('button', 'Forget parking spot');
-    expect(getButton('My car')).toBeNull();
-    await advanceTime(500);
-    await pressControl('button', 'Undo');
-
-    expect(getButton('My car')).toBeVisible();
+    expect(queryButton(/^Tramontana/)).toBeVisible();
+    expect(queryButton('End route')).toBeNull();
   });
 });

@@ -2,6 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime } from './render-app';
 
+export function queryButton(name: string | RegExp) {
+  return screen.queryByRole('button', { name });
+}
+
 export async function pressControl(role: string, name: string | RegExp) {
   // An open sheet is rendered last, and repeats some of the controls behind it.
   fireEvent.press(screen.getAllByRole(role, { name }).at(-1));

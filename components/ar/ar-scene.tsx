@@ -6,10 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FilterButton } from '@/components/explore/filter-button';
 import { TypeChipRow } from '@/components/explore/type-chip-row';
+import { ConnectionBanner } from '@/components/poi/connection-banner';
 import { PoiRow } from '@/components/poi/poi-row';
 import { Notice } from '@/components/ui/notice';
+import { PinnedBar } from '@/components/ui/pinned-bar';
 import { BackButton } from '@/components/ui/screen-header';
 import { useBottomOffset } from '@/components/ui/use-tab-bar-clearance';
+import { maxFontScales } from '@/constants/theme';
 import { layOutLabels } from '@/domain/ar/label-layout';
 import type { Coordinates } from '@/domain/map/geometry';
 import { useCameraOrientation } from '@/hooks/use-camera-orientation';
@@ -28,7 +31,6 @@ const LABEL_WIDTH = 184;
 const LABEL_GAP = 8;
 /** Leaves room for the age of a stale wait. */
 const ROW_HEIGHT = 98;
-const MAX_LABEL_SCALE = 1.6;
 
 interface ArSceneProps {
   position: Coordinates;
@@ -46,7 +48,7 @@ export function ArScene({ position, selectedPoi }: ArSceneProps): ReactElement {
   const { width, height, fontScale } = useWindowDimensions();
   const pois = useAppSelector(selectFilteredPois);
 
-  const labelScale = Math.min(Math.max(fontScale, 1), MAX_LABEL_SCALE);
+  const labelScale = Math.min(Math.max(fontScale, 1), maxFontScales.pinned);
   const metrics = {
     width: LABEL_WIDTH * labelScale,
     rowHeight: ROW_HEIGHT * labelScale,
@@ -64,7 +66,7 @@ export function ArScene({ position, selectedPoi }: ArSceneProps): ReactElement {
   }));
 
   return (
-    <View style={styles.scene}>
+    <PinnedBar style={styles.scene}>
       <Viewfinder />
       {compassState !== 'starting' && (
         <Animated.View style={[StyleSheet.absoluteFill, horizonStyle]}>
@@ -92,6 +94,7 @@ export function ArScene({ position, selectedPoi }: ArSceneProps): ReactElement {
           <FilterButton variant="floating" />
         </View>
         <TypeChipRow />
+        <ConnectionBanner />
       </View>
       <View style={[styles.footer, { bottom: bottomOffset }]}>
         {compassState === 'disturbed' && (
@@ -104,7 +107,7 @@ export function ArScene({ position, selectedPoi }: ArSceneProps): ReactElement {
         {labels.length === 0 && <Notice tone="neutral" message={t('ar.nothingNearby')} />}
         {selectedPoi && <PoiRow poi={selectedPoi} />}
       </View>
-    </View>
+    </PinnedBar>
   );
 }
 

@@ -9,6 +9,7 @@ import { TypeChipRow } from '@/components/explore/type-chip-row';
 import { ConnectionBanner } from '@/components/poi/connection-banner';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
+import { PinnedBar } from '@/components/ui/pinned-bar';
 import { spacing } from '@/constants/theme';
 import { EMPTY_FILTERS } from '@/domain/poi/filters';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
@@ -45,7 +46,7 @@ export function MapHeader({
   );
 
   return (
-    <View style={[styles.header, { paddingTop }]}>
+    <PinnedBar style={[styles.header, { paddingTop }]}>
       <View style={styles.controls}>
         <ParkPicker park={park} onChange={onParkChange} />
         <FilterButton variant="floating" />
@@ -73,7 +74,7 @@ export function MapHeader({
           />
         )}
       </View>
-    </View>
+    </PinnedBar>
   );
 }
 

@@ -41,7 +41,7 @@ export function ParkPicker({ park, onChange }: ParkPickerProps): ReactElement {
         onPress={() => setIsOpen(true)}
         style={styles.button}
       >
-        <AppText variant="label" numberOfLines={1} style={styles.name}>
+        <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit style={styles.name}>
           {park.name}
         </AppText>
         <Icon name="chevronDown" size={20} color={colors.text} />

@@ -18,7 +18,7 @@ interface PoiPinProps {
   onPress: (poiId: string) => void;
 }
 
-/** Shows the wait, else that `poi` is closed, else its icon. It subscribes to its own status. */
+/** Shows the wait, else when `poi` opens or that it is closed, else its icon. */
 export const PoiPin = memo(function PoiPin({
   poi,
   isNamed,
@@ -38,7 +38,9 @@ export const PoiPin = memo(function PoiPin({
     }
     if (status && liveStatus.status !== 'open') {
       const icon = poi.type === 'attraction' ? undefined : symbol.icon;
-      return { color: tones.neutral.solid, icon, text: t('poi.status.closed') };
+      const opensLater = liveStatus.openTime !== null || liveStatus.nextShowTime !== null;
+      const text = opensLater ? status.label : t('poi.status.closed');
+      return { color: tones.neutral.solid, icon, text };
     }
     return { color: accents[symbol.accent], icon: symbol.icon };
   }

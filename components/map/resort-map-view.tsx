@@ -4,16 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { PinnedBar } from '@/components/ui/pinned-bar';
 import { Sheet } from '@/components/ui/sheet';
 import { useTabBarClearance } from '@/components/ui/use-tab-bar-clearance';
 import { getParkBounds } from '@/domain/map/ground';
 import { useLiveUpdates } from '@/hooks/use-live-updates';
 import { useMapFocus, type MapRequest } from '@/hooks/use-map-focus';
-import { useAppDispatch } from '@/hooks/use-store';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { createThemedStyles } from '@/hooks/use-theme';
 import type { MapViewComponent } from '@/services/map-view';
 import type { Park, ResortMap } from '@/store/api/generated';
 import { parkSelected } from '@/store/filters-slice';
+import { selectParkingSpot } from '@/store/parking-slice';
 
 import { FindOptions } from './find-options';
 import { FocusCard } from './focus-card';
@@ -43,6 +46,7 @@ export function ResortMapView({
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const clearance = useTabBarClearance();
+  const hasParkingSpot = useAppSelector((state) => selectParkingSpot(state) !== null);
   const [request, setRequest] = useMapRequest(params, park.id);
   const [sheet, setSheet] = useState<'find' | 'parking' | null>(null);
   const [cardHeight, setCardHeight] = useState(0);
@@ -74,6 +78,11 @@ export function ResortMapView({
     setRequest(nextRequest);
   }
 
+  function showOrSaveParkingSpot(): void {
+    if (hasParkingSpot) setRequest({ showParking: true, showRoute: true });
+    else setSheet('parking');
+  }
+
   // A stray tap on the map must not end a route.
   function handleMapPress(): void {
     if (focus.destination && !request.showRoute) setRequest({ routePoiIds: request.routePoiIds });
@@ -96,7 +105,7 @@ export function ResortMapView({
         hasRoute={focus.route !== null}
         onParkChange={showPark}
       />
-      <View style={[styles.footer, { paddingBottom: clearance }]}>
+      <PinnedBar style={[styles.footer, { paddingBottom: clearance }]}>
         <View style={styles.buttons}>
           <Button
             variant="neutral"
@@ -105,6 +114,12 @@ export function ResortMapView({
             label={t('map.find.open')}
             onPress={() => setSheet('find')}
             style={styles.findButton}
+          />
+          <IconButton
+            icon="car"
+            variant="floating"
+            label={t('map.parking.button')}
+            onPress={showOrSaveParkingSpot}
           />
           <LocateButton onLocate={camera.showPoint} />
         </View>
@@ -119,7 +134,7 @@ export function ResortMapView({
             onEditParking={() => setSheet('parking')}
           />
         </View>
-      </View>
+      </PinnedBar>
       <Sheet
         isOpen={sheet !== null}
         title={t(sheet === 'parking' ? 'map.parking.sheetTitle' : 'map.find.title')}
