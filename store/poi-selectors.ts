@@ -3,6 +3,7 @@ import { shallowEqual } from 'react-redux';
 
 import { filterPois, type LiveByPoiId, type PoiFilters } from '@/domain/poi/filters';
 import { getLiveStatus, listUpcomingShowTimes, type LiveStatus } from '@/domain/poi/live-status';
+import { hasOpenedSince } from '@/domain/poi/park-hours';
 import {
   groupPoisByType,
   sortPois,
@@ -22,7 +23,7 @@ import {
 import { selectNow, selectToday } from './clock-slice';
 import { selectIsOffline } from './connectivity-slice';
 import { selectFilters, selectSortOrder } from './filters-slice';
-import { selectLiveByPoiId, selectPoiLive } from './live-slice';
+import { selectLiveByPoiId, selectLiveReceivedAt, selectPoiLive } from './live-slice';
 import { selectWalkMetresByPoiId } from './map-selectors';
 import { selectParty } from './party-slice';
 import type { RootState } from './types';
@@ -44,7 +45,15 @@ export function selectCurrentPark(state: RootState): Park | undefined {
 export function selectLiveStatus(state: RootState, poi: Poi): LiveStatus | null {
   const live = selectPoiLive(state, poi.id);
   const park = selectPark(state, poi.parkId ?? '');
-  return live ? getLiveStatus(poi, park, live, selectNow(state), selectIsOffline(state)) : null;
+  if (!live) return null;
+  const now = selectNow(state);
+  const status = getLiveStatus(poi, park, live, now, selectIsOffline(state));
+  // A "closed" that was stored before today's opening says nothing about the present.
+  const isOutdated =
+    status.status === 'closed' &&
+    status.nextShowTime === null &&
+    hasOpenedSince(poi, park, selectLiveReceivedAt(state) ?? now, now);
+  return isOutdated ? null : status;
 }
 
 export function selectRemainingShowTimes(state: RootState, poiId: string): string[] | undefined {

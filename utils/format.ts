@@ -9,6 +9,8 @@ const DATE_OPTIONS = {
   month: { month: 'short' },
   /** 17 Jul */
   dayMonth: { day: 'numeric', month: 'short' },
+  /** 17 Jul 2027 */
+  dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
   /** Sat 17 Jul */
   short: { weekday: 'short', day: 'numeric', month: 'short' },
   /** Saturday 17 July */

@@ -10,6 +10,7 @@ import {
   stubTableChange,
   TOMORROWS_TABLE,
 } from '../support/dining-steps';
+import { createPark, TOMORROW } from '../support/factories';
 import { createErrorResponse, getRequests, stubHangingRoute, stubRoute } from '../support/fake-api';
 import { setNetworkConnected } from '../support/native-modules/device';
 import { advanceTime, renderApp } from '../support/render-app';
@@ -68,6 +69,23 @@ describe('restaurant list', () => {
 
     expect(listRestaurantIds()).toHaveLength(3);
   });
+});
+
+test('the list shows no hours for a restaurant whose park is closed today', async () => {
+  stubResort({ parks: [createPark({ dateOpen: [TOMORROW] })], pois: [createRestaurant()] });
+
+  await renderApp('dining');
+
+  expect(screen.getByText('Closed today')).toBeOnTheScreen();
+});
+
+test('a link to book a walk-in restaurant leads to that restaurant', async () => {
+  stubResort({ pois: [createRestaurant({ id: 'tacos', serviceType: 'counter' })] });
+  await renderApp('dining/tacos/book');
+
+  await pressButton('See the restaurant');
+
+  expect(screen.getByRole('button', { name: /View menu/ })).toBeOnTheScreen();
 });
 
 describe('booking form', () => {

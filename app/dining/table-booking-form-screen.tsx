@@ -32,6 +32,10 @@ export function TableBookingFormScreen({
         title={t('dining.form.walkInTitle')}
         message={t('errors.no_table_service')}
         action={{
+          label: t('home.promotions.viewRestaurant'),
+          onPress: () => navigation.replace('PoiDetail', { poiId: restaurant.id }),
+        }}
+        secondaryAction={{
           label: t('dining.form.allRestaurants'),
           onPress: () => navigation.replace('Dining'),
         }}

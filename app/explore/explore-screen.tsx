@@ -9,19 +9,20 @@ import { selectSearchIndex } from '@/components/explore/search-index';
 import { SearchResults } from '@/components/explore/search-results';
 import { CatalogueGate } from '@/components/poi/catalogue-gate';
 import { ConnectionBanner } from '@/components/poi/connection-banner';
-import { PoiListSkeleton } from '@/components/poi/poi-list-skeleton';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { spacing } from '@/constants/theme';
 import { useLiveUpdates } from '@/hooks/use-live-updates';
-import { useAppDispatch, useAppStore } from '@/hooks/use-store';
+import { useAppDispatch, useAppSelector, useAppStore } from '@/hooks/use-store';
 import { useLocationTracking } from '@/hooks/use-user-location';
+import { selectCatalogue } from '@/store/catalogue-slice';
 import { parkSelected } from '@/store/filters-slice';
 
 export function ExploreScreen({ route: { params } }: TabScreenProps<'Explore'>): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const store = useAppStore();
+  const hasCatalogue = useAppSelector((state) => selectCatalogue(state) !== null);
   const searchRef = useRef<TextInput>(null);
   // A query belongs to the params it was typed under, so a link from another screen clears it.
   const [search, setSearch] = useState({ params, text: '' });
@@ -35,8 +36,8 @@ export function ExploreScreen({ route: { params } }: TabScreenProps<'Explore'>):
     if (params?.focusSearch) searchRef.current?.focus();
   }, [dispatch, params]);
 
-  return (
-    <Screen isScrollable={false}>
+  const header = (
+    <>
       <View style={styles.header}>
         <SearchField
           ref={searchRef}
@@ -48,18 +49,15 @@ export function ExploreScreen({ route: { params } }: TabScreenProps<'Explore'>):
           onChangeText={(text) => setSearch({ params, text })}
           style={styles.search}
         />
-        {query === '' && <FilterButton />}
+        {hasCatalogue && query === '' && <FilterButton />}
       </View>
       <ConnectionBanner />
-      <CatalogueGate
-        skeleton={
-          <View style={styles.skeleton}>
-            <PoiListSkeleton />
-          </View>
-        }
-      >
-        {query === '' ? <ParkPois /> : <SearchResults query={query} />}
-      </CatalogueGate>
+    </>
+  );
+
+  return (
+    <Screen banner={header} isScrollable={!hasCatalogue}>
+      <CatalogueGate>{query === '' ? <ParkPois /> : <SearchResults query={query} />}</CatalogueGate>
     </Screen>
   );
 }
@@ -74,5 +72,4 @@ const styles = StyleSheet.create({
     paddingBottom: 10,
   },
   search: { flex: 1 },
-  skeleton: { paddingHorizontal: spacing.gutter },
 });

@@ -32,7 +32,7 @@ export type StackRoutes = {
   /** Edits the itinerary of `date`, or starts a new one with `poiId` chosen. */
   ItineraryEditor: { date?: string; poiId?: string } | undefined;
   /** `templateOrderId` preselects the parks and quantities of that order. */
-  Tickets: { parkId?: string; templateOrderId?: string } | undefined;
+  Tickets: { parkId?: string; hasAllParks?: boolean; templateOrderId?: string } | undefined;
   TicketCheckout: TicketSelection;
   Order: { orderId: string };
   Hotels: undefined;

@@ -121,7 +121,7 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
   tile: {
     minWidth: 60,
     alignItems: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.sm,
     borderRadius: radius.card,
     borderWidth: 1,

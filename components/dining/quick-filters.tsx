@@ -17,13 +17,11 @@ export function QuickFilters({ filters, onChange }: QuickFiltersProps): ReactEle
   return (
     <ChipRow>
       <Chip
-        icon="cutlery"
         label={t('poi.serviceType.table')}
         isSelected={serviceTypes.includes('table')}
         onPress={() => onChange({ ...filters, serviceTypes: toggleValue(serviceTypes, 'table') })}
       />
       <Chip
-        icon="clock"
         label={t('explore.filters.openNow')}
         isSelected={isOpenNow}
         onPress={() => onChange({ ...filters, isOpenNow: !isOpenNow })}

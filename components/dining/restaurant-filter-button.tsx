@@ -6,22 +6,23 @@ import { RestaurantFilterChips } from '@/components/explore/restaurant-filter-ch
 import { IconButton } from '@/components/ui/icon-button';
 import { Sheet } from '@/components/ui/sheet';
 import { countActiveFilters, type PoiFilters } from '@/domain/poi/filters';
+import { useAppSelector } from '@/hooks/use-store';
+import { selectPoisByFilters } from '@/store/dining-selectors';
 
 interface RestaurantFilterButtonProps {
   filters: PoiFilters;
-  countMatches: (filters: PoiFilters) => number;
   onChange: (filters: PoiFilters) => void;
 }
 
 /** Opens a sheet that edits a draft of `filters`, and reports it only when the visitor confirms. */
 export function RestaurantFilterButton({
   filters,
-  countMatches,
   onChange,
 }: RestaurantFilterButtonProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const [draft, setDraft] = useState(filters);
+  const matchCount = useAppSelector((state) => selectPoisByFilters(state, draft).length);
   const count = countActiveFilters(filters);
 
   function openSheet(): void {
@@ -51,7 +52,7 @@ export function RestaurantFilterButton({
         footer={
           <FilterActions
             filters={draft}
-            matchCount={countMatches(draft)}
+            matchCount={matchCount}
             onChange={setDraft}
             onApply={applyDraft}
           />

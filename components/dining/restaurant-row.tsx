@@ -5,8 +5,11 @@ import { View } from 'react-native';
 
 import { BookTableButton } from '@/components/poi/poi-actions';
 import { PoiRow } from '@/components/poi/poi-row';
+import { useDishCountText } from '@/components/poi/use-dish-count-text';
+import { useHoursText } from '@/components/poi/use-hours-text';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
+import { Pill } from '@/components/ui/pill';
 import { createThemedStyles } from '@/hooks/use-theme';
 import type { Poi } from '@/store/api/generated';
 
@@ -18,19 +21,26 @@ export const RestaurantRow = memo(function RestaurantRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const { navigate } = useNavigation();
-  const { id: restaurantId, serviceType, openTime, closeTime, tableService } = restaurant;
+  const { id: restaurantId, serviceType, tableService } = restaurant;
+  const hoursText = useHoursText(restaurant);
+  const dishCountText = useDishCountText(restaurantId);
 
   const footer = (
     <View style={styles.footer}>
+      {dishCountText !== null && (
+        <View style={styles.dishCount}>
+          <Pill icon="menu" tone="primary" label={dishCountText} />
+        </View>
+      )}
       <View style={styles.details}>
         {serviceType && (
           <AppText variant="caption" weight="medium">
             {t(`poi.serviceType.${serviceType}`)}
           </AppText>
         )}
-        {openTime && (
+        {hoursText !== null && (
           <AppText variant="caption" color="textSecondary">
-            {t('poi.timeRange', { openTime, closeTime })}
+            {hoursText}
           </AppText>
         )}
       </View>
@@ -63,12 +73,13 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
+  dishCount: { width: '100%', paddingTop: spacing.xs },
   details: { flexGrow: 1 },
   actions: {
     flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: spacing.md,
+    columnGap: spacing.md,
     marginLeft: 'auto',
   },
 }));

@@ -11,6 +11,7 @@ import { useErrorText } from '@/hooks/use-error-text';
 import { useFormat } from '@/hooks/use-format';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectToday } from '@/store/clock-slice';
+import { selectIsNetworkConnected } from '@/store/connectivity-slice';
 
 import { SlotGrid } from './slot-grid';
 import type { TableSelection } from './use-table-selection';
@@ -33,14 +34,17 @@ function SlotSkeleton(): ReactElement {
   );
 }
 
-export function SlotPicker({ selection }: { selection: TableSelection }): ReactElement {
+export function SlotPicker({ selection }: { selection: TableSelection }): ReactElement | null {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const getErrorText = useErrorText();
   const today = useAppSelector(selectToday);
+  const isNetworkConnected = useAppSelector(selectIsNetworkConnected);
   const { date, nextDate, partySize } = selection;
   const { slots, isOutdated, error, refetch } = selection.tableSlots;
 
+  // The footer explains an outage. A weak signal has no reconnection event, so it needs the retry.
+  if (error && !isNetworkConnected) return null;
   if (error) {
     return (
       <Notice

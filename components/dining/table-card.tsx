@@ -11,6 +11,7 @@ import { SummaryRow } from '@/components/ui/summary-row';
 import { getTableStatus } from '@/domain/dining/bookings';
 import { getSlotDate, getSlotTime } from '@/domain/dining/slots';
 import { useFormat } from '@/hooks/use-format';
+import { useIsSingleColumn } from '@/hooks/use-is-narrow';
 import { createThemedStyles } from '@/hooks/use-theme';
 import type { Poi, TableBooking } from '@/store/api/generated';
 
@@ -24,14 +25,15 @@ export function TableCard({ booking, restaurant }: TableCardProps): ReactElement
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDate } = useFormat();
+  const isSingleColumn = useIsSingleColumn();
   const photo = restaurant?.photos[0];
 
   return (
     <Card isPadded={false}>
       {photo !== undefined && <Photo path={photo} style={styles.photo} />}
       <View style={styles.section}>
-        <View style={styles.heading}>
-          <View style={styles.titles}>
+        <View style={[styles.heading, isSingleColumn && styles.column]}>
+          <View style={!isSingleColumn && styles.titles}>
             <AppText variant="title" role="heading">
               {restaurant?.name ?? booking.restaurantName}
             </AppText>
@@ -83,5 +85,6 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   section: { gap: spacing.md, padding: spacing.lg },
   divided: { borderTopWidth: 1, borderTopColor: colors.border },
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  column: { flexDirection: 'column' },
   titles: { flex: 1 },
 }));

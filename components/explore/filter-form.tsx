@@ -60,13 +60,13 @@ export function FilterForm({ filters, onChange }: FilterFormProps): ReactElement
         getIcon={(intensity) => INTENSITY_SYMBOLS[intensity].icon}
         onChange={(intensities) => applyChanges({ intensities })}
       />
-      <PartyFilter
-        isEnabled={filters.isForWholeParty}
-        onChange={(isForWholeParty) => applyChanges({ isForWholeParty })}
-      />
       <HeightFilter
         heightCm={filters.heightCm}
         onChange={(heightCm) => applyChanges({ heightCm })}
+      />
+      <PartyFilter
+        isEnabled={filters.isForWholeParty}
+        onChange={(isForWholeParty) => applyChanges({ isForWholeParty })}
       />
       <OptionChips
         title={t('explore.filters.showCategory')}

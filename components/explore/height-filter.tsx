@@ -1,14 +1,11 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/ui/card';
-import { Counter } from '@/components/ui/counter';
-import { SwitchRow } from '@/components/ui/list-row';
-import { spacing } from '@/constants/theme';
+import { TextField } from '@/components/ui/text-field';
+import { MAX_HEIGHT_CM, MIN_HEIGHT_CM, parseHeightCm } from '@/domain/party';
 
-const HEIGHT_RANGE_CM = { min: 70, max: 210, step: 5 };
-const INITIAL_HEIGHT_CM = 110;
+/** A shorter text may be the start of a valid height, so its error waits for the blur. */
+const COMPLETE_TEXT_LENGTH = 3;
 
 interface HeightFilterProps {
   heightCm: number | null;
@@ -17,32 +14,33 @@ interface HeightFilterProps {
 
 export function HeightFilter({ heightCm, onChange }: HeightFilterProps): ReactElement {
   const { t } = useTranslation();
+  const [typedText, setTypedText] = useState('');
+  const [isFocused, setIsFocused] = useState(false);
+  // `heightCm` also changes from outside, as when the filters are cleared.
+  const text = parseHeightCm(typedText) === heightCm ? typedText : String(heightCm ?? '');
+  const isComplete = text.length >= COMPLETE_TEXT_LENGTH || (text !== '' && !isFocused);
+
+  function handleChangeText(nextText: string): void {
+    setTypedText(nextText);
+    onChange(parseHeightCm(nextText));
+  }
 
   return (
-    <Card isPadded={false}>
-      <SwitchRow
-        icon="ruler"
-        title={t('explore.filters.height')}
-        subtitle={t('explore.filters.heightHint')}
-        value={heightCm !== null}
-        onValueChange={(isEnabled) => onChange(isEnabled ? INITIAL_HEIGHT_CM : null)}
-      />
-      {heightCm !== null && (
-        <View style={styles.counter}>
-          <Counter
-            {...HEIGHT_RANGE_CM}
-            label={t('explore.filters.riderHeight')}
-            caption={t('explore.filters.heightRounding')}
-            value={heightCm}
-            valueText={t('poi.centimetres', { height: heightCm })}
-            onChange={onChange}
-          />
-        </View>
-      )}
-    </Card>
+    <TextField
+      label={t('explore.filters.riderHeight')}
+      placeholder={t('explore.filters.anyHeight')}
+      hint={t('explore.filters.heightHint')}
+      error={
+        isComplete && heightCm === null
+          ? t('party.heightInvalid', { min: MIN_HEIGHT_CM, max: MAX_HEIGHT_CM })
+          : undefined
+      }
+      value={text}
+      onChangeText={handleChangeText}
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => setIsFocused(false)}
+      inputMode="decimal"
+      enterKeyHint="done"
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  counter: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
-});

@@ -7,6 +7,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { spacing } from '@/constants/theme';
 import { EMPTY_FILTERS } from '@/domain/poi/filters';
 import type { PoiGroup } from '@/domain/poi/sorting';
+import { useIsSingleColumn } from '@/hooks/use-is-narrow';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import {
   filtersChanged,
@@ -30,6 +31,7 @@ export function ParkPois(): ReactElement {
   const filters = useAppSelector(selectFilters);
   const sortOrder = useAppSelector(selectSortOrder);
   const items = useAppSelector(selectExploreItems);
+  const isSingleColumn = useIsSingleColumn();
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
 
   function renderGroupHeader(group: PoiGroup): ReactElement {
@@ -47,17 +49,30 @@ export function ParkPois(): ReactElement {
     );
   }
 
-  return (
+  const controls = (
     <>
       <View style={styles.tabs}>
         <ParkTabs parkId={parkId} onChange={(id) => dispatch(parkSelected(id))} />
       </View>
       <TypeChipRow />
+    </>
+  );
+
+  // With large text the controls scroll with the list, which they would otherwise crowd out.
+  return (
+    <>
+      {!isSingleColumn && controls}
       <PoiList
         items={items}
         scrollResetKey={JSON.stringify([parkId, filters, sortOrder])}
         renderGroupHeader={renderGroupHeader}
-        ListHeaderComponent={ListNotices}
+        riderHeightCm={filters.heightCm}
+        ListHeaderComponent={
+          <>
+            {isSingleColumn && <View style={styles.scrollingControls}>{controls}</View>}
+            <ListNotices />
+          </>
+        }
         ListEmptyComponent={
           <EmptyState
             icon="filters"
@@ -78,5 +93,6 @@ export function ParkPois(): ReactElement {
 
 const styles = StyleSheet.create({
   tabs: { paddingHorizontal: spacing.gutter, paddingBottom: 6 },
+  scrollingControls: { marginHorizontal: -spacing.gutter },
   groupHeader: { paddingVertical: spacing.md },
 });

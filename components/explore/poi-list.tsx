@@ -16,6 +16,7 @@ interface PoiListProps extends Pick<
   /** The list returns to the top when this value changes, but not when only `items` does. */
   scrollResetKey: string;
   isParkShown?: boolean;
+  riderHeightCm?: number | null;
   renderGroupHeader?: (group: PoiGroup) => ReactElement;
 }
 
@@ -23,6 +24,7 @@ export function PoiList({
   items,
   scrollResetKey,
   isParkShown,
+  riderHeightCm,
   renderGroupHeader,
   ...listProps
 }: PoiListProps): ReactElement {
@@ -45,7 +47,12 @@ export function PoiList({
         isPoiGroup(item) ? (
           (renderGroupHeader?.(item) ?? null)
         ) : (
-          <PoiRow poi={item} isParkShown={isParkShown} style={styles.row} />
+          <PoiRow
+            poi={item}
+            isParkShown={isParkShown}
+            riderHeightCm={riderHeightCm}
+            style={styles.row}
+          />
         )
       }
       maintainVisibleContentPosition={{ disabled: true }}

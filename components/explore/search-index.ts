@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { TFunction } from 'i18next';
 
 import { getPoiCategoryLabel } from '@/components/poi/poi-appearance';
@@ -22,7 +22,8 @@ function getSearchKeywords(poi: Poi, t: TFunction): string {
 export const selectSearchIndex = createSelector(
   [selectPois, selectMenus, selectLocale],
   (pois, menus, locale) => {
-    const t = i18n.getFixedT(locale);
+    // Every POI asks for the same few labels, and a translation costs more than indexing it.
+    const t = weakMapMemoize(i18n.getFixedT(locale));
     return buildSearchIndex(pois, menus, (poi) => getSearchKeywords(poi, t));
   },
 );

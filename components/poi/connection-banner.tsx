@@ -9,7 +9,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { selectCatalogue, selectCatalogueErrorCode } from '@/store/catalogue-slice';
 import { selectToday } from '@/store/clock-slice';
-import { selectIsOffline } from '@/store/connectivity-slice';
+import { selectIsNetworkConnected, selectIsOffline } from '@/store/connectivity-slice';
 import { selectLiveErrorCode, selectLiveReceivedAt } from '@/store/live-slice';
 import { syncWithServer } from '@/store/sync';
 
@@ -24,6 +24,7 @@ export function ConnectionBanner({
   const dispatch = useAppDispatch();
   const hasCatalogue = useAppSelector((state) => selectCatalogue(state) !== null);
   const isOffline = useAppSelector(selectIsOffline);
+  const isNetworkConnected = useAppSelector(selectIsNetworkConnected);
   const errorCode = useAppSelector(
     (state) => selectCatalogueErrorCode(state) ?? selectLiveErrorCode(state),
   );
@@ -41,13 +42,14 @@ export function ConnectionBanner({
   }
 
   const lastUpdated = receivedAt === null ? undefined : formatTimestamp(receivedAt);
-  if (isOffline) return <OfflineBanner lastUpdated={lastUpdated} style={style} />;
+  const failureKey = errorCode === 'timeout' ? 'poi.slowConnection' : 'poi.refreshFailed';
 
   return (
     <OfflineBanner
-      title={t(errorCode === 'timeout' ? 'poi.slowConnection' : 'poi.refreshFailed')}
+      title={isOffline ? undefined : t(failureKey)}
       lastUpdated={lastUpdated}
-      onRetry={() => dispatch(syncWithServer())}
+      // On a weak signal the phone stays connected, so no reconnection triggers a refresh.
+      onRetry={isNetworkConnected ? () => dispatch(syncWithServer()) : undefined}
       style={style}
     />
   );

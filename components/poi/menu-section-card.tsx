@@ -10,6 +10,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { spacing } from '@/constants/theme';
 import { ALLERGENS, type Allergen } from '@/domain/poi/attributes';
 import { useFormat } from '@/hooks/use-format';
+import { useIsSingleColumn } from '@/hooks/use-is-narrow';
 import type { MenuItem, MenuSection } from '@/store/api/generated';
 
 /** A newer server may send an allergen that is not in `ALLERGENS`. */
@@ -22,14 +23,15 @@ function getAllergenAppearance(allergen: Allergen, t: TFunction): PillProps {
 function Dish({ dish }: { dish: MenuItem }): ReactElement {
   const { t } = useTranslation();
   const { formatPrice } = useFormat();
+  const isSingleColumn = useIsSingleColumn();
   const allergenNames = dish.allergens
     .map((allergen) => getAllergenAppearance(allergen, t).label)
     .join(', ');
 
   return (
     <View style={styles.dish}>
-      <View accessible style={styles.titleRow}>
-        <AppText variant="label" style={styles.name}>
+      <View accessible style={!isSingleColumn && styles.titleRow}>
+        <AppText variant="label" style={!isSingleColumn && styles.name}>
           {dish.name}
         </AppText>
         <AppText variant="label" color="link">

@@ -6,16 +6,21 @@ import { FavouriteButton } from '@/components/favourites/favourite-button';
 import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
 import { radius, spacing } from '@/constants/theme';
+import { useFontScale } from '@/hooks/use-font-scale';
 import type { Poi } from '@/store/api/generated';
 
 import { PoiPhoto } from './poi-photo';
 import { StatusPill } from './status-pill';
 
+const CARD_WIDTH = 148;
+const MAX_WIDTH_SCALE = 1.7;
+
 export const PoiCard = memo(function PoiCard({ poi }: { poi: Poi }): ReactElement {
   const navigation = useNavigation();
+  const width = CARD_WIDTH * Math.min(Math.max(useFontScale(), 1), MAX_WIDTH_SCALE);
 
   return (
-    <View testID={`poi-card-${poi.id}`} style={styles.card}>
+    <View testID={`poi-card-${poi.id}`} style={[styles.card, { width }]}>
       <Touchable
         onPress={() => navigation.navigate('PoiDetail', { poiId: poi.id })}
         style={styles.content}
@@ -34,7 +39,7 @@ export const PoiCard = memo(function PoiCard({ poi }: { poi: Poi }): ReactElemen
 });
 
 const styles = StyleSheet.create({
-  card: { width: 148, borderRadius: radius.image, overflow: 'hidden' },
+  card: { borderRadius: radius.image, overflow: 'hidden' },
   // Reversed, so that a screen reader announces the name before the status above it.
   content: {
     flexGrow: 1,

@@ -22,7 +22,7 @@ export function PoiFeatures({ poi }: { poi: Poi }): ReactElement | null {
   if (poi.isIndoor) features.push({ icon: 'indoor', label: t('poi.indoor') });
   if (poi.isGoodWithChildren) features.push({ icon: 'family', label: t('poi.goodWithChildren') });
   for (const option of poi.dietaryOptions) {
-    features.push({ icon: 'sprout', tone: 'success', label: t(`poi.dietaryOption.${option}`) });
+    features.push({ icon: 'sprout', tone: 'success', label: t(`poi.dietaryFeature.${option}`) });
   }
   if (features.length === 0) return null;
 

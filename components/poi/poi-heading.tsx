@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Notice } from '@/components/ui/notice';
 import { Pill } from '@/components/ui/pill';
 import { radius, spacing, type Tone } from '@/constants/theme';
+import { useIsSingleColumn } from '@/hooks/use-is-narrow';
 import { useLiveStatus } from '@/hooks/use-live-status';
 import { useAppSelector } from '@/hooks/use-store';
 import { useTheme } from '@/hooks/use-theme';
@@ -36,14 +37,15 @@ export function PoiHeading({ poi }: { poi: Poi }): ReactElement {
   const { t } = useTranslation();
   const parkName = useAppSelector((state) => selectPark(state, poi.parkId ?? '')?.name);
   const liveStatus = useLiveStatus(poi);
+  const isSingleColumn = useIsSingleColumn();
   const appearance = liveStatus && getStatusAppearance(liveStatus, t);
   const { status, waitMinutes = null, ageMinutes = null } = liveStatus ?? {};
   const isSuspended = status === 'temp_closed' || status === 'weather_closed';
 
   return (
     <View style={styles.heading}>
-      <View style={styles.row}>
-        <View style={styles.titles}>
+      <View style={isSingleColumn ? styles.column : styles.row}>
+        <View style={!isSingleColumn && styles.titles}>
           <AppText variant="display" role="heading">
             {poi.name}
           </AppText>
@@ -68,7 +70,7 @@ export function PoiHeading({ poi }: { poi: Poi }): ReactElement {
         />
       )}
       {ageMinutes !== null && (
-        <AppText variant="small" color="textSecondary" align="right">
+        <AppText variant="small" color="textSecondary" align={isSingleColumn ? 'left' : 'right'}>
           {getAgeLabel(ageMinutes, t)}
         </AppText>
       )}
@@ -79,6 +81,7 @@ export function PoiHeading({ poi }: { poi: Poi }): ReactElement {
 const styles = StyleSheet.create({
   heading: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  column: { alignItems: 'flex-start', gap: spacing.sm },
   titles: { flex: 1 },
   tile: {
     minWidth: 76,

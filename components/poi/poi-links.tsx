@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
 
 import { ListGroup, ListRow } from '@/components/ui/list-row';
-import { getPoiHours } from '@/domain/poi/park-hours';
 import { useAppSelector } from '@/hooks/use-store';
 import type { Poi } from '@/store/api/generated';
 import { selectHasParkTickets } from '@/store/bookings-slice';
 import { selectHotel, selectPark } from '@/store/catalogue-slice';
-import { selectNow, selectToday } from '@/store/clock-slice';
+import { selectToday } from '@/store/clock-slice';
 
+import { useDishCountText } from './use-dish-count-text';
+import { useHoursText } from './use-hours-text';
 import { useOnlineAction } from './use-online-action';
 
 /** Today's hours, and the screens related to `poi`. */
@@ -20,11 +20,12 @@ export function PoiLinks({ poi }: { poi: Poi }): ReactElement | null {
   const runOnline = useOnlineAction();
   const park = useAppSelector((state) => selectPark(state, poi.parkId ?? ''));
   const hotel = useAppSelector((state) => selectHotel(state, poi.hotelId ?? ''));
-  const hours = useAppSelector((state) => getPoiHours(poi, park, selectNow(state)), shallowEqual);
+  const hoursText = useHoursText(poi);
   const hasTickets = useAppSelector((state) =>
     selectHasParkTickets(state, poi.parkId ?? '', selectToday(state)),
   );
-  const hasHours = poi.type !== 'show' && (park !== undefined || hours !== null);
+  const dishCountText = useDishCountText(poi.id);
+  const hasHours = poi.type !== 'show' && hoursText !== null;
   if (poi.type !== 'restaurant' && !hasHours && !park && !hotel) return null;
 
   return (
@@ -34,17 +35,11 @@ export function PoiLinks({ poi }: { poi: Poi }): ReactElement | null {
           icon="menu"
           accent="green"
           title={t('poi.viewMenu')}
-          subtitle={t('poi.viewMenuHint')}
+          subtitle={dishCountText ?? t('poi.viewMenuHint')}
           onPress={() => navigate('Menu', { restaurantId: poi.id })}
         />
       )}
-      {hasHours && (
-        <ListRow
-          icon="clock"
-          title={t('poi.hoursToday')}
-          value={hours ? t('poi.timeRange', { ...hours }) : t('poi.closedToday')}
-        />
-      )}
+      {hasHours && <ListRow icon="clock" title={t('poi.hoursToday')} value={hoursText} />}
       {park && (
         <ListRow
           icon="ticket"

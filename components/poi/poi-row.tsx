@@ -7,7 +7,10 @@ import { FavouriteButton } from '@/components/favourites/favourite-button';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
+import { Pill } from '@/components/ui/pill';
 import { Touchable } from '@/components/ui/touchable';
+import { getRideEligibility } from '@/domain/poi/heights';
+import { useIsSingleColumn } from '@/hooks/use-is-narrow';
 import { useAppSelector } from '@/hooks/use-store';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 import { useWalkMinutes } from '@/hooks/use-walk-minutes';
@@ -27,6 +30,8 @@ interface PoiRowProps extends Pick<
   poi: Poi;
   /** For lists that span several parks. */
   isParkShown?: boolean;
+  /** Says so when someone this tall may ride only with an adult. */
+  riderHeightCm?: number | null;
   /** Defaults to opening the detail screen. */
   onPress?: () => void;
   /** Replaces the heart's default removal. */
@@ -39,6 +44,7 @@ interface PoiRowProps extends Pick<
 export const PoiRow = memo(function PoiRow({
   poi,
   isParkShown = false,
+  riderHeightCm = null,
   onPress,
   onRemoveFavourite,
   footer,
@@ -48,6 +54,7 @@ export const PoiRow = memo(function PoiRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const { accents } = useTheme();
+  const isSingleColumn = useIsSingleColumn();
   const navigation = useNavigation();
   const parkName = useAppSelector((state) => selectPark(state, poi.parkId ?? '')?.name);
   const symbol = getPoiSymbol(poi);
@@ -57,6 +64,8 @@ export const PoiRow = memo(function PoiRow({
     poi.zone,
     walkMinutes !== null && t('map.walk', { minutes: walkMinutes }),
   ]);
+  const needsAdult =
+    riderHeightCm !== null && getRideEligibility(poi, riderHeightCm) === 'accompanied';
   const categoryLabel = getPoiCategoryLabel(poi, t);
   const category = joinDetails([
     categoryLabel === poi.name ? t(`poi.type.${poi.type}`) : categoryLabel,
@@ -70,18 +79,13 @@ export const PoiRow = memo(function PoiRow({
         onPress={onPress ?? (() => navigation.navigate('PoiDetail', { poiId: poi.id }))}
         style={styles.row}
       >
-        <PoiPhoto poi={poi} style={styles.photo} />
+        {!isSingleColumn && <PoiPhoto poi={poi} style={styles.photo} />}
         <View style={styles.body}>
           <View>
-            <AppText variant="label" weight="bold" numberOfLines={2} style={styles.name}>
+            <AppText variant="label" weight="bold" style={styles.name}>
               {poi.name}
             </AppText>
-            <AppText
-              variant="caption"
-              color="textSecondary"
-              numberOfLines={2}
-              style={styles.location}
-            >
+            <AppText variant="caption" color="textSecondary" style={styles.location}>
               {location}
             </AppText>
           </View>
@@ -96,6 +100,7 @@ export const PoiRow = memo(function PoiRow({
               </View>
             }
           />
+          {needsAdult && <Pill icon="family" tone="primary" label={t('poi.withAdult')} />}
         </View>
       </Touchable>
       <View style={styles.corner}>

@@ -19,7 +19,7 @@ export function PromotionCard({ promotion }: { promotion: Promotion }): ReactEle
   const action = usePromotionAction(promotion);
   const validity = t('home.promotions.validity', {
     from: formatDate(promotion.validFrom, 'dayMonth'),
-    to: formatDate(promotion.validTo, 'withYear'),
+    to: formatDate(promotion.validTo, 'dayMonthYear'),
   });
 
   return (

@@ -6,7 +6,10 @@ import { useAppSelector } from '@/hooks/use-store';
 import type { Promotion } from '@/store/api/generated';
 import { selectHotel, selectPark, selectPoi } from '@/store/catalogue-slice';
 
-/** The action that opens a promotion's target. A target missing from the catalogue opens its list. */
+/**
+ * The action that opens a promotion's target. A target missing from the catalogue opens its list,
+ * and a ticket promotion that names no park is for all of them.
+ */
 export function usePromotionAction({ targetType, targetId }: Promotion): ButtonAction | null {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
@@ -18,7 +21,7 @@ export function usePromotionAction({ targetType, targetId }: Promotion): ButtonA
     case 'ticket':
       return {
         label: t('poi.buyTickets'),
-        onPress: () => navigate('Tickets', { parkId: park?.id }),
+        onPress: () => navigate('Tickets', { parkId: park?.id, hasAllParks: targetId === null }),
       };
     case 'hotel':
       return hotel

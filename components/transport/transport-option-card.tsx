@@ -9,6 +9,7 @@ import { Notice } from '@/components/ui/notice';
 import { Pill } from '@/components/ui/pill';
 import type { Accent } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
+import { useIsSingleColumn } from '@/hooks/use-is-narrow';
 import { createThemedStyles } from '@/hooks/use-theme';
 import type { TransportMode, TransportOption } from '@/store/api/generated';
 
@@ -28,6 +29,8 @@ export function TransportOptionCard({ option }: { option: TransportOption }): Re
   const { t } = useTranslation();
   const { formatDistance, formatDuration } = useFormat();
   const styles = useStyles();
+  const isSingleColumn = useIsSingleColumn();
+  const align = isSingleColumn ? 'left' : 'right';
 
   return (
     <Card style={option.recommended && styles.recommended}>
@@ -49,11 +52,11 @@ export function TransportOptionCard({ option }: { option: TransportOption }): Re
             {t(`transport.hub.${option.mode}`, { hub: option.hubName })}
           </AppText>
         </View>
-        <View style={styles.figures}>
-          <AppText variant="heading" align="right">
+        <View style={isSingleColumn ? styles.fullWidthFigures : styles.figures}>
+          <AppText variant="heading" align={align}>
             {formatDuration(option.durationMin)}
           </AppText>
-          <AppText variant="caption" color="textSecondary" align="right">
+          <AppText variant="caption" color="textSecondary" align={align}>
             {t('transport.estimate', { distance: formatDistance(option.distanceKm * 1000) })}
           </AppText>
         </View>
@@ -69,7 +72,8 @@ export function TransportOptionCard({ option }: { option: TransportOption }): Re
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   recommended: { borderWidth: 2, borderColor: colors.link },
   recommendation: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
+  fullWidthFigures: { width: '100%' },
   figures: { maxWidth: '45%' },
 }));

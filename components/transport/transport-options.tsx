@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/app-text';
+import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { Notice } from '@/components/ui/notice';
 import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
@@ -49,9 +50,18 @@ export function TransportOptions({ origin }: { origin: TripOrigin }): ReactEleme
       {options.filter(hasKnownMode).map((option) => (
         <TransportOptionCard key={option.mode} option={option} />
       ))}
-      <AppText variant="caption" color="textSecondary" align="center">
-        {t(options.length > 0 ? 'transport.estimateNote' : 'transport.noOptions')}
-      </AppText>
+      {options.length > 0 ? (
+        <AppText variant="caption" color="textSecondary" align="center">
+          {t('transport.estimateNote')}
+        </AppText>
+      ) : (
+        <EmptyState
+          icon="route"
+          accent="teal"
+          title={t('transport.noOptionsTitle')}
+          message={t('transport.noOptions')}
+        />
+      )}
     </>
   );
 }

@@ -3,6 +3,7 @@ import {
   formatMinute,
   getResortDate,
   getResortTime,
+  getResortTimestamp,
   MINUTES_PER_DAY,
   parseTime,
 } from '@/domain/resort-time';
@@ -50,6 +51,24 @@ export function getUpcomingOpenTime(
 ): string | null {
   const hours = getPoiHours(poi, park, now);
   return hours && getResortTime(now) < hours.openTime ? hours.openTime : null;
+}
+
+/** True while `poi` is within today's hours and they began after `timestamp`. */
+export function hasOpenedSince(
+  poi: Pick<Poi, 'openTime' | 'closeTime'>,
+  park: Pick<Park, 'hours'> | undefined,
+  timestamp: number,
+  now: number,
+): boolean {
+  const hours = getPoiHours(poi, park, now);
+  if (!hours) return false;
+  const today = getResortDate(now);
+  const openedAt = getResortTimestamp(today, parseTime(hours.openTime));
+  return (
+    timestamp < openedAt &&
+    openedAt <= now &&
+    now < getResortTimestamp(today, getCloseMinute(hours))
+  );
 }
 
 /** The hours of `poi` on the current service day; null when its park is closed or it has none. */

@@ -1,3 +1,4 @@
+import { parseTime } from '@/domain/resort-time';
 import type { Poi } from '@/store/api/generated';
 
 import { POI_TYPES, type PoiType } from './attributes';
@@ -40,10 +41,12 @@ export function sortPoisByDistance(
   return sortPoisByKey(pois, (poi) => walkMetresByPoiId?.get(poi.id) ?? Infinity);
 }
 
-/** Shortest wait first, then open POIs without a wait, then those that are not open. */
+/** Shortest wait or earliest performance first, then other open POIs, then those that are not open. */
 function getWaitSortKey(poi: Poi, liveByPoiId: LiveByPoiId): number {
   const live = liveByPoiId[poi.id];
-  return live?.status === 'open' ? (live.waitMinutes ?? Number.MAX_VALUE) : Infinity;
+  if (live?.status !== 'open') return Infinity;
+  const [showTime] = live.nextShowTimes;
+  return live.waitMinutes ?? (showTime ? parseTime(showTime) : Number.MAX_VALUE);
 }
 
 /** `poisByName` must be sorted by name, which breaks ties in every order. */

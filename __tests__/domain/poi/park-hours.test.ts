@@ -1,4 +1,4 @@
-import { getParkSchedule, getPoiHours } from '@/domain/poi/park-hours';
+import { getParkSchedule, getPoiHours, hasOpenedSince } from '@/domain/poi/park-hours';
 import { getResortTimestamp, parseTime } from '@/domain/resort-time';
 
 import { createPark, TODAY, TOMORROW } from '../../support/factories';
@@ -57,4 +57,17 @@ describe('getPoiHours', () => {
   it('uses own hours outside the parks', () => {
     expect(getPoiHours(eveningHours, undefined, now)).toEqual(eveningHours);
   });
+});
+
+it.each([
+  ['09:00', '09:59', false],
+  ['09:00', '10:00', true],
+  ['10:00', '12:00', false],
+  ['09:00', '23:00', false],
+])('hasOpenedSince %s at %s is %s', (sinceTime, time, expected) => {
+  const poi = { openTime: null, closeTime: null };
+
+  expect(hasOpenedSince(poi, createPark(), getTimestamp(sinceTime), getTimestamp(time))).toBe(
+    expected,
+  );
 });

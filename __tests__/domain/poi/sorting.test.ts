@@ -28,6 +28,15 @@ it('sorts by wait, then open without a wait, then not open', () => {
   expect(listIds(sortPois(POIS, 'wait', liveByPoiId, null))).toEqual(['d', 'c', 'b', 'a']);
 });
 
+it('sorts shows by their next performance in the wait order', () => {
+  const liveByPoiId = {
+    a: createLive({ waitMinutes: null, nextShowTimes: ['15:30'] }),
+    b: createLive({ waitMinutes: null, nextShowTimes: ['12:30', '18:00'] }),
+  };
+
+  expect(listIds(sortPois(POIS, 'wait', liveByPoiId, null))).toEqual(['b', 'a', 'c', 'd']);
+});
+
 it('sorts by distance, with unknown distances last', () => {
   const walkMetresByPoiId = new Map([
     ['b', 300],
