@@ -58,6 +58,20 @@ test('a streamed wait writes only live data to storage', async () => {
   ]);
 });
 
+test('a poll that is slower than the previous one still arrives', async () => {
+  stubRoute('GET /poi-live', () => new Promise((resolve) => setTimeout(resolve, 500, [])));
+  await renderApp('explore');
+  await advanceTime(61_000);
+  stubRoute(
+    'GET /poi-live',
+    () => new Promise((resolve) => setTimeout(resolve, 5_000, [createLive({ waitMinutes: 45 })])),
+  );
+
+  await advanceTime(66_000);
+
+  expect(screen.getByText('45 min')).toBeOnTheScreen();
+});
+
 test('a slow poll does not undo a newer streamed wait', async () => {
   await renderApp('explore');
   stubRoute(

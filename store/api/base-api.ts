@@ -10,5 +10,8 @@ export const baseApi = createApi({
   endpoints: () => ({}),
 });
 
-/** `initiate` options for a request whose reply a slice stores. */
-export const REFETCH = { subscribe: false, forceRefetch: true };
+/**
+ * `initiate` options for a request whose reply a slice stores. Without `retainFor`, the cache's
+ * removal of the previous reply would abort the request.
+ */
+export const REFETCH = { subscribe: false, forceRefetch: true, retainFor: 1 };
