@@ -5,19 +5,21 @@ import { removeUnknownValues } from '@/domain/poi/unknown-values';
 
 import { getErrorCode } from './api/api-error';
 import { REFETCH } from './api/base-api';
-import { api, type Catalogue } from './api/generated';
+import { conditionalApi, type Versioned } from './api/conditional-api';
+import type { Catalogue } from './api/generated';
 import { selectLocale } from './settings-slice';
 import type { AppThunk } from './types';
 
 interface CatalogueState {
   content: Catalogue | null;
+  etag: string | null;
   /** The error code of the latest refresh; null while one runs and after a success. */
   errorCode: string | null;
 }
 
 type State = { catalogue: CatalogueState };
 
-const initialState: CatalogueState = { content: null, errorCode: null };
+const initialState: CatalogueState = { content: null, etag: null, errorCode: null };
 
 export const catalogueSlice = createSlice({
   name: 'catalogue',
@@ -26,9 +28,10 @@ export const catalogueSlice = createSlice({
     catalogueRequested(state) {
       state.errorCode = null;
     },
-    catalogueReceived(state, action: PayloadAction<Catalogue>) {
+    catalogueReceived(state, { payload }: PayloadAction<Versioned<Catalogue>>) {
       // Unchanged records keep their identity, so they neither render nor are stored again.
-      state.content = copyWithStructuralSharing(original(state)?.content, action.payload);
+      state.content = copyWithStructuralSharing(original(state)?.content, payload.content);
+      state.etag = payload.etag;
     },
     catalogueFailed(state, action: PayloadAction<string>) {
       state.errorCode = action.payload;
@@ -38,16 +41,23 @@ export const catalogueSlice = createSlice({
 
 const { catalogueFailed, catalogueReceived, catalogueRequested } = catalogueSlice.actions;
 
+/** Drops the ETag with any unknown value, so that a later app version downloads that value again. */
+function keepKnownValues({ content, etag }: Versioned<Catalogue>): Versioned<Catalogue> {
+  const knownContent = copyWithStructuralSharing(content, removeUnknownValues(content));
+  return { content: knownContent, etag: knownContent === content ? etag : null };
+}
+
 export function refreshCatalogue(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const locale = selectLocale(getState());
+    const { etag } = getState().catalogue;
     dispatch(catalogueRequested());
     const { data, error } = await dispatch(
-      api.endpoints.getCatalogue.initiate({ locale }, REFETCH),
+      conditionalApi.endpoints.getChangedCatalogue.initiate({ locale, etag }, REFETCH),
     );
     if (locale !== selectLocale(getState())) return;
     if (error) dispatch(catalogueFailed(getErrorCode(error)));
-    else if (data) dispatch(catalogueReceived(removeUnknownValues(data)));
+    else if (data) dispatch(catalogueReceived(keepKnownValues(data)));
   };
 }
 

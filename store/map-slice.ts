@@ -1,18 +1,19 @@
-import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
-import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { getErrorCode } from './api/api-error';
 import { REFETCH } from './api/base-api';
-import { api, type ResortMap } from './api/generated';
+import { conditionalApi, type Versioned } from './api/conditional-api';
+import type { ResortMap } from './api/generated';
 import type { AppThunk } from './types';
 
 interface MapState {
   content: ResortMap | null;
+  etag: string | null;
   /** The error code of the latest refresh; null while one runs and after a success. */
   errorCode: string | null;
 }
 
-const initialState: MapState = { content: null, errorCode: null };
+const initialState: MapState = { content: null, etag: null, errorCode: null };
 
 export const mapSlice = createSlice({
   name: 'map',
@@ -21,9 +22,9 @@ export const mapSlice = createSlice({
     mapRequested(state) {
       state.errorCode = null;
     },
-    mapReceived(state, action: PayloadAction<ResortMap>) {
-      // An unchanged map keeps its identity, so it is neither drawn nor stored again.
-      state.content = copyWithStructuralSharing(original(state)?.content, action.payload);
+    mapReceived(state, { payload }: PayloadAction<Versioned<ResortMap>>) {
+      state.content = payload.content;
+      state.etag = payload.etag;
     },
     mapFailed(state, action: PayloadAction<string>) {
       state.errorCode = action.payload;
@@ -39,9 +40,12 @@ export const { mapFailed, mapReceived, mapRequested } = mapSlice.actions;
 export const { selectMapErrorCode, selectResortMap } = mapSlice.selectors;
 
 export function refreshMap(): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
+    const { etag } = getState().map;
     dispatch(mapRequested());
-    const { data, error } = await dispatch(api.endpoints.getMap.initiate(undefined, REFETCH));
+    const { data, error } = await dispatch(
+      conditionalApi.endpoints.getChangedMap.initiate({ etag }, REFETCH),
+    );
     if (error) dispatch(mapFailed(getErrorCode(error)));
     else if (data) dispatch(mapReceived(data));
   };

@@ -32,7 +32,7 @@ export function createRootReducer() {
       canReplaceUnreadable: (state) => state.hasLoaded,
     }),
     payment: paymentSlice.reducer,
-    catalogue: persistSlice(catalogueSlice, { keys: ['content'], storage: chunkedStorage }),
+    catalogue: persistSlice(catalogueSlice, { keys: ['content', 'etag'], storage: chunkedStorage }),
     clock: persistSlice(clockSlice, { keys: ['offsetMs'] }),
     connectivity: connectivitySlice.reducer,
     filters: persistSlice(filtersSlice, { keys: ['excludedAllergens'] }),
@@ -45,7 +45,7 @@ export function createRootReducer() {
     }),
     party: persistSlice(partySlice, { keys: ['members'] }),
     location: locationSlice.reducer,
-    map: persistSlice(mapSlice, { keys: ['content'], storage: chunkedStorage }),
+    map: persistSlice(mapSlice, { keys: ['content', 'etag'], storage: chunkedStorage }),
     parking: persistSlice(parkingSlice, { keys: ['spot'] }),
     favourites: persistSlice(favouritesSlice, {
       keys: ['poiIds', 'pendingChanges'],

@@ -9,6 +9,13 @@ import type { ApiError } from './api-error';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
+export interface ApiMeta {
+  etag: string | null;
+  isNotModified: boolean;
+}
+
+type BaseQuery = BaseQueryFn<FetchArgs, unknown, ApiError, object, ApiMeta>;
+
 /** Serialises an array as a repeated parameter, which is the form that FastAPI reads. */
 function serializeParams(params: Record<string, unknown>): string {
   const entries = Object.entries(params).flatMap(([name, value]) =>
@@ -17,7 +24,7 @@ function serializeParams(params: Record<string, unknown>): string {
   return new URLSearchParams(entries).toString();
 }
 
-export const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiError> = async (request, api) => {
+export const baseQuery: BaseQuery = async (request, api) => {
   const getToken = () => (api.getState() as { session: SessionState }).session.token;
   const token = getToken();
   const { data, error, meta } = await fetchBaseQuery({
@@ -40,12 +47,14 @@ export const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiError> = async (reque
   if (!isServerReachable) return { error: { code: 'offline' } };
 
   // Only public data has an ETag. The phone's HTTP cache may return it with its first headers.
-  if (!meta?.response?.headers.has('ETag')) {
+  const etag = meta?.response?.headers.get('ETag') ?? null;
+  if (etag === null) {
     api.dispatch(serverTimeReceived({ serverTime, deviceTime: Date.now() }));
     // A late reply for one account must not reach the next.
     if (token && token !== getToken()) return { error: { code: 'session_changed' } };
   }
-  if (!error) return { data };
+  const isNotModified = error?.status === 304;
+  if (!error || isNotModified) return { data: data ?? null, meta: { etag, isNotModified } };
   if (typeof error.status !== 'number') return { error: { code: 'unknown' } };
 
   if (error.status === 401 && token) api.dispatch(sessionExpired());
