@@ -1,9 +1,10 @@
 import type CheapRuler from 'cheap-ruler';
+import KDBush from 'kdbush';
 
 import { createRuler, toLngLat, type Coordinates, type LngLat } from './geometry';
 
-/** The length of a degree of latitude at the equator, where it is shortest. */
-const MIN_METRES_PER_DEGREE = 110_574;
+/** Every point of an edge is within this distance of one of the edge's indexed samples. */
+const SAMPLE_REACH_METRES = 10;
 
 /** The wire format: `[lng, lat]` nodes and `[fromIndex, toIndex]` edges, walkable both ways. */
 export interface Walkways {
@@ -25,8 +26,10 @@ export interface GraphEdge {
 
 export interface WalkwayGraph {
   nodes: GraphNode[];
-  edges: [GraphEdge, ...GraphEdge[]];
+  edges: GraphEdge[];
   ruler: CheapRuler;
+  /** Lists every edge within `radiusMetres` of `location`, and some that are a little further. */
+  listNearbyEdges(location: LngLat, radiusMetres: number): Set<GraphEdge>;
 }
 
 /** A location joined to the nearest point of the walkways. */
@@ -38,6 +41,28 @@ export interface SnappedPoint {
   offsetMetres: number;
   /** Distance from `location` to `point`. */
   approachMetres: number;
+}
+
+function sampleEdge(edge: GraphEdge): { edge: GraphEdge; lng: number; lat: number }[] {
+  const [startLng, startLat] = edge.start.point;
+  const [endLng, endLat] = edge.end.point;
+  const length = Math.floor(edge.metres / (2 * SAMPLE_REACH_METRES)) + 1;
+  return Array.from({ length }, (_, index) => {
+    const fraction = (index + 0.5) / length;
+    const lng = startLng + (endLng - startLng) * fraction;
+    return { edge, lng, lat: startLat + (endLat - startLat) * fraction };
+  });
+}
+
+function indexEdges(edges: GraphEdge[], { kx, ky }: CheapRuler): WalkwayGraph['listNearbyEdges'] {
+  const samples = edges.flatMap(sampleEdge);
+  const index = new KDBush(samples.length, 16);
+  for (const { lng, lat } of samples) index.add(lng * kx, lat * ky);
+  index.finish();
+  return ([lng, lat], radiusMetres) => {
+    const sampleIndexes = index.within(lng * kx, lat * ky, radiusMetres + SAMPLE_REACH_METRES);
+    return new Set(sampleIndexes.map((sampleIndex) => samples[sampleIndex]!.edge));
+  };
 }
 
 /** Returns null when `walkways` has no edge. */
@@ -58,26 +83,27 @@ export function buildWalkwayGraph(walkways: Walkways): WalkwayGraph | null {
     end.links.push({ node: start, metres });
     edges.push({ start, end, metres });
   }
-  const [firstEdge, ...otherEdges] = edges;
-  return firstEdge ? { nodes, edges: [firstEdge, ...otherEdges], ruler } : null;
+  if (edges.length === 0) return null;
+  return { nodes, edges, ruler, listNearbyEdges: indexEdges(edges, ruler) };
+}
+
+/** Doubles the search radius until the nearest edge found lies within it. */
+function findNearestEdge(
+  graph: WalkwayGraph,
+  location: LngLat,
+  radiusMetres = SAMPLE_REACH_METRES,
+): { edge: GraphEdge; metres: number } {
+  let nearest: { edge: GraphEdge; metres: number } | undefined;
+  for (const edge of graph.listNearbyEdges(location, radiusMetres)) {
+    const metres = graph.ruler.pointToSegmentDistance(location, edge.start.point, edge.end.point);
+    if (metres <= (nearest?.metres ?? radiusMetres)) nearest = { edge, metres };
+  }
+  return nearest ?? findNearestEdge(graph, location, 2 * radiusMetres);
 }
 
 export function snapToWalkway(graph: WalkwayGraph, coordinates: Coordinates): SnappedPoint {
-  const { ruler, edges } = graph;
   const location = toLngLat(coordinates);
-  let [edge] = edges;
-  let approachMetres = Infinity;
-  for (const candidate of edges) {
-    const { start, end } = candidate;
-    // A cheap lower bound of the distance, which rules out most edges.
-    const latitudeMetres = Math.abs(start.point[1] - coordinates.lat) * MIN_METRES_PER_DEGREE;
-    if (latitudeMetres - candidate.metres > approachMetres) continue;
-    const metres = ruler.pointToSegmentDistance(location, start.point, end.point);
-    if (metres < approachMetres) {
-      edge = candidate;
-      approachMetres = metres;
-    }
-  }
-  const { point, t } = ruler.pointOnLine([edge.start.point, edge.end.point], location);
-  return { location, point, edge, offsetMetres: t * edge.metres, approachMetres };
+  const { edge, metres } = findNearestEdge(graph, location);
+  const { point, t } = graph.ruler.pointOnLine([edge.start.point, edge.end.point], location);
+  return { location, point, edge, offsetMetres: t * edge.metres, approachMetres: metres };
 }

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { getDistanceMetres, toCoordinates, toLngLat } from '@/domain/map/geometry';
 import { findNearest } from '@/domain/map/nearest';
 import { buildMultiStopRoute } from '@/domain/map/routing';
-import { buildWalkwayGraph } from '@/domain/map/walkway-graph';
+import { buildWalkwayGraph, snapToWalkway } from '@/domain/map/walkway-graph';
 
 import { createPoint, WALKWAYS } from '../../support/map';
 
@@ -97,6 +97,25 @@ describe('a route', () => {
       { seed: 1 },
     );
   });
+});
+
+it('snaps a point to the nearest of all edges', () => {
+  fc.assert(
+    fc.property(arbitraryPoint, (point) => {
+      const distances = loopGraph.edges.map(({ start, end }) =>
+        loopGraph.ruler.pointToSegmentDistance(toLngLat(point), start.point, end.point),
+      );
+
+      expect(snapToWalkway(loopGraph, point).approachMetres).toBe(Math.min(...distances));
+    }),
+    { seed: 1, numRuns: 1_000 },
+  );
+});
+
+it('snaps a point that is far from the resort', () => {
+  const { point } = snapToWalkway(graph, createPoint(-1_000_000, 100));
+
+  expect(getDistanceMetres(toCoordinates(point), WEST_SHORE)).toBeLessThan(1);
 });
 
 it('builds no graph from walkways without edges', () => {
