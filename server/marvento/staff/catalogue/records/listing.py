@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from enum import StrEnum, auto
 from typing import Any
 
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import class_mapper
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -66,28 +67,32 @@ async def load_page(
     session: AsyncSession, entity: Entity, query: str, list_filter: ListFilter, page_number: int
 ) -> ListPage:
     """A `page_number` past the end gives the last page."""
-    model = entity.model
-    table = class_mapper(model).local_table
-    conditions = {
-        ListFilter.ACTIVE: ~col(model.is_archived),
-        ListFilter.UNTRANSLATED: ~col(model.is_archived) & match_untranslated(table),
-        ListFilter.ARCHIVED: col(model.is_archived).is_(True),
-    }
-    matches = select(model).filter_by(**entity.fixed_values).where(match_search(table, query))
-
-    count_columns = (func.count().filter(condition) for condition in conditions.values())
-    count_statement = matches.with_only_columns(*count_columns, maintain_column_froms=True)
-    count_row = (await (await session.connection()).execute(count_statement)).one()
-    counts = dict(zip(conditions, count_row, strict=True))
-
-    page_count = max(1, math.ceil(counts[list_filter] / PAGE_SIZE))
+    ids_by_filter = await find_record_ids(session, entity, query)
+    page_count = max(1, math.ceil(len(ids_by_filter[list_filter]) / PAGE_SIZE))
     page_number = min(page_number, page_count)
-    records = await session.exec(
-        matches.where(conditions[list_filter])
-        .order_by(col(model.sort_order), col(model.id))
-        .offset((page_number - 1) * PAGE_SIZE)
-        .limit(PAGE_SIZE)
-    )
+    page_ids = ids_by_filter[list_filter][(page_number - 1) * PAGE_SIZE : page_number * PAGE_SIZE]
+    records = await session.exec(select(entity.model).where(col(entity.model.id).in_(page_ids)))
+    records_by_id = {record.id: record for record in records}
     references = await load_references(session)
-    rows = [create_row(entity, record, references) for record in records]
-    return ListPage(rows, page_number, page_count, counts)
+    return ListPage(
+        rows=[create_row(entity, records_by_id[record_id], references) for record_id in page_ids],
+        number=page_number,
+        page_count=page_count,
+        counts={key: len(record_ids) for key, record_ids in ids_by_filter.items()},
+    )
+
+
+async def find_record_ids(
+    session: AsyncSession, entity: Entity, query: str
+) -> dict[ListFilter, list[str]]:
+    """Return the ids that match `query` under each filter, in list order, from one scan."""
+    table = class_mapper(entity.model).local_table
+    ids = func.array_agg(aggregate_order_by(table.c.id, table.c.sort_order, table.c.id))
+    ids_by_filter = {
+        ListFilter.ACTIVE: ids.filter(~table.c.is_archived),
+        ListFilter.UNTRANSLATED: ids.filter(~table.c.is_archived, match_untranslated(table)),
+        ListFilter.ARCHIVED: ids.filter(table.c.is_archived),
+    }
+    statement = select(*ids_by_filter.values()).select_from(table).filter_by(**entity.fixed_values)
+    row = (await session.exec(statement.where(match_search(table, query)))).one()
+    return {key: record_ids or [] for key, record_ids in zip(ids_by_filter, row, strict=True)}
