@@ -60,6 +60,13 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.screens.ts' },
+    {
+      name: 'benchmarks',
+      testDir: 'e2e/benchmarks',
+      testMatch: '*.bench.ts',
+      // Hermes interprets its bytecode, as V8 does without its compilers.
+      use: { launchOptions: { executablePath: findChromium(), args: ['--js-flags=--jitless'] } },
+    },
   ],
   webServer: [inboxServer, apiServer, ...(EXTERNAL_PREVIEW_URL ? [] : [previewServer])],
 });
