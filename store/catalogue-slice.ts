@@ -61,6 +61,15 @@ export function refreshCatalogue(): AppThunk<Promise<void>> {
   };
 }
 
+/** A running request may predate the change, and a second one would only join it, so this waits. */
+export function refreshChangedCatalogue(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const args = { locale: selectLocale(getState()), etag: getState().catalogue.etag };
+    await dispatch(conditionalApi.util.getRunningQueryThunk('getChangedCatalogue', args));
+    await dispatch(refreshCatalogue());
+  };
+}
+
 const EMPTY_LIST: never[] = [];
 const EMPTY_PHOTO_COLORS: Catalogue['photoColors'] = {};
 

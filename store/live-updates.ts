@@ -3,7 +3,7 @@ import { openLiveStream } from '@/services/live-stream';
 import { getErrorCode } from './api/api-error';
 import { REFETCH } from './api/base-api';
 import { api } from './api/generated';
-import { refreshCatalogue } from './catalogue-slice';
+import { refreshCatalogue, refreshChangedCatalogue } from './catalogue-slice';
 import { liveDataChanged, liveDataFailed, liveDataReceived, selectLiveByPoiId } from './live-slice';
 import type { AppThunk } from './types';
 
@@ -38,7 +38,7 @@ export function startLiveUpdates(): AppThunk<() => void> {
       onOpen: () => void dispatch(refreshCatalogue()),
       onMessage: (message) => {
         if (message.type === 'live') dispatch(liveDataChanged(message.changes));
-        if (message.type === 'catalogue') void dispatch(refreshCatalogue());
+        if (message.type === 'catalogue') void dispatch(refreshChangedCatalogue());
       },
     });
     return () => {

@@ -2,7 +2,7 @@ import * as Sentry from '@sentry/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 
-import { createLive, createPoi } from '../support/factories';
+import { createCatalogue, createLive, createPoi } from '../support/factories';
 import { getRequests, stubHangingRoute, stubRoute } from '../support/fake-api';
 import { getOpenSockets, sendLiveMessage } from '../support/fake-web-socket';
 import { device, setNetworkConnected } from '../support/native-modules/device';
@@ -101,6 +101,22 @@ test('a catalogue change reaches an open screen', async () => {
 
   await act(async () => sendLiveMessage({ type: 'catalogue' }));
   await advanceTime(100);
+
+  expect(screen.getByText('Tramontana Reborn')).toBeOnTheScreen();
+});
+
+test('a catalogue change during a slow download is not missed', async () => {
+  await renderApp('explore');
+  stubRoute(
+    'GET /catalogue',
+    () => new Promise((resolve) => setTimeout(resolve, 5_000, createCatalogue())),
+  );
+  await act(async () => sendLiveMessage({ type: 'catalogue' }));
+  await advanceTime(1_000);
+  stubResort({ pois: [createPoi({ name: 'Tramontana Reborn' })] });
+
+  await act(async () => sendLiveMessage({ type: 'catalogue' }));
+  await advanceTime(5_000);
 
   expect(screen.getByText('Tramontana Reborn')).toBeOnTheScreen();
 });
