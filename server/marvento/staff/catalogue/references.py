@@ -37,8 +37,8 @@ class References:
     zones: dict[str, Zone]
     hotels: dict[str, Hotel]
     room_types: dict[str, RoomType]
-    restaurants: dict[str, PoiReference]
-    services: dict[str, PoiReference]
+    # Only those of the entity's `referenced_poi_type`.
+    pois: dict[str, PoiReference]
 
 
 @dataclass(frozen=True)
@@ -71,14 +71,13 @@ async def load_poi_references(session: AsyncSession, poi_type: PoiType) -> dict[
     return {row.id: PoiReference(*row) for row in await session.exec(statement)}
 
 
-async def load_references(session: AsyncSession) -> References:
+async def load_references(session: AsyncSession, poi_type: PoiType | None = None) -> References:
     return References(
         parks=await load_records(session, Park),
         zones=await load_records(session, Zone),
         hotels=await load_records(session, Hotel),
         room_types=await load_records(session, RoomType),
-        restaurants=await load_poi_references(session, PoiType.RESTAURANT),
-        services=await load_poi_references(session, PoiType.SERVICE),
+        pois=await load_poi_references(session, poi_type) if poi_type else {},
     )
 
 

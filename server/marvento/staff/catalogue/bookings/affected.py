@@ -5,7 +5,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 
 from fastapi import Request
-from sqlalchemy import ColumnElement, any_, literal
+from sqlalchemy import ColumnElement, and_, any_, literal
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -122,15 +122,19 @@ async def list_upcoming_tables(
     session: AsyncSession, now: datetime, restaurants: Condition
 ) -> list[TableBooking]:
     """`restaurants` is a condition on `Poi`."""
-    bookings = await dining_service.list_bookings(
-        session,
+    return list(
+        await dining_service.list_bookings(session, match_upcoming_tables(now, restaurants))
+    )
+
+
+def match_upcoming_tables(now: datetime, restaurants: Condition) -> Condition:
+    return and_(
         IS_CONFIRMED_TABLE,
         col(TableBooking.restaurant_id).in_(select(Poi.id).where(restaurants)),
         # Implied by `slot_start`, but lets the query use the index on `service_date`.
         col(TableBooking.service_date) >= get_service_date(now),
         col(TableBooking.slot_start) > now,
     )
-    return list(bookings)
 
 
 async def list_unfinished_stays(

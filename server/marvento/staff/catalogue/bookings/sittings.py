@@ -3,6 +3,8 @@
 from collections.abc import AsyncIterator, Mapping, Sequence
 from contextlib import asynccontextmanager
 from datetime import date, datetime
+from operator import attrgetter
+from typing import NamedTuple
 
 from sqlalchemy import false
 from sqlmodel import col, select
@@ -10,19 +12,29 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from marvento.catalogue.hours import get_opening_period
 from marvento.catalogue.models import EditableRecord, ParkDay, Poi
-from marvento.catalogue.queries import list_active, select_visible_pois
+from marvento.catalogue.queries import select_visible_pois
 from marvento.clock import Period
 from marvento.dining.models import TableBooking, TableService
+from marvento.dining.service import list_bookings
 from marvento.dining.slots import find_service_period
 from marvento.staff.catalogue.bookings.affected import (
     AffectedBookings,
     BookingAction,
     Condition,
     cancel_bookings,
-    list_upcoming_tables,
+    match_upcoming_tables,
 )
 
 ParkDays = Mapping[tuple[str, date], ParkDay]
+
+
+class BookedSitting(NamedTuple):
+    """The columns of `TableBooking` that the bookings of one sitting share."""
+
+    restaurant_id: str
+    service_date: date
+    slot_start: datetime
+    slot_end: datetime
 
 
 class UnservedTablesError(Exception):
@@ -66,30 +78,51 @@ def match_restaurants(record: EditableRecord) -> Condition:
 async def list_unserved_tables(
     session: AsyncSession, restaurants: Condition, now: datetime
 ) -> list[TableBooking]:
-    bookings = await list_upcoming_tables(session, now, restaurants)
-    if not bookings:
+    """Checks each booked sitting once, and loads only the bookings of the affected days."""
+    is_upcoming = match_upcoming_tables(now, restaurants)
+    columns = (getattr(TableBooking, name) for name in BookedSitting._fields)
+    rows = await session.exec(select(*columns).where(is_upcoming).distinct())
+    unserved = await _find_unserved_sittings(session, [BookedSitting(*row) for row in rows])
+    if not unserved:
         return []
-    is_booked = col(Poi.id).in_({booking.restaurant_id for booking in bookings})
-    visible_ids = {poi.id for poi in await session.exec(select_visible_pois().where(is_booked))}
-    services = [
-        service
-        for service in await list_active(session, TableService)
-        if service.restaurant_id in visible_ids
-    ]
+    tables = await list_bookings(
+        session,
+        is_upcoming,
+        col(TableBooking.restaurant_id).in_({sitting.restaurant_id for sitting in unserved}),
+        col(TableBooking.service_date).in_({sitting.service_date for sitting in unserved}),
+    )
+    get_sitting = attrgetter(*BookedSitting._fields)
+    return [table for table in tables if get_sitting(table) in unserved]
+
+
+async def _find_unserved_sittings(
+    session: AsyncSession, sittings: Sequence[BookedSitting]
+) -> set[BookedSitting]:
+    if not sittings:
+        return set()
+    is_booked = col(Poi.id).in_({sitting.restaurant_id for sitting in sittings})
+    visible = {poi.id: poi for poi in await session.exec(select_visible_pois().where(is_booked))}
+    is_of_visible = col(TableService.restaurant_id).in_(visible)
+    statement = select(TableService).where(is_of_visible, ~col(TableService.is_archived))
+    services = (await session.exec(statement)).all()
     days = await session.exec(
         select(ParkDay)
-        .where(col(ParkDay.date).in_({booking.service_date for booking in bookings}))
+        .where(col(ParkDay.date).in_({sitting.service_date for sitting in sittings}))
         .execution_options(populate_existing=True)
     )
     park_days = {(day.park_id, day.date): day for day in days}
-    return [booking for booking in bookings if not _has_sitting(booking, services, park_days)]
+    return {
+        sitting
+        for sitting in sittings
+        if sitting.restaurant_id not in visible
+        or not _has_sitting(visible[sitting.restaurant_id], sitting, services, park_days)
+    }
 
 
 def _has_sitting(
-    booking: TableBooking, services: Sequence[TableService], park_days: ParkDays
+    restaurant: Poi, booked: BookedSitting, services: Sequence[TableService], park_days: ParkDays
 ) -> bool:
-    restaurant, day = booking.restaurant, booking.service_date
-    sitting = Period(booking.slot_start, booking.slot_end)
+    day, sitting = booked.service_date, Period(booked.slot_start, booked.slot_end)
     hours = get_opening_period(restaurant, day, park_days.get((restaurant.park_id or "", day)))
     if not restaurant.table_service or hours is None or hours.intersect(sitting) != sitting:
         return False

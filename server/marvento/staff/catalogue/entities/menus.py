@@ -6,7 +6,7 @@ from typing import ClassVar
 from sqlmodel.ext.asyncio.session import AsyncSession
 from wtforms import FieldList, Form, FormField
 
-from marvento.catalogue.enums import Allergen
+from marvento.catalogue.enums import Allergen, PoiType
 from marvento.catalogue.inputs import MenuInput
 from marvento.catalogue.models import Menu
 from marvento.errors import ConflictError
@@ -39,7 +39,7 @@ class MenuForm(RecordForm):
 
     restaurant_id = ReferenceField(
         "Restaurant",
-        lambda references: list_record_options(references.restaurants, "id"),
+        lambda references: list_record_options(references.pois, "id"),
         is_fixed=True,
     )
     sections = FieldList(FormField(MenuSectionForm), "Section", min_entries=1)
@@ -68,7 +68,7 @@ def summarize_menu(menu: Menu, _: References) -> str:
 
 
 def get_menu_title(menu: Menu, references: References) -> str:
-    restaurant = references.restaurants.get(menu.id)
+    restaurant = references.pois.get(menu.id)
     return get_name(restaurant) if restaurant else menu.id
 
 
@@ -83,6 +83,7 @@ MENUS = Entity(
     get_title=get_menu_title,
     get_summary=summarize_menu,
     columns_by_input={"restaurant_id": "id"},
+    referenced_poi_type=PoiType.RESTAURANT,
     writer=MenuWriter(),
     parent_column="id",
 )

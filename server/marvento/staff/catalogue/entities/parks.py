@@ -8,7 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from wtforms import StringField
 from wtforms.widgets import TelInput
 
-from marvento.catalogue.enums import ParkKind
+from marvento.catalogue.enums import ParkKind, PoiType
 from marvento.catalogue.inputs import ParkInput, ResortInput, ZoneInput
 from marvento.catalogue.models import Park, Poi, Resort, Zone
 from marvento.staff.catalogue import fields
@@ -39,7 +39,7 @@ def create_service_lister(column: str) -> Callable[[References], list[Option]]:
                     {column: poi.id},
                     poi.is_archived,
                 )
-                for poi in references.services.values()
+                for poi in references.pois.values()
             ),
         ]
 
@@ -112,6 +112,7 @@ RESORT = Entity(
     form_class=ResortForm,
     get_title=lambda resort, _: resort.name,
     get_summary=lambda resort, _: resort.phone,
+    referenced_poi_type=PoiType.SERVICE,
     is_singleton=True,
 )
 ZONES = Entity(

@@ -143,6 +143,7 @@ def create_poi_entity(
         form_class=form_class,
         get_summary=format_area,
         fixed_values={"type": poi_type},
+        referenced_poi_type=poi_type if children else None,
         children=children,
     )
 

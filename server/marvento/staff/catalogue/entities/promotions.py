@@ -4,7 +4,7 @@ from typing import ClassVar
 
 from wtforms.validators import InputRequired
 
-from marvento.catalogue.enums import PromotionTargetType
+from marvento.catalogue.enums import PoiType, PromotionTargetType
 from marvento.catalogue.inputs import PromotionInput
 from marvento.catalogue.models import Promotion
 from marvento.staff.catalogue import fields
@@ -38,7 +38,7 @@ def list_target_options(references: References) -> list[Option]:
         *(create_target_option(hotel, "Hotel", record) for record in references.hotels.values()),
         *(
             create_target_option(PromotionTargetType.RESTAURANT, "Restaurant", restaurant)
-            for restaurant in references.restaurants.values()
+            for restaurant in references.pois.values()
         ),
     ]
 
@@ -72,5 +72,6 @@ PROMOTIONS = Entity(
     form_class=PromotionForm,
     get_title=lambda promotion, _: translate_to_english(promotion.title),
     get_summary=summarize_promotion,
+    referenced_poi_type=PoiType.RESTAURANT,
     columns_by_input={"photo": "photo_id"},
 )

@@ -7,6 +7,7 @@ from typing import ClassVar
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from marvento.catalogue.enums import PoiType
 from marvento.dining import table_services
 from marvento.dining.errors import SeatsBelowBookedError
 from marvento.dining.inputs import TableServiceInput
@@ -35,7 +36,7 @@ class TableServiceForm(RecordForm):
 
     restaurant_id = ReferenceField(
         "Restaurant",
-        lambda references: list_record_options(references.restaurants, "restaurant_id"),
+        lambda references: list_record_options(references.pois, "restaurant_id"),
         is_fixed=True,
     )
     meal = fields.create_enum_field("Meal", Meal)
@@ -83,7 +84,7 @@ class TableServiceWriter(RecordWriter):
 
 
 def get_service_title(service: TableService, references: References) -> str:
-    restaurant = references.restaurants.get(service.restaurant_id)
+    restaurant = references.pois.get(service.restaurant_id)
     return f"{get_name(restaurant) if restaurant else service.restaurant_id} {service.meal}"
 
 
@@ -102,6 +103,7 @@ TABLE_SERVICES = Entity(
     form_class=TableServiceForm,
     get_title=get_service_title,
     get_summary=summarize_service,
+    referenced_poi_type=PoiType.RESTAURANT,
     writer=TableServiceWriter(),
     parent_column="restaurant_id",
 )

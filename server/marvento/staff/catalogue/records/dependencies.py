@@ -29,7 +29,8 @@ EntityDep = Annotated[Entity, Depends(get_entity)]
 async def create_editor(
     session: AsyncSession, now: datetime, entity: Entity, record: EditableRecord | None
 ) -> RecordEditor:
-    references, map_bounds = await load_references(session), await find_map_bounds(session)
+    references = await load_references(session, entity.referenced_poi_type)
+    map_bounds = await find_map_bounds(session)
     return RecordEditor(session, now, entity, references, map_bounds, record)
 
 

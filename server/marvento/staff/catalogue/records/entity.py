@@ -11,6 +11,7 @@ from wtforms.validators import Optional
 from wtforms.widgets import HiddenInput
 
 from marvento.catalogue.editing import create_record, update_record
+from marvento.catalogue.enums import PoiType
 from marvento.catalogue.inputs import RecordInput
 from marvento.catalogue.models import EditableRecord
 from marvento.staff.catalogue.composite_fields import CompositeField, ReferenceField
@@ -79,6 +80,8 @@ class Entity:
     fixed_values: Mapping[str, Any] = field(default_factory=dict)
     # The fields of `input_model` whose column has another name.
     columns_by_input: Mapping[str, str] = field(default_factory=lambda: {"photos": "photo_ids"})
+    # The POIs that its title, its form or its children read from `References.pois`.
+    referenced_poi_type: PoiType | None = None
     writer: RecordWriter = field(default_factory=RecordWriter)
     # A record's page lists the records of `children` whose `parent_column` holds its id.
     children: tuple["Entity", ...] = ()

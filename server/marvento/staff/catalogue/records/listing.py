@@ -73,7 +73,7 @@ async def load_page(
     page_ids = ids_by_filter[list_filter][(page_number - 1) * PAGE_SIZE : page_number * PAGE_SIZE]
     records = await session.exec(select(entity.model).where(col(entity.model.id).in_(page_ids)))
     records_by_id = {record.id: record for record in records}
-    references = await load_references(session)
+    references = await load_references(session, entity.referenced_poi_type)
     return ListPage(
         rows=[create_row(entity, records_by_id[record_id], references) for record_id in page_ids],
         number=page_number,
