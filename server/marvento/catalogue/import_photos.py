@@ -10,7 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from marvento.catalogue.images import InvalidPhotoError, process_image
 from marvento.catalogue.models import Photo
 from marvento.catalogue.photos import compute_photo_id, retain_photos
-from marvento.importing.source import ImportSource, SourceRecord
+from marvento.importing.source import ImportSource, SourceRecord, normalize_text
 
 PHOTO_DIRECTORY = "photos"
 
@@ -18,14 +18,16 @@ PHOTO_DIRECTORY = "photos"
 class PhotoImport:
     def __init__(self, source: ImportSource) -> None:
         self._source = source
-        self._available_files = set(source.list_files(f"{PHOTO_DIRECTORY}/**/*.*"))
+        files = source.list_files(f"{PHOTO_DIRECTORY}/**/*.*")
+        self._files_by_name = {normalize_text(file): file for file in files}
         self._files_by_id: dict[str, str] = {}
 
     def add_photo(self, record: SourceRecord[Any], field_name: str, name: str) -> str:
         """Return the id that the file `name` will have, or report that it cannot be read."""
-        file = f"{PHOTO_DIRECTORY}/{name}"
-        if file not in self._available_files:
-            self._source.report_field(record, field_name, f"{file} does not exist")
+        file = self._files_by_name.get(f"{PHOTO_DIRECTORY}/{name}")
+        if file is None:
+            message = f"{PHOTO_DIRECTORY}/{name} does not exist"
+            self._source.report_field(record, field_name, message)
             return ""
         try:
             photo_id = compute_photo_id((self._source.directory / file).read_bytes())

@@ -33,7 +33,7 @@ class Baseline:
     policy: EditPolicy | None
     # None if no import has stored a baseline for the table, as after an upgrade from 1.0.0.
     previous_values: Mapping[str, Values] | None
-    next_values: dict[str, Values]
+    next_values: dict[str, dict[str, Any]]
 
     def compare_values(
         self, key: str, stored: Values, incoming: Values, *, may_be_edited: bool

@@ -5,7 +5,16 @@ from datetime import date, time
 from enum import StrEnum, auto
 from typing import Annotated, Self
 
-from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict, Field, model_validator
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    ValidatorFunctionWrapHandler,
+    field_validator,
+    model_validator,
+)
 
 from marvento.clock import list_dates
 from marvento.i18n import DEFAULT_LOCALE, Locale
@@ -18,6 +27,15 @@ class ImportModel(BaseModel):
     """Refuses unknown fields, which are usually typing errors."""
 
     model_config = ConfigDict(extra="forbid", allow_inf_nan=False)
+
+    @field_validator("*", mode="wrap")
+    @classmethod
+    def refuse_coerced_integer(cls, value: object, handler: ValidatorFunctionWrapHandler) -> object:
+        """TOML reads the Spanish thousand 1.000 as 1.0, which Pydantic would accept as 1."""
+        result = handler(value)
+        if type(result) is int and isinstance(value, float | bool):
+            raise ValueError(f"expected a whole number without separators, not {value}")
+        return result
 
 
 def expand_plain_text(value: object) -> object:

@@ -2,6 +2,7 @@
 
 import json
 import tomllib
+import unicodedata
 from collections import defaultdict
 from collections.abc import Callable
 from dataclasses import dataclass, field
@@ -16,6 +17,11 @@ ModelT = TypeVar("ModelT", bound=BaseModel)
 Document = dict[str, Any]
 
 DATA_SUFFIXES = {".toml", ".geojson"}
+
+
+def normalize_text(text: str) -> str:
+    """Compose accents, which macOS writes as separate characters in file names and pasted text."""
+    return unicodedata.normalize("NFC", text)
 
 
 class EditPolicy(StrEnum):
@@ -141,7 +147,7 @@ class ImportSource:
         if not is_required and not path.exists():
             return None
         try:
-            document = parse(path.read_text(encoding="utf-8-sig"))
+            document = parse(normalize_text(path.read_text(encoding="utf-8-sig")))
         except OSError as error:
             self.report(file, "", "", f"cannot read the file ({error.strerror})")
         except UnicodeDecodeError:

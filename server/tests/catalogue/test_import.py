@@ -122,6 +122,21 @@ def test_byte_order_mark_and_windows_line_endings_are_accepted(run_import, impor
     assert run_import() == []
 
 
+def test_decomposed_accents_are_composed(run_import, import_files, db):
+    import_files.replace(POIS_FILE, "Montaña", "Montan\u0303a")
+
+    run_import()
+
+    assert db.get(Poi, "coaster").name["es"] == "Montaña rusa"
+
+
+def test_a_photo_is_found_under_its_decomposed_file_name(run_import, import_files):
+    (import_files.path / "photos/coaster.png").rename(import_files.path / "photos/an\u0303o.png")
+    import_files.replace(POIS_FILE, "coaster.png", "año.png")
+
+    assert run_import() == []
+
+
 @pytest.mark.parametrize(
     ("old_text", "new_text", "expected"),
     [
@@ -133,6 +148,7 @@ def test_byte_order_mark_and_windows_line_endings_are_accepted(run_import, impor
         ("has_feed = true", 'open_time = "10:00"', "close_time: open_time and close_time must"),
         ("has_feed = true", 'open_time = "25:00"', "open_time: expected a time as HH:MM"),
         ("has_feed = true", 'open_time = "24:30"', "open_time: expected a time as HH:MM"),
+        ("has_feed = true", "duration_minutes = 1.000", "duration_minutes: expected a whole"),
         ('"old-port"', '"new-port"', "zone_id: 'new-port' is not an id in zones"),
         ("coaster.png", "missing.png", "photos: photos/missing.png does not exist"),
         ("coaster.png", "../resort.toml", "photos: photos/../resort.toml does not exist"),
