@@ -12,6 +12,7 @@ function initializePicker(picker) {
   const canvas = picker.querySelector('.map-canvas');
   const marker = picker.querySelector('.map-marker');
   let dragDistance = 0;
+  let center = { x: 0.5, y: 0.5 };
 
   /** Returns the typed position as fractions of the map's size, or null if it is off the map. */
   function readPoint() {
@@ -37,6 +38,7 @@ function initializePicker(picker) {
   }
 
   function setView({ x, y }, width) {
+    center = { x, y };
     canvas.style.width = `${Math.min(width, MAX_WIDTH)}px`;
     viewport.scrollTo(
       x * canvas.offsetWidth - viewport.clientWidth / 2,
@@ -44,18 +46,21 @@ function initializePicker(picker) {
     );
   }
 
-  function showPosition() {
+  function showInitialView() {
     const point = readPoint();
     drawMarker();
-    setView(point ?? { x: 0.5, y: 0.5 }, point ? INITIAL_WIDTH_WITH_PIN : viewport.clientWidth);
+    setView(point ?? center, point ? INITIAL_WIDTH_WITH_PIN : 0);
   }
 
-  canvas.addEventListener('pointerdown', () => {
+  // A touch screen scrolls the viewport by itself. The capture lets a drag leave the map.
+  canvas.addEventListener('pointerdown', ({ pointerType, pointerId, button }) => {
     dragDistance = 0;
+    if (pointerType === 'mouse' && button === 0) canvas.setPointerCapture(pointerId);
   });
-  // A touch screen scrolls the viewport by itself.
-  canvas.addEventListener('pointermove', ({ pointerType, buttons, movementX, movementY }) => {
-    if (pointerType === 'mouse' && buttons === 1) {
+  // Otherwise the browser scrolls the other way once the pointer is past the edge.
+  canvas.addEventListener('mousedown', (event) => event.preventDefault());
+  canvas.addEventListener('pointermove', ({ pointerType, pointerId, movementX, movementY }) => {
+    if (pointerType === 'mouse' && canvas.hasPointerCapture(pointerId)) {
       dragDistance += Math.hypot(movementX, movementY);
       viewport.scrollBy(-movementX, -movementY);
     }
@@ -74,11 +79,17 @@ function initializePicker(picker) {
       setView(getCenter(), canvas.offsetWidth * button.dataset.zoom),
     );
   }
-  picker.addEventListener('input', drawMarker);
-  picker.addEventListener('change', showPosition);
+  picker.addEventListener('input', ({ isTrusted: isTyped }) => {
+    const point = readPoint();
+    drawMarker();
+    if (isTyped && point) setView(point, canvas.offsetWidth);
+  });
 
-  canvas.querySelector('img').addEventListener('load', showPosition);
-  new ResizeObserver(showPosition).observe(viewport, { box: 'border-box' });
+  viewport.addEventListener('scroll', () => (center = getCenter()));
+  new ResizeObserver(() => setView(center, parseFloat(canvas.style.width))).observe(viewport);
+
+  showInitialView();
+  canvas.querySelector('img').addEventListener('load', showInitialView);
 }
 
 document.querySelectorAll('[data-map-picker]').forEach(initializePicker);
