@@ -2,7 +2,7 @@ import { type Page, test } from '@playwright/test';
 
 import { createSession } from '../support/auth';
 import { createTableBooking } from '../support/dining';
-import { DESKTOP_VIEWPORT, openConsole, PHONE_VIEWPORT } from '../support/staff';
+import { captureConsole, openConsole, pressAndConfirm, pressButton } from '../support/staff';
 import { fillTranslation, SAMPLE_PHOTO_PATH, saveRecord } from '../support/staff-catalogue';
 import { createOrder, getServerDate } from '../support/tickets';
 
@@ -22,13 +22,8 @@ test.beforeEach(async ({ browser }) => {
 
 test.afterEach(() => staffPage.close());
 
-async function captureFullPage(name: string) {
-  const viewports = { phone: PHONE_VIEWPORT, desktop: DESKTOP_VIEWPORT };
-  for (const [device, viewport] of Object.entries(viewports)) {
-    await staffPage.setViewportSize(viewport);
-    const path = `screenshots/staff-catalogue-${name}-${device}.png`;
-    await staffPage.screenshot({ path, fullPage: true });
-  }
+function captureFullPage(name: string) {
+  return captureConsole(staffPage, `catalogue-${name}`, { fullPage: true });
 }
 
 async function capturePath(path: string, name: string) {
@@ -36,18 +31,13 @@ async function capturePath(path: string, name: string) {
   await captureFullPage(name);
 }
 
-async function pressButton(name: string | RegExp) {
-  await Promise.all([
-    staffPage.waitForEvent('load'),
-    staffPage.getByRole('button', { name }).click(),
-  ]);
-}
-
 test('start page and lists', async () => {
   await capturePath('', 'index');
   await capturePath('/records/attractions', 'list');
   await capturePath('/records/table-services', 'list-without-photos');
   await capturePath('/records/shops?query=submarine', 'list-empty');
+  await capturePath('/records/shops?show=archived', 'list-nothing-archived');
+  await capturePath('/affected-bookings', 'affected-empty');
 });
 
 test('record forms', async () => {
@@ -63,7 +53,7 @@ test('form errors, a new menu and a conflict', async ({ browser }) => {
   await staffPage.goto(`${CATALOGUE_PATH}/records/restaurants/new`);
   await fillTranslation(staffPage, 'Name', 'Spanish', 'El Timón');
   await staffPage.getByLabel('Opens').fill('noon');
-  await pressButton(/^Save /);
+  await pressButton(staffPage, /^Save /);
   await staffPage.getByLabel('Add photos').setInputFiles(SAMPLE_PHOTO_PATH);
   await captureFullPage('form-errors');
 
@@ -79,7 +69,7 @@ test('form errors, a new menu and a conflict', async ({ browser }) => {
   await saveRecord(otherPage);
   await otherPage.close();
   await fillTranslation(staffPage, 'Name', 'Catalan', 'Els Boxs');
-  await pressButton(/^Save /);
+  await pressButton(staffPage, /^Save /);
   await captureFullPage('conflict');
 });
 
@@ -93,6 +83,42 @@ test('date ranges and a closure', async ({ page }) => {
     await staffPage.getByLabel('To', { exact: true }).fill(await getServerDate(page, 7));
     await captureFullPage(slug);
   }
-  await pressButton('Close these days');
+  await pressButton(staffPage, 'Close these days');
   await captureFullPage('closure');
+});
+
+test('a date range that someone else changed', async ({ browser }) => {
+  const otherPage = await openConsole(browser, 'administrator');
+  for (const page of [otherPage, staffPage]) {
+    await page.goto(`${CATALOGUE_PATH}/dates/capacity`);
+    await page.locator('.day:enabled').last().click();
+  }
+  await pressButton(otherPage, 'Save capacity');
+  await otherPage.close();
+  await pressButton(staffPage, 'Save capacity');
+  await captureFullPage('capacity-conflict');
+});
+
+test('changes that affect booked tables', async ({ page }) => {
+  const { headers } = await createSession(page);
+  await createTableBooking(page, headers, { restaurantId: 'la-lonja' });
+  const restaurantPath = `${CATALOGUE_PATH}/records/restaurants/la-lonja/edit`;
+
+  await staffPage.goto(`${CATALOGUE_PATH}/records/table-services/la-lonja-lunch/edit`);
+  await staffPage.getByLabel('First sitting').fill('14:30');
+  await pressButton(staffPage, /^Save /);
+  await captureFullPage('unserved-tables');
+
+  await staffPage.goto(restaurantPath);
+  await pressAndConfirm(staffPage, 'Archive');
+  await captureFullPage('archive');
+  await pressButton(staffPage, 'Archive and keep the bookings');
+  await captureConsole(staffPage, 'catalogue-archived');
+  await capturePath('/affected-bookings', 'affected');
+  await capturePath('/affected-bookings/restaurant:la-lonja', 'affected-restaurant');
+  await pressAndConfirm(staffPage, 'Cancel and notify');
+  await captureFullPage('affected-cancelled');
+
+  await staffPage.goto(restaurantPath);
+  await pressButton(staffPage, 'Restore');
 });

@@ -51,3 +51,29 @@ export async function scanCode(gatePage: Page, code: string) {
   await expect(gatePage.getByLabel('Ticket code')).toBeFocused();
   await gatePage.keyboard.type(`${code}\n`);
 }
+
+/** Saves screenshots/staff-`name`-phone.png and -desktop.png. */
+export async function captureConsole(page: Page, name: string, { fullPage = false } = {}) {
+  const viewports = { phone: PHONE_VIEWPORT, desktop: DESKTOP_VIEWPORT };
+  for (const [device, viewport] of Object.entries(viewports)) {
+    await page.setViewportSize(viewport);
+    if (fullPage) {
+      // Playwright's own `fullPage` would leave the tab bar over the middle of the page.
+      const height = await page.evaluate(() => document.documentElement.scrollHeight);
+      await page.setViewportSize({ ...viewport, height });
+    }
+    await page.screenshot({ path: `screenshots/staff-${name}-${device}.png` });
+  }
+}
+
+/** Presses a button that submits its form, and waits for the next page. */
+export async function pressButton(page: Page, name: string | RegExp) {
+  await Promise.all([page.waitForEvent('load'), page.getByRole('button', { name }).click()]);
+}
+
+/** Presses a button and its twin in the confirmation dialog, and waits for the next page. */
+export async function pressAndConfirm(page: Page, name: string | RegExp) {
+  await page.getByRole('button', { name }).click();
+  const confirmButton = page.getByRole('dialog').getByRole('button', { name });
+  await Promise.all([page.waitForEvent('load'), confirmButton.click()]);
+}

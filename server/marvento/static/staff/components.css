@@ -199,6 +199,7 @@ a.card:hover {
 .details > div, .rows > li {
   display: flex;
   align-items: center;
+  flex-wrap: wrap;
   justify-content: space-between;
   gap: 8px 16px;
   padding-block: 10px;
@@ -215,6 +216,7 @@ a.card:hover {
 }
 
 .details dd {
+  margin-left: auto;
   font-weight: 600;
   text-align: right;
   overflow-wrap: anywhere;
@@ -223,10 +225,6 @@ a.card:hover {
 .rows {
   padding: 0;
   list-style: none;
-}
-
-.rows > li {
-  flex-wrap: wrap;
 }
 
 .table-frame {

@@ -37,12 +37,12 @@ input:not([type='checkbox'], [type='radio']), select, textarea {
   background: var(--card);
   /* iOS zooms in on a field with smaller text. */
   font-size: 1rem;
+  text-overflow: ellipsis;
 }
 
 select:not([multiple]) {
   padding-right: 40px;
   background: var(--card) url('select-arrow.svg') right 12px center / 18px no-repeat;
-  text-overflow: ellipsis;
   appearance: none;
 }
 
@@ -129,6 +129,10 @@ textarea {
 @media (max-width: 699px) {
   .form-row > .field {
     flex-basis: 136px;
+  }
+
+  .form-row > .field:has([type='email']) {
+    flex-basis: 100%;
   }
 
   .form-row > .field + .field + .button {

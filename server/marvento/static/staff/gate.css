@@ -54,6 +54,7 @@
 }
 
 .scan-result p {
+  max-width: 36ch;
   font-size: 1.25rem;
   font-weight: 600;
 }

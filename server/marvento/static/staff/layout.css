@@ -85,6 +85,15 @@
   padding: 28px 24px;
 }
 
+.centered-page .empty-state {
+  padding: 8px 0 0;
+  border: 0;
+}
+
+.centered-page:has(.empty-state) h1 {
+  text-align: center;
+}
+
 .skip-link:not(:focus) {
   translate: 0 -200%;
 }

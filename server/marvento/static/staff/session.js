@@ -24,7 +24,7 @@ async function showStep(url, options) {
       return;
     }
     dialog.querySelector('#sign-in-step').replaceWith(page.getElementById('sign-in-step'));
-    dialog.querySelector('[autofocus]').focus();
+    dialog.querySelector('[autofocus]')?.focus();
   } catch {
     dialog.classList.add('is-unreachable');
   }
@@ -51,11 +51,13 @@ export async function ensureSession() {
   return (await isSignedIn) && ensureSession();
 }
 
-dialog?.addEventListener('submit', (event) => {
-  const form = event.target;
+dialog?.addEventListener('submit', async (event) => {
+  const { target: form, submitter } = event;
   if (form.method === 'post') {
     event.preventDefault();
-    void showStep(form.action, { method: 'POST', body: new URLSearchParams(new FormData(form)) });
+    submitter.disabled = true;
+    await showStep(form.action, { method: 'POST', body: new URLSearchParams(new FormData(form)) });
+    submitter.disabled = false;
   }
 });
 

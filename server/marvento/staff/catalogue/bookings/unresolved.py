@@ -98,7 +98,7 @@ async def _find_causes_of_sold_days(
     session: AsyncSession, finder: CauseFinder, today: date
 ) -> dict[str, dict[date, Cause]]:
     """Reads the inventory counters, so that the orders of open days are never loaded."""
-    statement = select(ParkCapacity.park_id, ParkCapacity.date).where(
+    statement = select(col(ParkCapacity.park_id), col(ParkCapacity.date)).where(
         ParkCapacity.date >= today, ParkCapacity.reserved_count > 0
     )
     causes: defaultdict[str, dict[date, Cause]] = defaultdict(dict)

@@ -2,7 +2,7 @@
 {% import "macros/ui.html" as ui %}
 
 {% block title %}Affected bookings{% endblock %}
-{% block subtitle %}Upcoming bookings for something that is archived, closed or rescheduled. These visitors haven’t been told.{% endblock %}
+{% block subtitle %}Upcoming bookings for something that is archived, closed or rescheduled.{% endblock %}
 
 {% block content %}
   {% if bookings_by_cause %}

@@ -19,7 +19,7 @@
 {% block title %}{{ row.title if record else "New " ~ entity.singular }}{% endblock %}
 {% block subtitle %}
   {% if record %}
-    {{ entity.singular | capitalize }} · Last saved {{ record.updated_at | datetime }} · ID {{ record.id }}
+    {{ entity.singular | capitalize }} · Last saved {{ record.updated_at | datetime }} · <span class="record-id">ID {{ record.id }}</span>
   {% elif "name" in form or "title" in form or "sections" in form %}
     Spanish is required. Visitors see it in place of any language you leave empty.
   {% endif %}

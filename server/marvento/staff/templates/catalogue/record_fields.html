@@ -57,7 +57,7 @@
           <button class="button icon-button" type="button" data-zoom="0.625" aria-label="Zoom out">−</button>
         </div>
       </div>
-      <p class="hint">Click the map to place the pin, or type the coordinates.</p>
+      <p class="hint">Drag to move the map. Click it to place the pin, or type the coordinates.</p>
     {% endif %}
     <div class="field-pair">{{ forms.field(field["lat"]) }}{{ forms.field(field["lng"]) }}</div>
   </fieldset>

@@ -37,7 +37,8 @@
   </template>
   <template id="scan-failed">
     <div class="scan-result is-failed">
-      {{ ui.icon("warning") }}
+      {# Inline, because the icon file cannot be fetched without a connection. #}
+      <svg class="icon" aria-hidden="true" viewBox="0 0 24 24" fill="none" stroke="currentColor" stroke-width="1.7" stroke-linecap="round"><circle cx="12" cy="12" r="10"/><path d="M12 7v6m0 3.5v.01"/></svg>
       <h2>No answer</h2>
       <p>Check the connection and scan again. If it then shows as used a moment ago, this scan counted.</p>
     </div>

@@ -14,7 +14,12 @@
 }
 
 .field-grid > .field:has(> .choice) {
+  align-self: center;
   margin-block: -4px;
+}
+
+.record-id {
+  display: inline-block;
 }
 
 .child-list .cluster {
@@ -117,7 +122,7 @@
 }
 
 .map-viewport {
-  height: min(420px, 50svh);
+  max-height: min(420px, 50svh);
   overflow: auto;
   border: 1px solid var(--border);
   border-radius: var(--radius);
