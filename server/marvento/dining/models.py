@@ -90,7 +90,8 @@ class TableBooking(TableModel, table=True):
     request_hash: str
     created_at: dt.datetime
 
-    restaurant: Poi = Relationship(sa_relationship_kwargs={"lazy": "joined", "innerjoin": True})
+    # A join would decode the restaurant's texts again for each booking of a list.
+    restaurant: Poi = Relationship(sa_relationship_kwargs={"lazy": "selectin"})
 
     @property
     def cancellable_until(self) -> dt.datetime:
