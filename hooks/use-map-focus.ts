@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import type { Coordinates } from '@/domain/map/geometry';
+import { getDistanceMetres, type Coordinates } from '@/domain/map/geometry';
 import { getParkEntrance } from '@/domain/map/ground';
 import { buildMultiStopRoute, type WalkRoute } from '@/domain/map/routing';
 import type { Hotel, Park, Poi } from '@/store/api/generated';
@@ -9,6 +9,8 @@ import { selectResortPosition, selectWalkwayGraph } from '@/store/map-selectors'
 import { selectParkingSpot, type ParkingSpot } from '@/store/parking-slice';
 
 import { useAppSelector } from './use-store';
+
+const ARRIVAL_METRES = 20;
 
 /** What the map is asked to show, by a route's parameters or by a tap. */
 export interface MapRequest {
@@ -31,6 +33,8 @@ export interface MapFocus {
   route: WalkRoute | null;
   /** The park at whose entrance `route` starts; null when it starts at the user's position. */
   entrancePark: Park | null;
+  /** Measured in a straight line, since `route` detours by the nearest walkway. */
+  hasArrived: boolean;
 }
 
 /** Resolves `request`, ignoring unknown ids. The route follows the user's position. */
@@ -69,5 +73,6 @@ export function useMapFocus(request: MapRequest, currentPark: Park): MapFocus {
     stops,
     route: target ? directRoute : itineraryRoute,
     entrancePark: position ? null : targetPark,
+    hasArrived: !!position && !!target && getDistanceMetres(position, target) < ARRIVAL_METRES,
   };
 }

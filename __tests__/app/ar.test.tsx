@@ -4,6 +4,7 @@ import * as Linking from 'expo-linking';
 
 import { simulateSample } from '@/dev/sensor-simulation';
 
+import { pressControl } from '../support/explore';
 import { createPoi } from '../support/factories';
 import { stubRoute } from '../support/fake-api';
 import {
@@ -44,6 +45,15 @@ test("a label shows a ride's name, wait and distance", async () => {
   const label = screen.getByRole('button', { name: /Tramontana/ });
 
   expect(label).toHaveTextContent(/Tramontana.*15 min.*110 m/);
+});
+
+test('the filters can be reset when they hide every label', async () => {
+  await openAr();
+  await pressControl('checkbox', 'Shows');
+
+  await pressControl('button', 'Show everything');
+
+  expect(screen.getByRole('button', { name: /Tramontana/ })).toBeOnTheScreen();
 });
 
 test('opening a label stops the camera and the sensors', async () => {

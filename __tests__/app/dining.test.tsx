@@ -79,6 +79,17 @@ test('the list shows no hours for a restaurant whose park is closed today', asyn
   expect(screen.getByText('Closed today')).toBeOnTheScreen();
 });
 
+test('a restaurant whose park has no open day offers no form', async () => {
+  stubResort({
+    parks: [createPark({ dateOpen: [] })],
+    pois: [createRestaurant({ id: 'la-barca' })],
+  });
+
+  await renderApp('dining/la-barca/book');
+
+  expect(screen.getByRole('heading', { name: 'Closed for now' })).toBeOnTheScreen();
+});
+
 test('a link to book a walk-in restaurant leads to that restaurant', async () => {
   stubResort({ pois: [createRestaurant({ id: 'tacos', serviceType: 'counter' })] });
   await renderApp('dining/tacos/book');

@@ -71,6 +71,17 @@ describe('Home', () => {
     expect(screen.queryByText(/You're offline/)).toBeNull();
   });
 
+  it('shows that a retry is running', async () => {
+    stubResort();
+    await renderApp();
+    stubHangingRoute('GET /poi-live');
+    await advanceTime(MINUTE_MS + 10_000);
+
+    await pressControl('button', 'Try again');
+
+    expect(screen.getByLabelText(/^Loading/)).toBeOnTheScreen();
+  });
+
   it('keeps the content and offers a retry after a timeout', async () => {
     stubResort();
     await renderApp();

@@ -1,12 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { toLngLat } from '@/domain/map/geometry';
+import { getDistanceMetres, toLngLat } from '@/domain/map/geometry';
 
 import { pressControl, queryButton } from '../support/explore';
 import { createPoi } from '../support/factories';
 import { createPoint, WALKWAYS } from '../support/map';
-import { grantLocation, stubMappedResort, WEST_SHORE } from '../support/map-fixtures';
-import { getRouteLine, pressMap, renderMap } from '../support/mapbox';
+import { coaster, grantLocation, stubMappedResort, WEST_SHORE } from '../support/map-fixtures';
+import { getRequestedCamera, getRouteLine, pressMap, renderMap } from '../support/mapbox';
 import { moveDevice } from '../support/native-modules/location';
 import { advanceTime } from '../support/render-app';
 import { stubResort } from '../support/stub-resort';
@@ -37,6 +37,25 @@ describe('a route', () => {
     await act(async () => moveDevice(createPoint(140, 90)));
 
     expect(screen.getByText("You've arrived")).toBeVisible();
+  });
+
+  it('ends at a destination that lies off the walkway', async () => {
+    const destination = createPoint(160, 100);
+    stubResort({ pois: [{ ...coaster, ...destination }] });
+    grantLocation(destination);
+
+    await renderMap('?poiId=tramontana&showRoute=true');
+
+    expect(screen.getByText("You've arrived")).toBeVisible();
+  });
+
+  it('is framed again when the first position arrives', async () => {
+    grantLocation(null);
+    await renderMap('?poiId=tramontana&showRoute=true');
+
+    await act(async () => moveDevice(createPoint(140, 70)));
+
+    expect(getDistanceMetres(getRequestedCamera().center, coaster)).toBeLessThan(50);
   });
 
   it('starts at the entrance without a position', async () => {

@@ -87,6 +87,12 @@ describe('Menu', () => {
     expect(screen.getByText('1 dish without molluscs')).toBeOnTheScreen();
   });
 
+  it('warns of traces above the dishes once it filters', async () => {
+    await hideMolluscs();
+
+    expect(screen.getAllByText(/traces are possible|^Salad$/)[0]).toHaveTextContent(/traces/);
+  });
+
   it('remembers the chosen allergens after a restart', async () => {
     await hideMolluscs();
 

@@ -12,6 +12,7 @@ import { ConnectionBanner } from '@/components/poi/connection-banner';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { spacing } from '@/constants/theme';
+import { useIsSingleColumn } from '@/hooks/use-is-narrow';
 import { useLiveUpdates } from '@/hooks/use-live-updates';
 import { useAppDispatch, useAppSelector, useAppStore } from '@/hooks/use-store';
 import { useLocationTracking } from '@/hooks/use-user-location';
@@ -23,6 +24,7 @@ export function ExploreScreen({ route: { params } }: TabScreenProps<'Explore'>):
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const hasCatalogue = useAppSelector((state) => selectCatalogue(state) !== null);
+  const isSingleColumn = useIsSingleColumn();
   const searchRef = useRef<TextInput>(null);
   // A query belongs to the params it was typed under, so a link from another screen clears it.
   const [search, setSearch] = useState({ params, text: '' });
@@ -42,7 +44,7 @@ export function ExploreScreen({ route: { params } }: TabScreenProps<'Explore'>):
         <SearchField
           ref={searchRef}
           label={t('explore.search.label')}
-          placeholder={t('explore.search.placeholder')}
+          placeholder={t(isSingleColumn ? 'home.search' : 'explore.search.placeholder')}
           value={searchText}
           // Builds the index while the keyboard opens, ahead of the first keystroke.
           onFocus={() => selectSearchIndex(store.getState())}

@@ -21,7 +21,8 @@ export function MenuScreen({ navigation, route }: StackScreenProps<'Menu'>): Rea
   const restaurant = useAppSelector((state) => selectPoi(state, restaurantId));
   const sections =
     useAppSelector(selectMenus).find((menu) => menu.restaurantId === restaurantId)?.sections ?? [];
-  const visibleSections = excludeAllergens(sections, useAppSelector(selectExcludedAllergens));
+  const excludedAllergens = useAppSelector(selectExcludedAllergens);
+  const visibleSections = excludeAllergens(sections, excludedAllergens);
 
   if (!restaurant) return <PoiUnavailable />;
 
@@ -30,6 +31,10 @@ export function MenuScreen({ navigation, route }: StackScreenProps<'Menu'>): Rea
     variant: 'secondary',
     onPress: () => navigation.navigate('Dining', undefined, { pop: true }),
   } as const;
+
+  // Someone who filters has an allergy, and must read about traces before choosing a dish.
+  const isFiltered = excludedAllergens.length > 0;
+  const disclaimer = <Notice tone="warning" message={t('poi.menu.disclaimer')} />;
 
   return (
     <Screen
@@ -49,6 +54,7 @@ export function MenuScreen({ navigation, route }: StackScreenProps<'Menu'>): Rea
       ) : (
         <>
           <AllergenFilter sections={sections} />
+          {isFiltered && disclaimer}
           {visibleSections.map((section, index) => (
             <MenuSectionCard key={index} section={section} />
           ))}
@@ -61,7 +67,7 @@ export function MenuScreen({ navigation, route }: StackScreenProps<'Menu'>): Rea
               action={diningAction}
             />
           )}
-          <Notice tone="warning" message={t('poi.menu.disclaimer')} />
+          {!isFiltered && disclaimer}
         </>
       )}
     </Screen>

@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FilterButton } from '@/components/explore/filter-button';
+import { NoMatchNotice } from '@/components/explore/no-match-notice';
 import { TypeChipRow } from '@/components/explore/type-chip-row';
 import { ConnectionBanner } from '@/components/poi/connection-banner';
 import { PoiRow } from '@/components/poi/poi-row';
@@ -104,7 +105,7 @@ export function ArScene({ position, selectedPoi }: ArSceneProps): ReactElement {
             message={t('ar.calibrate.message')}
           />
         )}
-        {labels.length === 0 && <Notice tone="neutral" message={t('ar.nothingNearby')} />}
+        {labels.length === 0 && <NoMatchNotice message={t('ar.nothingNearby')} />}
         {selectedPoi && <PoiRow poi={selectedPoi} />}
       </View>
     </PinnedBar>

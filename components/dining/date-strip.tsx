@@ -59,7 +59,10 @@ function DayTile({
       <AppText variant="title" color={getColor('text')}>
         {Number(date.slice(-2))}
       </AppText>
-      <AppText variant="small" color={getColor(isBooked ? 'success' : 'textSecondary')}>
+      <AppText
+        variant="small"
+        color={isOpen ? getColor(isBooked ? 'success' : 'textSecondary') : 'textSecondary'}
+      >
         {stateText ?? formatDate(date, 'month')}
       </AppText>
     </Touchable>

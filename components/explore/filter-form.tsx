@@ -45,6 +45,11 @@ export function FilterForm({ filters, onChange }: FilterFormProps): ReactElement
           onPress={() => applyChanges({ isIndoor: !filters.isIndoor })}
         />
       </ChipGroup>
+      {/* Near the top, where the keyboard and the footer cannot cover it. */}
+      <HeightFilter
+        heightCm={filters.heightCm}
+        onChange={(heightCm) => applyChanges({ heightCm })}
+      />
       <OptionChips
         title={t('explore.filters.type')}
         options={POI_TYPES}
@@ -59,10 +64,6 @@ export function FilterForm({ filters, onChange }: FilterFormProps): ReactElement
         getLabel={(intensity) => t(`poi.intensity.${intensity}`)}
         getIcon={(intensity) => INTENSITY_SYMBOLS[intensity].icon}
         onChange={(intensities) => applyChanges({ intensities })}
-      />
-      <HeightFilter
-        heightCm={filters.heightCm}
-        onChange={(heightCm) => applyChanges({ heightCm })}
       />
       <PartyFilter
         isEnabled={filters.isForWholeParty}

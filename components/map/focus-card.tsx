@@ -13,8 +13,6 @@ import { createThemedStyles } from '@/hooks/use-theme';
 import { RouteActions, RouteSummary } from './route-bar';
 import { useParkingDescription } from './use-parking-description';
 
-const ARRIVAL_METRES = 20;
-
 interface FocusCardProps {
   request: MapRequest;
   focus: MapFocus;
@@ -24,7 +22,7 @@ interface FocusCardProps {
 
 function DestinationFooter({
   request,
-  focus: { route, entrancePark },
+  focus: { route, entrancePark, hasArrived },
   onRequest,
 }: Omit<FocusCardProps, 'onEditParking'>): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +34,7 @@ function DestinationFooter({
     const showRoute = () => onRequest({ ...selection, showRoute: true });
     return <RouteActions onRoute={showRoute} onClose={clearSelection} />;
   }
-  if (!entrancePark && route.metres < ARRIVAL_METRES) {
+  if (hasArrived) {
     return <RouteSummary title={t('map.route.arrived')} onEnd={clearSelection} />;
   }
   const distance = formatDistance(route.metres);

@@ -5,16 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FilterButton } from '@/components/explore/filter-button';
+import { NoMatchNotice } from '@/components/explore/no-match-notice';
 import { TypeChipRow } from '@/components/explore/type-chip-row';
 import { ConnectionBanner } from '@/components/poi/connection-banner';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
 import { PinnedBar } from '@/components/ui/pinned-bar';
 import { spacing } from '@/constants/theme';
-import { EMPTY_FILTERS } from '@/domain/poi/filters';
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { useAppSelector } from '@/hooks/use-store';
 import type { Park } from '@/store/api/generated';
-import { filtersChanged } from '@/store/filters-slice';
 import { selectActiveNotices, selectFilteredParkPois } from '@/store/poi-selectors';
 
 import { LocationBanner } from './location-banner';
@@ -38,7 +37,6 @@ export function MapHeader({
 }: MapHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
   const paddingTop = useSafeAreaInsets().top + spacing.sm;
   const hasMatches = useAppSelector((state) => selectFilteredParkPois(state).length > 0);
   const notices = useAppSelector(selectActiveNotices).filter(
@@ -61,18 +59,10 @@ export function MapHeader({
       <ConnectionBanner />
       <View style={styles.banners}>
         {notices.map((notice) => (
-          <Notice key={notice.id} tone="warning" message={notice.text} />
+          <Notice key={notice.id} tone="warning" icon="bell" message={notice.text} />
         ))}
         <LocationBanner />
-        {!hasMatches && !hasRoute && (
-          <Notice
-            message={t('map.noMatches')}
-            action={{
-              label: t('explore.empty.action'),
-              onPress: () => dispatch(filtersChanged(EMPTY_FILTERS)),
-            }}
-          />
-        )}
+        {!hasMatches && !hasRoute && <NoMatchNotice message={t('map.noMatches')} />}
       </View>
     </PinnedBar>
   );

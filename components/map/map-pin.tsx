@@ -58,7 +58,9 @@ export function MapPin({
             variant={isSelected ? 'heading' : 'caption'}
             weight="bold"
             color="white"
+            align="center"
             maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={!isSelected && styles.text}
           >
             {text}
           </AppText>
@@ -103,7 +105,7 @@ export function ClusterPin({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radius, shadows, sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radius, shadows, sizes, spacing, typography }) => ({
   pin: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
@@ -119,13 +121,14 @@ const useStyles = createThemedStyles(({ colors, radius, shadows, sizes, spacing 
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    borderRadius: radius.full,
+    borderRadius: radius.card,
     borderWidth: 2,
     borderColor: colors.white,
     boxShadow: shadows.raised,
   },
   textBubble: { minHeight: 28, paddingHorizontal: spacing.sm },
-  selectedBubble: { minWidth: 42, minHeight: 42, borderWidth: 3 },
+  text: { lineHeight: typography.small.lineHeight },
+  selectedBubble: { minWidth: 42, minHeight: 42, borderRadius: radius.sheet, borderWidth: 3 },
   badge: {
     position: 'absolute',
     top: 0,

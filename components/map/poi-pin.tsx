@@ -38,8 +38,8 @@ export const PoiPin = memo(function PoiPin({
     }
     if (status && liveStatus.status !== 'open') {
       const icon = poi.type === 'attraction' ? undefined : symbol.icon;
-      const opensLater = liveStatus.openTime !== null || liveStatus.nextShowTime !== null;
-      const text = opensLater ? status.label : t('poi.status.closed');
+      const time = liveStatus.nextShowTime ?? liveStatus.openTime;
+      const text = time === null ? t('poi.status.closed') : t('map.opensAt', { time });
       return { color: tones.neutral.solid, icon, text };
     }
     return { color: accents[symbol.accent], icon: symbol.icon };

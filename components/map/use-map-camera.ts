@@ -18,9 +18,9 @@ import type { MapFocus, MapRequest } from '@/hooks/use-map-focus';
 import type { MapViewHandle } from '@/services/map-view';
 
 const ANIMATION_MS = 450;
-/** The usual heights of the header with one banner, and of the card. */
+/** The usual heights of the header with one banner, and of the card with the buttons above it. */
 const HEADER_HEIGHT = 150;
-const CARD_HEIGHT = 190;
+const CARD_HEIGHT = 215;
 const DETAIL_ZOOM = 16.5;
 const ROUTE_FIT = { padding: 48, maxZoom: 17.5 };
 /** The park spans the whole width; a tighter crop would cut off its outer pins. */
@@ -81,7 +81,9 @@ export function useMapCamera(
   const showPark = useEffectEvent(() => {
     if (!focus.destination && focus.stops.length === 0) showBounds(parkBounds);
   });
-  useEffect(() => showFocus(), [request]);
+  // The first position moves the start of a route away from the entrance.
+  const startsAtEntrance = focus.entrancePark !== null;
+  useEffect(() => showFocus(), [request, startsAtEntrance]);
   useEffect(() => showPark(), [parkId]);
 
   const handleCameraChange = useCallback(

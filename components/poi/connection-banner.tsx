@@ -7,6 +7,7 @@ import { spacing } from '@/constants/theme';
 import { getResortDate, getResortTime } from '@/domain/resort-time';
 import { useFormat } from '@/hooks/use-format';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { api } from '@/store/api/generated';
 import { selectCatalogue, selectCatalogueErrorCode } from '@/store/catalogue-slice';
 import { selectToday } from '@/store/clock-slice';
 import { selectIsNetworkConnected, selectIsOffline } from '@/store/connectivity-slice';
@@ -29,6 +30,7 @@ export function ConnectionBanner({
     (state) => selectCatalogueErrorCode(state) ?? selectLiveErrorCode(state),
   );
   const receivedAt = useAppSelector(selectLiveReceivedAt);
+  const { isFetching } = api.endpoints.listPoiLive.useQueryState();
   const today = useAppSelector(selectToday);
 
   // An `offline` error code outlives the outage until the refresh after reconnection completes.
@@ -48,6 +50,7 @@ export function ConnectionBanner({
     <OfflineBanner
       title={isOffline ? undefined : t(failureKey)}
       lastUpdated={lastUpdated}
+      isRetrying={isFetching}
       // On a weak signal the phone stays connected, so no reconnection triggers a refresh.
       onRetry={isNetworkConnected ? () => dispatch(syncWithServer()) : undefined}
       style={style}

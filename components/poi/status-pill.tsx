@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Pill } from '@/components/ui/pill';
-import { spacing } from '@/constants/theme';
 import { useLiveStatus } from '@/hooks/use-live-status';
+import { createThemedStyles } from '@/hooks/use-theme';
 import type { Poi } from '@/store/api/generated';
 
 import { getAgeLabel, getStatusAppearance } from './status-appearance';
@@ -27,6 +27,7 @@ export function StatusPill({
   style,
 }: StatusPillProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const liveStatus = useLiveStatus(poi);
   const ageMinutes = liveStatus?.ageMinutes ?? null;
   const ageLabel = ageMinutes === null ? null : getAgeLabel(ageMinutes, t);
@@ -37,19 +38,23 @@ export function StatusPill({
         {liveStatus && <Pill {...getStatusAppearance(liveStatus, t)} />}
         {trailing}
       </View>
-      {ageLabel !== null &&
-        (isOnPhoto ? (
-          <Pill label={ageLabel} />
-        ) : (
-          <AppText variant="small" color="textSecondary">
-            {ageLabel}
-          </AppText>
-        ))}
+      {ageLabel !== null && (
+        <AppText variant="small" color="textSecondary" style={isOnPhoto && styles.ageOnPhoto}>
+          {ageLabel}
+        </AppText>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
+  ageOnPhoto: {
+    alignSelf: 'flex-start',
+    paddingHorizontal: 6,
+    borderRadius: radius.sm,
+    overflow: 'hidden',
+    backgroundColor: colors.panel,
+  },
   status: { flexShrink: 1, gap: spacing.xxs },
   line: {
     flexDirection: 'row',
@@ -58,4 +63,4 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xxs,
   },
-});
+}));

@@ -25,7 +25,14 @@ export function OriginResults({ query, onSelect }: OriginResultsProps): ReactEle
 
   if (error) {
     const action = { label: t('common.retry'), onPress: refetch };
-    return <Notice tone="warning" message={getErrorText(error)} action={action} />;
+    return (
+      <Notice
+        tone="warning"
+        title={t('transport.searchFailed')}
+        message={getErrorText(error)}
+        action={action}
+      />
+    );
   }
   if (!origins) {
     return (

@@ -50,6 +50,7 @@ import { QuestionCircleIcon as QuestionCircleBold } from '@solar-icons/react-nat
 import { RefreshIcon as RefreshBold } from '@solar-icons/react-native/bold/refresh';
 import { Routing2Icon as Routing2Bold } from '@solar-icons/react-native/bold/routing-2';
 import { RulerIcon as RulerBold } from '@solar-icons/react-native/bold/ruler';
+import { SaleIcon as SaleBold } from '@solar-icons/react-native/bold/sale';
 import { ShareIcon as ShareBold } from '@solar-icons/react-native/bold/share';
 import { ShieldCheckIcon as ShieldCheckBold } from '@solar-icons/react-native/bold/shield-check';
 import { SkipNextIcon as SkipNextBold } from '@solar-icons/react-native/bold/skip-next';
@@ -58,7 +59,6 @@ import { StarIcon as StarBold } from '@solar-icons/react-native/bold/star';
 import { StarsIcon as StarsBold } from '@solar-icons/react-native/bold/stars';
 import { Sun2Icon as Sun2Bold } from '@solar-icons/react-native/bold/sun-2';
 import { SwimmingIcon as SwimmingBold } from '@solar-icons/react-native/bold/swimming';
-import { TagPriceIcon as TagPriceBold } from '@solar-icons/react-native/bold/tag-price';
 import { TicketIcon as TicketBold } from '@solar-icons/react-native/bold/ticket';
 import { TrashBinTrashIcon as TrashBinTrashBold } from '@solar-icons/react-native/bold/trash-bin-trash';
 import { Tuning2Icon as Tuning2Bold } from '@solar-icons/react-native/bold/tuning-2';
@@ -119,6 +119,7 @@ import { QuestionCircleIcon as QuestionCircleLinear } from '@solar-icons/react-n
 import { RefreshIcon as RefreshLinear } from '@solar-icons/react-native/linear/refresh';
 import { Routing2Icon as Routing2Linear } from '@solar-icons/react-native/linear/routing-2';
 import { RulerIcon as RulerLinear } from '@solar-icons/react-native/linear/ruler';
+import { SaleIcon as SaleLinear } from '@solar-icons/react-native/linear/sale';
 import { ShareIcon as ShareLinear } from '@solar-icons/react-native/linear/share';
 import { ShieldCheckIcon as ShieldCheckLinear } from '@solar-icons/react-native/linear/shield-check';
 import { SkipNextIcon as SkipNextLinear } from '@solar-icons/react-native/linear/skip-next';
@@ -127,7 +128,6 @@ import { StarIcon as StarLinear } from '@solar-icons/react-native/linear/star';
 import { StarsIcon as StarsLinear } from '@solar-icons/react-native/linear/stars';
 import { Sun2Icon as Sun2Linear } from '@solar-icons/react-native/linear/sun-2';
 import { SwimmingIcon as SwimmingLinear } from '@solar-icons/react-native/linear/swimming';
-import { TagPriceIcon as TagPriceLinear } from '@solar-icons/react-native/linear/tag-price';
 import { TicketIcon as TicketLinear } from '@solar-icons/react-native/linear/ticket';
 import { TrashBinTrashIcon as TrashBinTrashLinear } from '@solar-icons/react-native/linear/trash-bin-trash';
 import { Tuning2Icon as Tuning2Linear } from '@solar-icons/react-native/linear/tuning-2';
@@ -199,7 +199,7 @@ export const solarIcons = {
   star: { linear: StarLinear, bold: StarBold },
   sun: { linear: Sun2Linear, bold: Sun2Bold },
   swim: { linear: SwimmingLinear, bold: SwimmingBold },
-  tag: { linear: TagPriceLinear, bold: TagPriceBold },
+  tag: { linear: SaleLinear, bold: SaleBold },
   ticket: { linear: TicketLinear, bold: TicketBold },
   trash: { linear: TrashBinTrashLinear, bold: TrashBinTrashBold },
   undo: { linear: UndoLeftRoundLinear, bold: UndoLeftRoundBold },

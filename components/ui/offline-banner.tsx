@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
@@ -12,6 +12,7 @@ interface OfflineBannerProps {
   title?: string;
   /** The formatted time of the cached content. */
   lastUpdated?: string;
+  isRetrying?: boolean;
   onRetry?: () => void;
   style?: StyleProp<ViewStyle>;
 }
@@ -19,6 +20,7 @@ interface OfflineBannerProps {
 export function OfflineBanner({
   title,
   lastUpdated,
+  isRetrying = false,
   onRetry,
   style,
 }: OfflineBannerProps): ReactElement {
@@ -35,7 +37,14 @@ export function OfflineBanner({
         </AppText>
         {lastUpdated !== undefined && ` · ${t('common.lastUpdated', { time: lastUpdated })}`}
       </AppText>
-      {onRetry && (
+      {onRetry && isRetrying && (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={colors.onInverse}
+          style={styles.spinner}
+        />
+      )}
+      {onRetry && !isRetrying && (
         <IconButton
           icon="refresh"
           variant="plain"
@@ -48,7 +57,7 @@ export function OfflineBanner({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radius, sizes, spacing }) => ({
   banner: {
     minHeight: 40,
     flexDirection: 'row',
@@ -59,5 +68,6 @@ const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
     borderRadius: radius.md,
     backgroundColor: colors.inverse,
   },
+  spinner: { width: sizes.touchTarget, height: sizes.touchTarget },
   text: { flex: 1, paddingVertical: spacing.sm },
 }));

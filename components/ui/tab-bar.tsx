@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
@@ -19,6 +19,10 @@ const TAB_ICONS = {
   Bookings: 'ticket',
 } satisfies Record<string, IconName>;
 
+/** Below this width the labels fill the bar at the default text size. */
+const MIN_SCALING_WIDTH = 360;
+const MAX_FONT_SCALE = 1.2;
+
 type TabName = keyof typeof TAB_ICONS;
 
 interface TabProps {
@@ -31,6 +35,7 @@ function Tab({ name, isSelected, onPress }: TabProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const { width } = useWindowDimensions();
   const color = isSelected ? 'primary' : 'onPrimary';
 
   return (
@@ -47,7 +52,7 @@ function Tab({ name, isSelected, onPress }: TabProps): ReactElement {
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={width < MIN_SCALING_WIDTH ? 1 : MAX_FONT_SCALE}
       >
         {t(`common.tabs.${name}`)}
       </AppText>
