@@ -55,3 +55,22 @@ test('with favourites', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
   await captureScreen(page, 'favourites-offline-undo');
 });
+
+test('changes that do not reach the server', async ({ page }) => {
+  const { headers } = await startSignedIn(page);
+  for (const poiId of POI_IDS) {
+    await page.request.put(`${API_URL}/favourites/${poiId}`, { headers });
+  }
+  await page.goto('/favourites');
+  await stubError(page, '/favourites/tramontana', 500, 'internal_error');
+  await page.getByRole('button', { name: 'Remove Tramontana' }).last().click();
+  await expect(page.getByText("haven't synced yet")).toBeVisible();
+  await captureScreen(page, 'favourites-not-synced');
+
+  await stubError(page, '/favourites/tramontana', 401, 'unauthorized');
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByRole('textbox', { name: 'Email' })).toBeVisible();
+  await page.goBack();
+  await expect(page.getByText('keep your favourites in sync')).toBeVisible();
+  await captureScreen(page, 'favourites-session-expired');
+});

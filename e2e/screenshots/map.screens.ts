@@ -64,7 +64,8 @@ test('card, route and parking', async ({ page, request }) => {
   await page.getByLabel('Row or space').fill('Row C, space 42');
   await captureMap(page, 'parking-form');
   await pressButton(page, 'Save');
-  await pressButton(page, 'Route');
+  await captureMap(page, 'parking-card');
+  await pressButton(page, 'Where I parked');
   await captureMap(page, 'parking-route');
   await page.goto('/map?poiId=toilets-isla-cometa');
   await page.getByTestId('map-idle').dblclick({ position: { x: 195, y: 420 } });
@@ -97,4 +98,25 @@ test('loading, error and no token', async ({ page }) => {
 test('route from the entrance', async ({ page }) => {
   await page.goto('/map?poiId=la-cueva-del-contrabandista&showRoute=true');
   await captureMap(page, 'route-from-entrance');
+  await pressButton(page, 'Find');
+  await captureMap(page, 'find-from-entrance');
+});
+
+test('arrival', async ({ page }) => {
+  const { pois } = await (await page.request.get(`${API_URL}/catalogue?locale=en`)).json();
+  const { lat, lng } = pois.find((poi) => poi.id === 'tramontana');
+  await setLocation(page, { access: 'precise', position: { lat, lng } });
+  await page.goto('/map?poiId=tramontana&showRoute=true');
+  await page.getByText("You've arrived").waitFor();
+  await captureMap(page, 'arrived');
+});
+
+test('filters that match nothing', async ({ page }) => {
+  await page.goto('/map');
+  await pressButton(page, 'Filters');
+  await page.getByRole('checkbox', { name: 'Parade' }).click();
+  await pressButton(page, /^Show \d+/);
+  await pressButton(page, /^Park:/);
+  await page.getByRole('radio', { name: 'Laguna' }).click();
+  await captureMap(page, 'no-match');
 });

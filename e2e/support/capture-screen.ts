@@ -30,3 +30,9 @@ export async function captureScrolledScreen(page: Page, name: string, maxImageCo
     await captureScreen(page, `${name}-${number}`);
   }
 }
+
+/** Saves `name`.png once `text` is visible. */
+export async function captureWhenVisible(page: Page, text: string | RegExp, name: string) {
+  await page.getByText(text).filter({ visible: true }).first().waitFor();
+  await captureScreen(page, name);
+}
