@@ -19,11 +19,6 @@ from marvento.staff.formatting import format_date, translate_to_english
 from marvento.tickets.administration import list_affected_orders
 from marvento.tickets.models import ParkCapacity
 
-IS_ROOM_ARCHIVED = or_(
-    col(HotelBooking.hotel_id).in_(select(Hotel.id).where(Hotel.is_archived)),
-    col(HotelBooking.room_type_id).in_(select(RoomType.id).where(RoomType.is_archived)),
-)
-
 
 @dataclass(frozen=True)
 class Cause:
@@ -87,11 +82,19 @@ async def load_unresolved_bookings(
         orders = await list_affected_orders(session, park_id, causes)
         for order in sorted(orders, key=lambda order: order.visit_date):
             bookings[causes[order.visit_date]].orders.append(order)
-    for stay in await list_unfinished_stays(session, now, IS_ROOM_ARCHIVED):
+    for stay in await _list_stays_of_archived_rooms(session, now):
         bookings[finder.get_stay_cause(stay)].stays.append(stay)
     for table in await list_unserved_tables(session, true(), now):
         bookings[finder.get_table_cause(table)].tables.append(table)
     return dict(bookings)
+
+
+async def _list_stays_of_archived_rooms(session: AsyncSession, now: datetime) -> list[HotelBooking]:
+    """Passes the ids as values: for a subquery, PostgreSQL plans a scan of every purchase."""
+    is_archived = or_(col(RoomType.is_archived), col(Hotel.is_archived))
+    room_type_ids = (await session.exec(select(RoomType.id).join(Hotel).where(is_archived))).all()
+    is_of_archived_room = col(HotelBooking.room_type_id).in_(room_type_ids)
+    return await list_unfinished_stays(session, now, is_of_archived_room)
 
 
 async def _find_causes_of_sold_days(
