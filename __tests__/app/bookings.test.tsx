@@ -62,6 +62,14 @@ describe('My bookings', () => {
     expect((await screen.findAllByText('Paid')).length).toBeLessThan(50);
   });
 
+  test("marks only today's booking with Today", async () => {
+    await stubTicketAccount([createOrder(), createOrder({ id: 'order-2', visitDate: TODAY })]);
+
+    await renderApp('bookings');
+
+    expect(await screen.findByRole('button', { name: /Today/ })).toHaveTextContent(/10 Jul/);
+  });
+
   test('keeps an earlier visit under Past', async () => {
     await stubTicketAccount([createOrder({ visitDate: '2027-07-01', status: 'used' })]);
     await renderApp('bookings');

@@ -95,6 +95,23 @@ describe('booking a room', () => {
 });
 
 describe('a confirmed stay', () => {
+  test('says that park entry is separate, and leads to the tickets', async () => {
+    await openStay();
+
+    await pressButton(/Park entry is booked separately/);
+
+    expect(screen.getByText('Choose your parks')).toBeOnTheScreen();
+  });
+
+  test('offers no tickets when the guests have some for its dates', async () => {
+    stubBookings({ stays: [createStay()], orders: [createOrder({ visitDate: '2027-07-21' })] });
+
+    await renderApp('hotel-bookings/stay-1');
+
+    expect(screen.getByRole('button', { name: 'Getting here' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Buy tickets/ })).toBeNull();
+  });
+
   test('"Book another room" keeps the dates of an upcoming stay', async () => {
     await openStay();
 

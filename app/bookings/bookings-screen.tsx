@@ -50,19 +50,23 @@ export function BookingsScreen({ navigation }: TabScreenProps<'Bookings'>): Reac
           onPress={() => navigation.navigate('Tickets')}
         />
       }
-      banner={<BookingsNotice />}
+      banner={
+        <>
+          <BookingsNotice />
+          {summaries.length > 0 && (
+            <View style={styles.periods}>
+              <SegmentedControl
+                label={t('bookings.title')}
+                options={PERIODS.map((value) => ({ value, label: t(`bookings.period.${value}`) }))}
+                value={period}
+                onChange={setPeriod}
+              />
+            </View>
+          )}
+        </>
+      }
       isScrollable={false}
     >
-      {summaries.length > 0 && (
-        <View style={styles.periods}>
-          <SegmentedControl
-            label={t('bookings.title')}
-            options={PERIODS.map((value) => ({ value, label: t(`bookings.period.${value}`) }))}
-            value={period}
-            onChange={setPeriod}
-          />
-        </View>
-      )}
       <BookingList
         key={period}
         summaries={visibleSummaries}

@@ -24,7 +24,7 @@ export function HotelBookingScreen({
           title={title}
           summary={<StaySummary stay={stay} />}
           restartAction={{
-            label: t('hotels.changeDates'),
+            label: t('hotels.chooseOtherDates'),
             onPress: () =>
               navigation.navigate('RoomSearch', { hotelId: stay.hotelId, stay: getStay(stay) }),
           }}

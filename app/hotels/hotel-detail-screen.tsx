@@ -17,6 +17,7 @@ import { PhotoScreen } from '@/components/ui/photo-screen';
 import { PriceFooter } from '@/components/ui/price-footer';
 import { SectionHeader } from '@/components/ui/section-header';
 import { useFormat } from '@/hooks/use-format';
+import { useIsSingleColumn } from '@/hooks/use-is-narrow';
 import { useLiveUpdates } from '@/hooks/use-live-updates';
 import { useOpenTab } from '@/hooks/use-open-tab';
 import { useAppSelector } from '@/hooks/use-store';
@@ -36,7 +37,7 @@ function HotelFooter({ hotel }: { hotel: Hotel }): ReactElement {
   if (hotel.fromPriceCents === null) return <Button {...action} />;
   return (
     <PriceFooter
-      price={`${t('hotels.from')} ${formatShortPrice(hotel.fromPriceCents)}`}
+      price={t('tickets.fromPrice', { price: formatShortPrice(hotel.fromPriceCents) })}
       caption={t('hotels.priceUnit.night')}
       action={action}
     />
@@ -46,6 +47,7 @@ function HotelFooter({ hotel }: { hotel: Hotel }): ReactElement {
 function HotelDetail({ hotel }: { hotel: Hotel }): ReactElement {
   const { t } = useTranslation();
   const openTab = useOpenTab();
+  const isSingleColumn = useIsSingleColumn();
   const restaurants = useAppSelector(selectPois).filter(
     (poi) => poi.hotelId === hotel.id && poi.type === 'restaurant',
   );
@@ -57,7 +59,7 @@ function HotelDetail({ hotel }: { hotel: Hotel }): ReactElement {
       <AppText>{hotel.description}</AppText>
       <FactRow>
         {listAmenitySymbols(hotel.amenities).map(({ amenity, icon, accent }) => (
-          <View key={amenity} style={styles.amenity}>
+          <View key={amenity} style={isSingleColumn ? styles.wideAmenity : styles.amenity}>
             <Fact icon={icon} accent={accent} value={t(`hotels.amenity.${amenity}`)} />
           </View>
         ))}
@@ -86,4 +88,4 @@ export function HotelDetailScreen({ route }: StackScreenProps<'HotelDetail'>): R
   );
 }
 
-const styles = StyleSheet.create({ amenity: { width: '47%' } });
+const styles = StyleSheet.create({ amenity: { width: '47%' }, wideAmenity: { width: '100%' } });

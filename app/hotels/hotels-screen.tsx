@@ -27,7 +27,18 @@ export function HotelsScreen({ navigation }: StackScreenProps<'Hotels'>): ReactE
             onPress={() => navigation.navigate('HotelDetail', { hotelId: hotel.id })}
           />
         ))}
-        {hotels.length === 0 && <EmptyState icon="bed" accent="violet" title={t('hotels.empty')} />}
+        {hotels.length === 0 && (
+          <EmptyState
+            icon="bed"
+            accent="violet"
+            title={t('hotels.empty')}
+            message={t('hotels.emptyMessage')}
+            action={{
+              label: t('account.help.contact'),
+              onPress: () => navigation.navigate('Help'),
+            }}
+          />
+        )}
       </CatalogueGate>
     </Screen>
   );

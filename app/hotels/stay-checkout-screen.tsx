@@ -1,23 +1,26 @@
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
+import { KIND_SYMBOLS } from '@/components/booking/booking-appearance';
 import { GuestNameField, useGuestName } from '@/components/booking/guest-name-field';
 import { CancellationTerms } from '@/components/hotels/cancellation-terms';
 import { HotelGate } from '@/components/hotels/hotel-gate';
 import { StaySummary } from '@/components/hotels/stay-summary';
+import { CheckoutBanner } from '@/components/payment/checkout-banner';
 import { PayFooter } from '@/components/payment/pay-footer';
 import { usePayment } from '@/components/payment/use-payment';
 import { ListGroup, ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
-import { useListRoomOffersQuery } from '@/store/api/generated';
+import { type Hotel, useListRoomOffersQuery } from '@/store/api/generated';
 
 export function StayCheckoutScreen({ route }: StackScreenProps<'StayCheckout'>): ReactElement {
   const { offer: chosenOffer, stay } = route.params;
   const { hotelId, roomType } = chosenOffer;
   const { t } = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
+  const nameFieldY = useRef(0);
   const guestName = useGuestName();
   const payment = usePayment(chosenOffer.totalCents);
 
@@ -30,7 +33,7 @@ export function StayCheckoutScreen({ route }: StackScreenProps<'StayCheckout'>):
 
   function submitPayment(): void {
     const name = guestName.validate();
-    if (name === null) scrollRef.current?.scrollTo({ y: 0 });
+    if (name === null) scrollRef.current?.scrollTo({ y: nameFieldY.current });
     else
       payment.purchaseSelection({
         kind: 'hotel',
@@ -38,35 +41,48 @@ export function StayCheckoutScreen({ route }: StackScreenProps<'StayCheckout'>):
       });
   }
 
-  return (
-    <HotelGate hotelId={hotelId}>
-      {(hotel) => (
-        <Screen
-          title={t('bookings.payment.checkoutTitle')}
-          scrollRef={scrollRef}
-          footer={<PayFooter payment={payment} onPay={submitPayment} />}
-        >
-          <GuestNameField guestName={guestName} />
-          <StaySummary
-            stay={{
-              ...stay,
-              hotelName: hotel.name,
-              roomName: hotel.roomTypes.find(({ id }) => id === roomType)?.name ?? '',
-              nights: offer.nights,
-              totalCents: payment.totalCents,
-            }}
+  function renderCheckout(hotel: Hotel): ReactElement {
+    const room = hotel.roomTypes.find(({ id }) => id === roomType);
+    return (
+      <Screen
+        title={t('bookings.payment.checkoutTitle')}
+        scrollRef={scrollRef}
+        footer={<PayFooter payment={payment} onPay={submitPayment} />}
+      >
+        {room && (
+          <CheckoutBanner
+            tiles={[{ photo: room.photos[0], title: room.name, caption: hotel.name }]}
           />
-          <CancellationTerms offer={offer} />
-          <ListGroup>
-            <ListRow
-              icon="shield"
-              accent="teal"
-              title={t('bookings.payment.secureTitle')}
-              subtitle={t('bookings.payment.secure')}
-            />
-          </ListGroup>
-        </Screen>
-      )}
-    </HotelGate>
-  );
+        )}
+        <CancellationTerms offer={offer} />
+        <View onLayout={({ nativeEvent }) => (nameFieldY.current = nativeEvent.layout.y)}>
+          <GuestNameField guestName={guestName} />
+        </View>
+        <StaySummary
+          stay={{
+            ...stay,
+            hotelName: hotel.name,
+            roomName: room?.name ?? '',
+            nights: offer.nights,
+            totalCents: payment.totalCents,
+          }}
+        />
+        <ListGroup>
+          <ListRow
+            {...KIND_SYMBOLS.tickets}
+            title={t('tickets.parkTickets')}
+            subtitle={t('hotels.ticketsNotIncluded')}
+          />
+          <ListRow
+            icon="shield"
+            accent="teal"
+            title={t('bookings.payment.secureTitle')}
+            subtitle={t('bookings.payment.secure')}
+          />
+        </ListGroup>
+      </Screen>
+    );
+  }
+
+  return <HotelGate hotelId={hotelId}>{renderCheckout}</HotelGate>;
 }

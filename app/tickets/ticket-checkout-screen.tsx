@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
+import { CheckoutBanner } from '@/components/payment/checkout-banner';
 import { PayFooter } from '@/components/payment/pay-footer';
 import { usePayment } from '@/components/payment/use-payment';
 import { OrderSummary } from '@/components/tickets/order-summary';
 import { findParks } from '@/components/tickets/order-texts';
-import { ParkBanner } from '@/components/tickets/park-banner';
 import { ListGroup, ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { buildOrderLines, buildOrderRequest, getTotalCents } from '@/domain/bookings/tickets';
@@ -30,6 +30,11 @@ export function TicketCheckoutScreen({ route }: StackScreenProps<'TicketCheckout
   const currentPrices = days?.find((day) => day.date === visitDate)?.prices;
   const lines = buildOrderLines(parkIds, quantities, currentPrices ?? prices);
   const body = buildOrderRequest(visitDate, lines);
+  const parkTiles = parks.map((park) => {
+    const hours = park.hours.find(({ date }) => date === visitDate);
+    const caption = hours && `${hours.openTime}–${hours.closeTime}`;
+    return { photo: park.photos[0], title: park.name, caption };
+  });
 
   return (
     <Screen
@@ -41,7 +46,7 @@ export function TicketCheckoutScreen({ route }: StackScreenProps<'TicketCheckout
         />
       }
     >
-      <ParkBanner parks={parks} date={visitDate} />
+      <CheckoutBanner tiles={parkTiles} />
       <OrderSummary order={{ visitDate, lines, totalCents: payment.totalCents }} />
       <ListGroup>
         <ListRow

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconBadge } from '@/components/ui/icon-badge';
 import { spacing } from '@/constants/theme';
+import { useIsSingleColumn } from '@/hooks/use-is-narrow';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectIsSignedIn, selectUser } from '@/store/session-slice';
 
@@ -16,12 +17,13 @@ export function AccountHeader(): ReactElement {
   const navigation = useNavigation();
   const user = useAppSelector(selectUser);
   const isSignedIn = useAppSelector(selectIsSignedIn);
+  const isSingleColumn = useIsSingleColumn();
   const title = user?.displayName || t('account.signedOut.title');
 
   return (
     <Card variant="tinted">
       <View style={styles.identity}>
-        <IconBadge icon="user" accent="blue" size={64} />
+        {!isSingleColumn && <IconBadge icon="user" accent="blue" size={64} />}
         <View style={styles.texts}>
           <AppText variant="title" role="heading">
             {title}

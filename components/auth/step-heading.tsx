@@ -17,7 +17,7 @@ export function StepHeading({ illustration, title, message }: StepHeadingProps):
       <AppText variant="display" role="heading" align="center">
         {title}
       </AppText>
-      <AppText color="textSecondary" align="center">
+      <AppText color="textSecondary" align="center" style={styles.message}>
         {message}
       </AppText>
     </View>
@@ -26,4 +26,6 @@ export function StepHeading({ illustration, title, message }: StepHeadingProps):
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
+  // An email address can be wider than the screen.
+  message: { alignSelf: 'stretch' },
 });

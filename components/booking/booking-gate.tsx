@@ -43,7 +43,7 @@ export function BookingGate<Kind extends BookingKind>({
     <Screen title={title}>
       <BookingsFallback isLoading={isLoading}>
         <EmptyState
-          icon="search"
+          icon="help"
           accent="violet"
           title={t('bookings.notFound.title')}
           message={t('bookings.notFound.message')}

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Notice, type NoticeProps } from '@/components/ui/notice';
+import { Notice } from '@/components/ui/notice';
+import { OfflineBanner } from '@/components/ui/offline-banner';
 import { spacing } from '@/constants/theme';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { selectBookingsErrorCode } from '@/store/bookings-slice';
@@ -19,20 +20,28 @@ export function BookingsNotice({ isPinned = true }: { isPinned?: boolean }): Rea
   const isOffline = useAppSelector(selectIsOffline);
   const isSessionExpired = useAppSelector(selectIsSessionExpired);
   const errorCode = useAppSelector(selectBookingsErrorCode);
+  const style = isPinned && styles.pinned;
 
-  function getNotice(): NoticeProps | null {
-    if (isOffline) return { icon: 'offline', message: t('bookings.notice.offline') };
-    if (isSessionExpired) {
-      const action = { label: t('auth.signIn'), onPress: () => navigation.navigate('SignIn') };
-      return { icon: 'lock', message: t('bookings.notice.sessionExpired'), action };
-    }
-    if (errorCode === null || errorCode === 'offline') return null;
-    const action = { label: t('common.retry'), onPress: () => void dispatch(refreshBookings()) };
-    return { message: t('bookings.notice.refreshFailed'), action };
+  if (isOffline) return <OfflineBanner title={t('bookings.notice.offline')} style={style} />;
+  if (isSessionExpired) {
+    return (
+      <Notice
+        tone="warning"
+        icon="lock"
+        message={t('bookings.notice.sessionExpired')}
+        action={{ label: t('auth.signIn'), onPress: () => navigation.navigate('SignIn') }}
+        style={style}
+      />
+    );
   }
-
-  const notice = getNotice();
-  return notice && <Notice tone="warning" {...notice} style={isPinned && styles.pinned} />;
+  if (errorCode === null || errorCode === 'offline') return null;
+  return (
+    <OfflineBanner
+      title={t('bookings.notice.refreshFailed')}
+      onRetry={() => void dispatch(refreshBookings())}
+      style={style}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -31,6 +31,7 @@ export function HotelGate({ hotelId, children }: HotelGateProps): ReactElement {
           icon="bed"
           accent="violet"
           title={t('hotels.notFound')}
+          message={t('hotels.notFoundMessage')}
           action={{ label: t('hotels.seeHotels'), onPress: () => navigation.navigate('Hotels') }}
         />
       </CatalogueGate>

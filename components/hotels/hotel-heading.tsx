@@ -47,7 +47,7 @@ export function HotelHeading({ hotel, variant }: HotelHeadingProps): ReactElemen
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.xxs },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flex: 1 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  name: { flexGrow: 1, flexShrink: 1 },
   stars: { flexDirection: 'row' },
 });

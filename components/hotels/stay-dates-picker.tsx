@@ -9,6 +9,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { BOOKING_HORIZON_DAYS, type StayDraft } from '@/domain/bookings/stays';
 import { addDaysToDate } from '@/domain/resort-time';
 import { useFormat } from '@/hooks/use-format';
+import { useIsSingleColumn } from '@/hooks/use-is-narrow';
 import { useAppSelector } from '@/hooks/use-store';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { selectTicketParkIdsByDate } from '@/store/itinerary-selectors';
@@ -32,6 +33,7 @@ export function StayDatesPicker({
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const styles = useStyles();
+  const isSingleColumn = useIsSingleColumn();
   const ticketParkIdsByDate = useAppSelector(selectTicketParkIdsByDate);
   const [activeField, setActiveField] = useState<(typeof FIELDS)[number]>('checkIn');
 
@@ -47,13 +49,17 @@ export function StayDatesPicker({
 
   return (
     <>
-      <View role="radiogroup" style={styles.fields}>
+      <View role="radiogroup" style={[styles.fields, !isSingleColumn && styles.row]}>
         {FIELDS.map((field) => (
           <Touchable
             key={field}
             role="radio"
             aria-checked={field === activeField}
-            style={[styles.field, field === activeField && styles.activeField]}
+            style={[
+              styles.field,
+              !isSingleColumn && styles.column,
+              field === activeField && styles.activeField,
+            ]}
             onPress={() => setActiveField(field)}
           >
             <AppText variant="small" color="textSecondary">
@@ -83,9 +89,10 @@ export function StayDatesPicker({
 }
 
 const useStyles = createThemedStyles(({ colors, radius, spacing }) => ({
-  fields: { flexDirection: 'row', gap: spacing.sm },
+  fields: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
   field: {
-    flex: 1,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderWidth: 2,

@@ -9,13 +9,13 @@ import { SuccessBanner } from '@/components/payment/success-banner';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { getStay } from '@/domain/bookings/stays';
-import { useOpenTab } from '@/hooks/use-open-tab';
 import { useAppSelector } from '@/hooks/use-store';
 import type { HotelBooking } from '@/store/api/generated';
 import { selectHotel } from '@/store/catalogue-slice';
 
 import { HotelHeading } from './hotel-heading';
 import { PhotoCard } from './photo-card';
+import { StayLinks } from './stay-links';
 import { StaySummary } from './stay-summary';
 
 interface StayViewProps {
@@ -27,7 +27,6 @@ interface StayViewProps {
 export function StayView({ stay, isJustPaid }: StayViewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openTab = useOpenTab();
   const { hotelId } = stay;
   const hotel = useAppSelector((state) => selectHotel(state, hotelId));
 
@@ -60,14 +59,7 @@ export function StayView({ stay, isJustPaid }: StayViewProps): ReactElement {
       )}
       <StaySummary stay={stay} />
       <SavedOfflineNote />
-      {hotel && (
-        <Button
-          variant="secondary"
-          icon="pin"
-          label={t('common.showOnMap')}
-          onPress={() => openTab('Map', { hotelId })}
-        />
-      )}
+      <StayLinks stay={stay} />
       {!isJustPaid && anotherRoomButton}
       <RefundTerms kind="hotel" purchase={stay} />
     </Screen>

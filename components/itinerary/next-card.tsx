@@ -11,6 +11,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { getSetOffMinute, getStopMinute } from '@/domain/itinerary/stop-times';
 import type { HistoryEntry, ScheduledStop } from '@/domain/itinerary/types';
 import { formatMinute } from '@/domain/resort-time';
+import { useIsSingleColumn } from '@/hooks/use-is-narrow';
 import { useOpenTab } from '@/hooks/use-open-tab';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { createThemedStyles } from '@/hooks/use-theme';
@@ -32,6 +33,7 @@ interface NextCardProps {
 function NextStopSummary({ stop, date }: NextCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isSingleColumn = useIsSingleColumn();
   const { name, poi, reservation, openDetails } = useStopDetails(stop, date);
   const measuredWalkMinutes = useAppSelector((state) => poi && selectWalkMinutes(state, poi.id));
   const isEarly = useAppSelector((state) => selectServiceMinute(state) < getSetOffMinute(stop));
@@ -41,7 +43,7 @@ function NextStopSummary({ stop, date }: NextCardProps): ReactElement {
 
   const content = (
     <>
-      <StopPhoto poi={poi} size={PHOTO_SIZE} />
+      {!isSingleColumn && <StopPhoto poi={poi} size={PHOTO_SIZE} />}
       <View style={styles.texts}>
         <AppText variant="caption" weight="semibold" color="link">
           {joinDetails([

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { joinDetails } from '@/components/poi/poi-appearance';
 import { AppText } from '@/components/ui/app-text';
@@ -8,7 +8,9 @@ import { Icon } from '@/components/ui/icon';
 import { getFreeMinutes, getStopMinute } from '@/domain/itinerary/stop-times';
 import type { ScheduledStop } from '@/domain/itinerary/types';
 import { formatMinute } from '@/domain/resort-time';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { useFormat } from '@/hooks/use-format';
+import { useIsSingleColumn } from '@/hooks/use-is-narrow';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
 import { StopCard } from './stop-card';
@@ -18,8 +20,10 @@ import { useStopDetails } from './use-stop-details';
 const TIME_COLUMN_WIDTH = 54;
 const DOT_KEYS = [0, 1, 2, 3, 4];
 
+/** Zero when the time stands above its stop. */
 function useTimeColumnWidth(): number {
-  return TIME_COLUMN_WIDTH * Math.max(1, useWindowDimensions().fontScale);
+  const fontScale = useFontScale();
+  return useIsSingleColumn() ? 0 : TIME_COLUMN_WIDTH * Math.max(1, fontScale);
 }
 
 /** The walk and any free time before `stop`. */
@@ -58,11 +62,12 @@ function Leg({ stop }: { stop: ScheduledStop }): ReactElement {
 function TimelineRow({ stop, date }: { stop: ScheduledStop; date: string }): ReactElement {
   const styles = useStyles();
   const { reservation } = useStopDetails(stop, date);
+  const timeColumnWidth = useTimeColumnWidth();
   const minute = reservation?.startMinute ?? getStopMinute(stop);
 
   return (
-    <View style={styles.row}>
-      <AppText variant="label" style={{ width: useTimeColumnWidth() }}>
+    <View style={timeColumnWidth > 0 && styles.row}>
+      <AppText variant="label" style={{ minWidth: timeColumnWidth }}>
         {formatMinute(minute)}
       </AppText>
       <StopCard

@@ -42,8 +42,8 @@ export function FailedView({
       }
     >
       <StatusHeading
-        icon="card"
-        accent="orange"
+        icon={isUnconfirmed ? 'hourglass' : 'card'}
+        accent={isUnconfirmed ? 'violet' : 'orange'}
         title={t(isUnconfirmed ? 'bookings.pending.delayedTitle' : 'bookings.status.failed')}
         message={t([
           `bookings.reason.${purchase.failureReason ?? 'declined'}`,

@@ -16,7 +16,8 @@ import { type Accent, radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 const DURATION_MS = 900;
-const PARTICLE_DISTANCE = 44;
+/** Keeps the particles inside the banner and clear of its text. */
+const PARTICLE_DISTANCE = 36;
 const PARTICLE_ACCENTS: Accent[] = ['blue', 'orange', 'violet', 'teal', 'pink'];
 const PARTICLES = [...PARTICLE_ACCENTS, ...PARTICLE_ACCENTS].map((accent, index, accents) => ({
   accent,
@@ -89,8 +90,8 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
+    gap: spacing.lg,
+    padding: spacing.lg,
     borderRadius: radius.card,
   },
   badge: { alignItems: 'center', justifyContent: 'center' },

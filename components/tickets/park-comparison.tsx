@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { maxFontScales } from '@/constants/theme';
 import { getLowestAdultCents } from '@/domain/bookings/tickets';
 import { INTENSITIES } from '@/domain/poi/attributes';
 import { useFormat } from '@/hooks/use-format';
@@ -27,6 +28,7 @@ function ValueCell({ park, label, value }: ValueCellProps): ReactElement {
       variant="label"
       align="center"
       aria-label={`${park.name}, ${label}: ${value}`}
+      maxFontSizeMultiplier={maxFontScales.title}
       style={styles.value}
     >
       {value}

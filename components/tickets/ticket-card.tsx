@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
-import { BookingStatusPill } from '@/components/booking/booking-status-pill';
 import { AppText } from '@/components/ui/app-text';
 import { Photo } from '@/components/ui/photo';
-import { formatTicketCode, getGatesOpenTime } from '@/domain/bookings/tickets';
-import { useFormat } from '@/hooks/use-format';
+import { formatTicketCode } from '@/domain/bookings/tickets';
+import { useIsSingleColumn } from '@/hooks/use-is-narrow';
 import { useAppSelector } from '@/hooks/use-store';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 import type { Ticket } from '@/store/api/generated';
 import { selectParks } from '@/store/catalogue-slice';
 
-import { findParks, formatParkNames, formatTicketType } from './order-texts';
+import { findParks } from './order-texts';
+import { TicketDetails } from './ticket-details';
 import { TicketQrCode } from './ticket-qr-code';
 
 const MAX_QR_SIZE = 288;
@@ -23,25 +23,20 @@ const MIN_PHOTO_HEIGHT = 96;
 const MAX_PHOTO_HEIGHT = 192;
 const NOTCH_SIZE = 24;
 
-function TicketField({ label, value }: { label: string; value: string }): ReactElement {
-  return (
-    <View accessible>
-      <AppText variant="small" color="textSecondary">
-        {label}
-      </AppText>
-      <AppText variant="label">{value}</AppText>
-    </View>
-  );
+/** The screen colour behind a ticket: in either theme, the one that is darker than the card. */
+export function useTicketBackground(): 'page' | 'panel' {
+  return useTheme().isDark ? 'page' : 'panel';
 }
 
 function Perforation(): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const notchStyle = [styles.notch, { backgroundColor: colors[useTicketBackground()] }];
 
   // A dashed border on one side of a View is not drawn on iOS.
   return (
     <View aria-hidden style={styles.perforation}>
-      <View style={styles.notch} />
+      <View style={notchStyle} />
       <Svg height={2} style={styles.fill}>
         <Line
           x1={0}
@@ -53,7 +48,7 @@ function Perforation(): ReactElement {
           strokeDasharray="6 4"
         />
       </Svg>
-      <View style={styles.notch} />
+      <View style={notchStyle} />
     </View>
   );
 }
@@ -69,33 +64,21 @@ interface TicketCardProps {
 export function TicketCard({ ticket, visitDate, width, isCompact }: TicketCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatDate } = useFormat();
   const parks = findParks(useAppSelector(selectParks), ticket.parkIds);
-  const gatesOpenTime = getGatesOpenTime(parks, visitDate);
   const codeText = formatTicketCode(ticket.code);
   const qrSize = Math.min(width, MAX_QR_SIZE);
   const photoHeight = Math.min(useWindowDimensions().height - RESERVED_HEIGHT, MAX_PHOTO_HEIGHT);
-  const hasPhoto = !isCompact && photoHeight >= MIN_PHOTO_HEIGHT;
+  const isSingleColumn = useIsSingleColumn();
+  const hasPhoto = !isCompact && !isSingleColumn && photoHeight >= MIN_PHOTO_HEIGHT;
+  const details = <TicketDetails ticket={ticket} parks={parks} visitDate={visitDate} />;
 
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, isSingleColumn && styles.paddedCard]}>
       {hasPhoto && (
         <Photo path={parks[0]?.photos[0]} style={[styles.photo, { height: photoHeight }]} />
       )}
-      <View style={styles.details}>
-        <View style={styles.row}>
-          <AppText variant="heading" style={styles.title}>
-            {formatParkNames(parks, t)}
-          </AppText>
-          <BookingStatusPill status={ticket.admittedParkIds.length > 0 ? 'used' : 'paid'} />
-        </View>
-        <View style={styles.row}>
-          <TicketField label={t('tickets.date')} value={formatDate(visitDate)} />
-          <TicketField label={t('tickets.ticket')} value={formatTicketType(ticket.holderType, t)} />
-          {gatesOpenTime && <TicketField label={t('tickets.gatesOpen')} value={gatesOpenTime} />}
-        </View>
-      </View>
-      <Perforation />
+      {!isSingleColumn && details}
+      {!isSingleColumn && <Perforation />}
       <View
         accessible
         role="img"
@@ -107,6 +90,9 @@ export function TicketCard({ ticket, visitDate, width, isCompact }: TicketCardPr
       <AppText variant="label" align="center" selectable style={styles.code}>
         {codeText}
       </AppText>
+      {/* Large text would push the QR code off the screen, so the code comes first. */}
+      {isSingleColumn && <Perforation />}
+      {isSingleColumn && details}
     </View>
   );
 }
@@ -119,10 +105,8 @@ const useStyles = createThemedStyles(({ colors, radius, shadows, spacing }) => (
     backgroundColor: colors.surface,
     boxShadow: shadows.raised,
   },
+  paddedCard: { paddingVertical: spacing.md },
   photo: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
-  details: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.xs },
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.sm },
-  title: { flexShrink: 1 },
   perforation: { flexDirection: 'row', alignItems: 'center', overflow: 'hidden' },
   notch: {
     width: NOTCH_SIZE,
@@ -130,7 +114,6 @@ const useStyles = createThemedStyles(({ colors, radius, shadows, spacing }) => (
     marginHorizontal: -NOTCH_SIZE / 2,
     zIndex: 1,
     borderRadius: radius.full,
-    backgroundColor: colors.panel,
   },
   qrCode: { alignSelf: 'center', borderRadius: radius.card, overflow: 'hidden' },
   code: { letterSpacing: 2, paddingTop: spacing.sm, paddingBottom: spacing.md },

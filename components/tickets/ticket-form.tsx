@@ -8,8 +8,7 @@ import { ErrorState } from '@/components/ui/error-state';
 import { Screen } from '@/components/ui/screen';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Sheet } from '@/components/ui/sheet';
-import { Skeleton, SkeletonGroup } from '@/components/ui/skeleton';
-import { radius, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import type { TicketQuantities } from '@/domain/bookings/tickets';
 import { toggleValue } from '@/domain/poi/filters';
 import { useErrorText } from '@/hooks/use-error-text';
@@ -17,6 +16,7 @@ import { useAppSelector } from '@/hooks/use-store';
 import { type Park, useListTicketAvailabilityQuery } from '@/store/api/generated';
 import { selectIsOffline } from '@/store/connectivity-slice';
 
+import { CalendarSkeleton } from './calendar-skeleton';
 import { ParkComparison } from './park-comparison';
 import { ParkPicker } from './park-picker';
 import { SelectionFooter } from './selection-footer';
@@ -92,14 +92,7 @@ export function TicketForm({
         />
       );
     }
-    return (
-      <SkeletonGroup>
-        <Skeleton height={24} width="40%" />
-        <Skeleton height={270} radius={radius.card} />
-        <Skeleton height={44} />
-        <Skeleton height={44} />
-      </SkeletonGroup>
-    );
+    return <CalendarSkeleton />;
   }
 
   return (

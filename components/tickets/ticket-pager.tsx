@@ -96,5 +96,5 @@ const styles = StyleSheet.create({
   pager: { marginHorizontal: -spacing.gutter },
   pages: { gap: PAGE_GAP, paddingHorizontal: SIDE_INSET, paddingBottom: spacing.md },
   controls: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SIDE_INSET },
-  position: { flex: 1 },
+  position: { flex: 1, paddingHorizontal: spacing.sm },
 });

@@ -16,7 +16,7 @@ import type { TicketOrder } from '@/store/api/generated';
 
 import { OrderSummary } from './order-summary';
 import { SharedTicketImage } from './shared-ticket-image';
-import { TicketCard } from './ticket-card';
+import { TicketCard, useTicketBackground } from './ticket-card';
 import { TicketPager } from './ticket-pager';
 import { VisitLinks } from './visit-links';
 
@@ -30,6 +30,7 @@ export function TicketsView({ order, isJustPaid }: TicketsViewProps): ReactEleme
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { brightness, sharing } = useServices();
+  const background = useTicketBackground();
   const [activeIndex, setActiveIndex] = useState(0);
   const sharedImageRef = useRef<Svg>(null);
 
@@ -56,7 +57,7 @@ export function TicketsView({ order, isJustPaid }: TicketsViewProps): ReactEleme
   return (
     <Screen
       title={t('tickets.yourTickets')}
-      background="panel"
+      background={background}
       headerRight={
         <IconButton icon="share" label={t('tickets.share')} onPress={shareActiveTicket} />
       }

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { KIND_SYMBOLS } from '@/components/booking/booking-appearance';
 import { ListGroup, ListRow } from '@/components/ui/list-row';
+import { isDuringStay } from '@/domain/bookings/stays';
 import { useOpenTab } from '@/hooks/use-open-tab';
 import { useAppSelector } from '@/hooks/use-store';
+import { selectStays } from '@/store/bookings-slice';
 import { selectItinerary, selectServiceDate } from '@/store/itinerary-slice';
 
 /** The next steps for a visit on `date`; nothing once it has passed. */
@@ -15,6 +17,9 @@ export function VisitLinks({ date }: { date: string }): ReactElement | null {
   const openTab = useOpenTab();
   const today = useAppSelector(selectServiceDate);
   const isPlanned = useAppSelector((state) => selectItinerary(state, date) !== undefined);
+  const hasStay = useAppSelector(selectStays).some(
+    (stay) => stay.status === 'confirmed' && isDuringStay(date, stay),
+  );
   if (date < today) return null;
 
   function openItinerary(): void {
@@ -31,7 +36,7 @@ export function VisitLinks({ date }: { date: string }): ReactElement | null {
         subtitle={t('itinerary.empty.title')}
         onPress={openItinerary}
       />
-      {date > today && (
+      {date > today && !hasStay && (
         <ListRow
           {...KIND_SYMBOLS.hotel}
           title={t('bookings.empty.findHotel')}

@@ -37,6 +37,11 @@ export function countNights({ checkIn, checkOut }: Pick<Stay, 'checkIn' | 'check
   return countDaysBetween(checkIn, checkOut);
 }
 
+/** The days of check-in and check-out both count. */
+export function isDuringStay(date: string, { checkIn, checkOut }: Stay): boolean {
+  return checkIn <= date && date <= checkOut;
+}
+
 function canAccommodate(roomType: RoomType, { adults, children }: StayDraft): boolean {
   return (
     adults <= roomType.maxAdults &&

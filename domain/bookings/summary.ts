@@ -1,3 +1,5 @@
+import { getResortDate } from '@/domain/resort-time';
+
 import type { BookingKind, Purchase, PurchaseState } from './purchase';
 
 export type BookingStatus = PurchaseState | 'paid' | 'used' | 'completed' | 'no_show';
@@ -25,6 +27,11 @@ const UNSETTLED_STATUSES: BookingStatus[] = ['failed', 'unconfirmed', 'unknown']
 
 function isValidStatus(status: BookingStatus): boolean {
   return VALID_STATUSES.includes(status);
+}
+
+/** Whether the booking is valid and starts on `date`. */
+export function isValidOnDate({ status, startsAt }: BookingSummary, date: string): boolean {
+  return isValidStatus(status) && getResortDate(startsAt) === date;
 }
 
 function getGroupName({ status, endsAt }: BookingSummary, now: number): keyof BookingGroups {

@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Touchable } from '@/components/ui/touchable';
 import { MAX_VISITS_PER_RIDE } from '@/domain/itinerary/choices';
 import type { PoiChoice } from '@/domain/itinerary/types';
+import { useIsSingleColumn } from '@/hooks/use-is-narrow';
 import { useAppSelector } from '@/hooks/use-store';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 import type { Poi } from '@/store/api/generated';
@@ -85,6 +86,7 @@ export const ChoiceRow = memo(function ChoiceRow({
   const styles = useStyles();
   const { colors } = useTheme();
   const party = useAppSelector(selectParty);
+  const isSingleColumn = useIsSingleColumn();
   const isChosen = choice !== undefined;
 
   return (
@@ -97,7 +99,7 @@ export const ChoiceRow = memo(function ChoiceRow({
         onPress={() => onToggle(poi.id)}
         style={styles.row}
       >
-        <StopPhoto poi={poi} />
+        {!isSingleColumn && <StopPhoto poi={poi} />}
         <View style={styles.texts}>
           <AppText variant="label">{poi.name}</AppText>
           <AppText variant="caption" color="textSecondary">

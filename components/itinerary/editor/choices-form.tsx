@@ -112,7 +112,7 @@ export function ChoicesForm({ parks, pois, choices, onUpdate }: ChoicesFormProps
         <View style={styles.header}>
           <SearchField
             label={t('itinerary.editor.search')}
-            placeholder={t('itinerary.editor.search')}
+            placeholder={t('itinerary.editor.searchPlaceholder')}
             value={query}
             onChangeText={setQuery}
           />
@@ -126,9 +126,7 @@ export function ChoicesForm({ parks, pois, choices, onUpdate }: ChoicesFormProps
         </View>
       }
       ListEmptyComponent={
-        searchIndex && (
-          <Notice tone="neutral" icon="search" message={t('itinerary.editor.noMatch')} />
-        )
+        searchIndex && <Notice tone="neutral" message={t('itinerary.editor.noMatch')} />
       }
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Counter } from '@/components/ui/counter';
+import { IconBadge } from '@/components/ui/icon-badge';
 import { ListGroup, ListRow, SwitchRow } from '@/components/ui/list-row';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { spacing } from '@/constants/theme';
@@ -16,6 +17,7 @@ import {
 } from '@/domain/itinerary/settings';
 import type { ItinerarySettings, WalkingPace } from '@/domain/itinerary/types';
 import { formatMinute } from '@/domain/resort-time';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectPoisById } from '@/store/catalogue-slice';
 import { selectReservations } from '@/store/itinerary-selectors';
@@ -40,6 +42,7 @@ interface VisitFormProps {
 export function VisitForm({ settings, context, onChange }: VisitFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const party = useAppSelector(selectParty);
   const poisById = useAppSelector(selectPoisById);
   const reservations = useAppSelector((state) => selectReservations(state, settings.date));
@@ -137,21 +140,26 @@ export function VisitForm({ settings, context, onChange }: VisitFormProps): Reac
         {mealBreak && (
           <TimeRow
             {...getTimeFieldProps('mealTime')}
+            icon="clock"
+            accent="green"
             minute={mealBreak.startMinute}
             onChange={(startMinute) => update({ mealBreak: { ...mealBreak, startMinute } })}
           />
         )}
         {mealBreak && (
-          <View style={styles.counter}>
-            <Counter
-              {...MEAL_DURATION_LIMITS}
-              label={t('itinerary.editor.mealDuration')}
-              value={mealBreak.durationMinutes}
-              valueText={t('poi.minutes', { minutes: mealBreak.durationMinutes })}
-              onChange={(durationMinutes) =>
-                update({ mealBreak: { ...mealBreak, durationMinutes } })
-              }
-            />
+          <View style={styles.counterRow}>
+            {!isNarrow && <IconBadge icon="hourglass" accent="green" />}
+            <View style={styles.counter}>
+              <Counter
+                {...MEAL_DURATION_LIMITS}
+                label={t('itinerary.editor.mealDuration')}
+                value={mealBreak.durationMinutes}
+                valueText={t('poi.minutes', { minutes: mealBreak.durationMinutes })}
+                onChange={(durationMinutes) =>
+                  update({ mealBreak: { ...mealBreak, durationMinutes } })
+                }
+              />
+            </View>
           </View>
         )}
       </ListGroup>
@@ -161,5 +169,12 @@ export function VisitForm({ settings, context, onChange }: VisitFormProps): Reac
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  counter: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  counter: { flex: 1 },
+  counterRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
 });
