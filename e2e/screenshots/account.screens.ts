@@ -1,18 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { createEmailAddress, startSignedIn } from '../support/auth';
-import { captureScreen } from '../support/capture-screen';
+import { captureScreen, captureWhenVisible } from '../support/capture-screen';
 import { API_URL } from '../support/environment';
 import { expect, setOffline, test } from '../support/phone';
 import { stubError, stubJson } from '../support/stub-api';
 
 const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).last().click();
-
-async function captureWhenVisible(page: Page, text: string | RegExp, name: string) {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 async function startWithProfile(page: Page) {
   const { headers } = await startSignedIn(page);
@@ -100,6 +95,22 @@ test('profile and settings', async ({ page }) => {
   await captureWhenVisible(page, 'Français', 'account-language');
 });
 
+test('offline account', async ({ page }) => {
+  await startSignedIn(page);
+  await page.goto('/account');
+  await captureWhenVisible(page, 'Add your name', 'account-no-name');
+
+  await setOffline(page, true);
+  await pressButton(page, 'Sign out');
+  await captureWhenVisible(page, /If you sign out now/, 'account-sign-out-offline');
+
+  await pressButton(page, 'Stay signed in');
+  await pressButton(page, 'Add your name');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Núria Casals');
+  await pressButton(page, 'Save');
+  await captureWhenVisible(page, "You're offline", 'account-profile-offline');
+});
+
 test('expired session', async ({ page }) => {
   const { headers } = await startSignedIn(page);
   await page.request.post(`${API_URL}/auth/sign-out`, { headers });
@@ -128,9 +139,20 @@ test('deletion', async ({ page }) => {
   await pressButton(page, 'Delete my account');
   await captureWhenVisible(page, 'Delete for good', 'account-delete-confirm');
 
+  await stubError(page, '/account', 503, 'service_unavailable');
+  await pressButton(page, 'Delete for good');
+  await captureScreen(page, 'account-delete-failed');
+
   await pressButton(page, 'Keep my account');
   await pressButton(page, 'Back');
   await setOffline(page, true);
   await pressButton(page, 'Delete account');
   await captureWhenVisible(page, 'Try again', 'account-delete-offline');
+
+  await pressButton(page, 'Back');
+  await setOffline(page, false);
+  await page.route(`${API_URL}/account/deletion-preview`, () => undefined);
+  await page.reload();
+  await pressButton(page, 'Delete account');
+  await captureWhenVisible(page, 'What we erase', 'account-delete-loading');
 });

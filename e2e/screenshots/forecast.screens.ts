@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { MAX_PARTY_SIZE } from '../../domain/party';
 import { captureScreen } from '../support/capture-screen';
 import { submitPlan } from '../support/itinerary';
 import { addMembers, saveMember } from '../support/party';
 import { expect, setOffline, test, waitUntilStored } from '../support/phone';
 import { stubError } from '../support/stub-api';
+import { stubCatalogue } from '../support/stub-resort';
 import { getServerDate } from '../support/tickets';
 
 const FAMILY = { Marta: '168', Jordi: '198', Pau: '122', Lola: '96' };
@@ -46,6 +48,16 @@ test('party', async ({ page }) => {
   await captureScreen(page, 'party-filter-edit');
 });
 
+test('a full party', async ({ page }) => {
+  const members = Array.from({ length: MAX_PARTY_SIZE }, (_, index) => [
+    `Guest ${index + 1}`,
+    '150',
+  ]);
+  await page.goto('/party');
+  await addMembers(page, Object.fromEntries(members));
+  await captureAround(page, 'Names and heights stay on this phone.', 'party-full');
+});
+
 test('wait chart', async ({ page }) => {
   await page.route(FORECAST_URL, () => undefined);
   await page.goto('/poi/tramontana');
@@ -66,13 +78,10 @@ test('wait chart', async ({ page }) => {
   await page.goto('/poi/carrusel-del-puerto');
   await captureAround(page, 'Expected wait today', 'forecast-short-waits');
 
-  await page.route('**/catalogue?*', async (route) => {
-    const response = await route.fetch();
-    const catalogue = await response.json();
-    const today = await getServerDate(page, 0);
-    for (const park of catalogue.parks) park.hours = park.hours.filter(({ date }) => date > today);
-    await route.fulfill({ response, json: catalogue });
-  });
+  const today = await getServerDate(page, 0);
+  await stubCatalogue(page, ({ parks }) => ({
+    parks: parks.map((park) => ({ ...park, hours: park.hours.filter(({ date }) => date > today) })),
+  }));
   await page.goto('/poi/tramontana');
   await captureAround(page, 'Expected wait tomorrow', 'forecast-tomorrow');
 });
@@ -92,6 +101,12 @@ test('reminders', async ({ page }) => {
   await page.evaluate(() => window.previewPush.fireNext());
   await expect(page.getByTestId('notification-banner')).toBeVisible();
   await captureScreen(page, 'reminders-banner');
+
+  await page.evaluate(() => window.previewPush.setState({ isExactAlarmOptIn: true }));
+  await page.reload();
+  await captureAround(page, /^For reminders right on time/, 'reminders-exact-alarms');
+  await openSettings();
+  await captureAround(page, 'On-time reminders', 'reminders-exact-alarms-setting');
 
   await page.evaluate(() => window.previewPush.setState({ permission: 'blocked' }));
   await openSettings();

@@ -1,8 +1,10 @@
 import { startSignedIn } from '../support/auth';
-import { captureScreen } from '../support/capture-screen';
+import { captureScreen, captureWhenVisible } from '../support/capture-screen';
 import { chooseStayDates, countDaysToSoldOutNight, selectStayDate } from '../support/hotels';
 import { payWithCard, TEST_CARDS } from '../support/payment';
 import { expect, setOffline, test } from '../support/phone';
+import { stubJson } from '../support/stub-api';
+import { stubCatalogue } from '../support/stub-resort';
 import { getServerDate } from '../support/tickets';
 
 test('browsing hotels', async ({ page }) => {
@@ -63,4 +65,45 @@ test('a full hotel', async ({ page }) => {
     .click();
   await expect(page.getByRole('heading', { name: "You're offline" })).toBeVisible();
   await captureScreen(page, 'hotels-offers-offline');
+});
+
+test('hotels that do not load', async ({ page }) => {
+  await page.route('**/catalogue?*', () => undefined);
+  await page.goto('/hotels');
+  await page.getByRole('progressbar').waitFor();
+  await captureScreen(page, 'hotels-loading');
+  await captureWhenVisible(page, 'Try again', 'hotels-error');
+
+  await page.unroute('**/catalogue?*');
+  await page.goto('/hotels/unknown');
+  await page.getByRole('button', { name: /hotels/i }).waitFor();
+  await captureScreen(page, 'hotels-not-found');
+
+  await stubCatalogue(page, () => ({ hotels: [] }));
+  await page.goto('/hotels');
+  await page.getByRole('heading', { name: /hotel/ }).waitFor();
+  await captureScreen(page, 'hotels-empty');
+});
+
+test('restricted offers', async ({ page }) => {
+  const pressButton = (name: string) => page.getByRole('button', { name }).last().click();
+  await chooseStayDates(page, 1, 15);
+  await page.getByRole('button', { name: 'Increase: Adults' }).click({ clickCount: 2 });
+  await page.getByRole('button', { name: 'Increase: Children' }).click({ clickCount: 3 });
+  await captureWhenVisible(page, /too many guests/, 'hotels-search-too-many');
+
+  await chooseStayDates(page, 1, 2);
+  await page.route('**/room-offers?*', async (route) => {
+    const response = await route.fetch();
+    const json = (await response.json()).map((offer) => ({ ...offer, remainingCount: 2 }));
+    await route.fulfill({ response, json });
+  });
+  await pressButton('Search rooms');
+  await captureWhenVisible(page, /can't be cancelled/, 'hotels-offers-last-rooms');
+
+  await stubJson(page, '/room-offers', []);
+  await stubJson(page, '/room-offers/alternatives', []);
+  await chooseStayDates(page, 1, 2);
+  await pressButton('Search rooms');
+  await captureWhenVisible(page, 'Change dates', 'hotels-all-full');
 });

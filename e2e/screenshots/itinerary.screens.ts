@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
+import { getResortTime, MINUTE_MS } from '../../domain/resort-time';
 import { startSignedIn } from '../support/auth';
-import { captureScreen } from '../support/capture-screen';
+import { captureScreen, captureWhenVisible } from '../support/capture-screen';
+import { createTableBooking } from '../support/dining';
 import { API_URL } from '../support/environment';
 import { sendReadings } from '../support/feed';
 import { createPlan, submitPlan } from '../support/itinerary';
@@ -37,6 +39,8 @@ test('editor', async ({ page }) => {
   await pressButton(page, 'Plan my day');
   await page.getByRole('switch', { name: 'Meal break' }).click();
   await capture(page, 'editor-visit');
+  await page.getByText('Length').scrollIntoViewIfNeeded();
+  await capture(page, 'editor-meal');
   await pressButton(page, /^Date/);
   await capture(page, 'editor-date');
   await pressButton(page, 'Close');
@@ -46,6 +50,11 @@ test('editor', async ({ page }) => {
 
   await pressButton(page, 'Choose rides and shows');
   await capture(page, 'editor-no-choices');
+  await page.getByRole('searchbox').fill('gentle');
+  await capture(page, 'editor-search');
+  await page.getByRole('searchbox').fill('helicopter');
+  await capture(page, 'editor-no-match');
+  await page.getByRole('searchbox').clear();
   await page.getByRole('checkbox', { name: 'Highlights' }).click();
   await page.getByRole('checkbox', { name: 'Must-do: Tramontana' }).click();
   await pressButton(page, 'Increase: rides on Tramontana');
@@ -75,9 +84,11 @@ test('in the park', async ({ page, request }) => {
   await capture(page, 'home');
   await pressButton(page, 'See plan');
 
-  await sendReadings(request, [{ poiId: 'el-buitre', status: 'temp_closed' }]);
+  await sendReadings(request, [{ poiId: 'el-buitre', status: 'weather_closed' }]);
   await expect(page.getByText(/has closed/).last()).toBeVisible();
   await capture(page, 'changed');
+  await page.getByRole('button', { name: 'Plan another day' }).scrollIntoViewIfNeeded();
+  await capture(page, 'left-out-weather');
   await sendReadings(request, [{ poiId: 'el-buitre', status: 'open', waitMinutes: 20 }]);
   await expect(page.getByText(/is now in your plan/).last()).toBeVisible();
 
@@ -103,8 +114,39 @@ test('with a party and a table', async ({ page }) => {
   await addMembers(page, { Ana: '168', Marc: '181', Laia: '124', Pau: '104' });
   await pressButton(page, 'Back');
   await capture(page, 'editor-table');
+  await setTime(page, 'Arriving', '16:00');
+  await captureWhenVisible(page, /too late for your table/, 'itinerary-editor-early-table');
+  await setTime(page, 'Arriving', '10:00');
   await submitPlan(page, STOPS);
   await capture(page, 'table');
+});
+
+test('late for a table', async ({ page }) => {
+  const { headers } = await startSignedIn(page);
+  const { slotStart } = await createTableBooking(page, headers);
+  const arrivalTime = getResortTime(Date.parse(slotStart) + 10 * MINUTE_MS);
+  await page.goto(`/my-day/edit?date=${await getServerDate(page, 1)}`);
+  await setTime(page, 'Arriving', arrivalTime);
+  await submitPlan(page, STOPS.slice(0, 2));
+  await captureWhenVisible(page, 'Running late', 'itinerary-late');
+});
+
+test('a full plan', async ({ page }) => {
+  await page.goto('/my-day/edit');
+  await page.getByRole('checkbox', { name: 'Circuito' }).click();
+  await page.getByRole('checkbox', { name: 'Laguna' }).click();
+  await pressButton(page, 'Choose rides and shows');
+  for (const name of ['Highlights', 'Thrills', 'Small children']) {
+    await page.getByRole('checkbox', { name, exact: true }).click();
+  }
+  await captureWhenVisible(page, 'A plan holds up to 40 stops.', 'itinerary-editor-limit');
+
+  await pressButton(page, 'Plan 40 stops');
+  await captureWhenVisible(page, /done by about/, 'itinerary-full');
+  await waitUntilStored(page, 'itinerary', 'ready');
+  await page.goto('/poi/circo-del-viento');
+  await pressButton(page, /my day$/);
+  await captureWhenVisible(page, 'Which day?', 'itinerary-add-full');
 });
 
 test('several days', async ({ page }) => {
