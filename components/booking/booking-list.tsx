@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { useTabBarClearance } from '@/components/ui/use-tab-bar-clearance';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { spacing } from '@/constants/theme';
 import type { BookingSummary } from '@/domain/bookings/summary';
 import { useAsyncAction } from '@/hooks/use-async-action';
@@ -30,7 +30,7 @@ export function BookingList({ summaries, emptyState, onRefresh }: BookingListPro
   const { run, isRunning } = useAsyncAction();
 
   return (
-    <FlashList
+    <VirtualList
       data={summaries}
       keyExtractor={({ id }) => id}
       renderItem={renderCard}
@@ -42,8 +42,6 @@ export function BookingList({ summaries, emptyState, onRefresh }: BookingListPro
           tintColor={colors.link}
         />
       }
-      maintainVisibleContentPosition={{ disabled: true }}
-      showsVerticalScrollIndicator={false}
       contentContainerStyle={{ flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom }}
     />
   );

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SectionHeader } from '@/components/ui/section-header';
 import { useTabBarClearance } from '@/components/ui/use-tab-bar-clearance';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { spacing } from '@/constants/theme';
 import { groupRestaurants, type RestaurantSection } from '@/domain/dining/restaurants';
 import { useAppSelector } from '@/hooks/use-store';
@@ -40,7 +40,7 @@ export function RestaurantList({ restaurants, emptyState }: RestaurantListProps)
   const paddingBottom = useTabBarClearance();
 
   return (
-    <FlashList<ListItem>
+    <VirtualList<ListItem>
       data={sections.flatMap((section) => [section, ...section.data])}
       keyExtractor={getItemKey}
       getItemType={(item) => (isSection(item) ? 'section' : 'restaurant')}
@@ -48,8 +48,6 @@ export function RestaurantList({ restaurants, emptyState }: RestaurantListProps)
         isSection(item) ? <AreaHeader {...item} /> : <RestaurantRow restaurant={item} />
       }
       ListEmptyComponent={emptyState}
-      maintainVisibleContentPosition={{ disabled: true }}
-      showsVerticalScrollIndicator={false}
       contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom }}
     />
   );

@@ -1,10 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PoiRow } from '@/components/poi/poi-row';
 import { useTabBarClearance } from '@/components/ui/use-tab-bar-clearance';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { spacing } from '@/constants/theme';
 import { isPoiGroup, type PoiGroup, type PoiListItem } from '@/domain/poi/sorting';
 
@@ -37,7 +38,7 @@ export function PoiList({
   }, [scrollResetKey]);
 
   return (
-    <FlashList
+    <VirtualList
       {...listProps}
       ref={listRef}
       data={items}
@@ -55,10 +56,8 @@ export function PoiList({
           />
         )
       }
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
       contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom }}
     />
   );

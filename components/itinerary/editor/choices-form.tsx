@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { joinDetails } from '@/components/poi/poi-appearance';
 import { Notice } from '@/components/ui/notice';
 import { SearchField } from '@/components/ui/search-field';
 import { SectionHeader } from '@/components/ui/section-header';
+import { VirtualList } from '@/components/ui/virtual-list';
 import { spacing } from '@/constants/theme';
 import {
   addChoices,
@@ -103,7 +103,7 @@ export function ChoicesForm({ parks, pois, choices, onUpdate }: ChoicesFormProps
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={listItems(parks, matchingPois)}
       keyExtractor={({ id }) => id}
       getItemType={(item) => ('poiCount' in item ? 'section' : 'poi')}
@@ -128,10 +128,8 @@ export function ChoicesForm({ parks, pois, choices, onUpdate }: ChoicesFormProps
       ListEmptyComponent={
         searchIndex && <Notice tone="neutral" message={t('itinerary.editor.noMatch')} />
       }
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}
     />
   );
