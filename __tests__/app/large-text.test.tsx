@@ -2,6 +2,9 @@ import { screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { pressControl } from '../support/explore';
+import { stubRoute } from '../support/fake-api';
+import { createResortMap } from '../support/map';
+import { renderMap } from '../support/mapbox';
 import { renderApp } from '../support/render-app';
 import { stubResort } from '../support/stub-resort';
 
@@ -32,4 +35,14 @@ it("scrolls Explore's park tabs with the list", async () => {
   const [list] = screen.UNSAFE_getAllByProps({ keyboardDismissMode: 'on-drag' });
 
   expect(within(list).getByRole('tab', { name: 'Marvento Park' })).toBeOnTheScreen();
+});
+
+it("hides the map's banners while a card is open", async () => {
+  stubRoute('GET /map', createResortMap());
+  await renderMap('?poiId=tramontana');
+  expect(screen.queryByText(/^Enable location/)).toBeNull();
+
+  await pressControl('button', 'Close');
+
+  expect(screen.getByText(/^Enable location/)).toBeOnTheScreen();
 });

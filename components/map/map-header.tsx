@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FilterButton } from '@/components/explore/filter-button';
@@ -11,7 +11,7 @@ import { ConnectionBanner } from '@/components/poi/connection-banner';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
 import { PinnedBar } from '@/components/ui/pinned-bar';
-import { spacing } from '@/constants/theme';
+import { maxFontScales, spacing } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/use-store';
 import type { Park } from '@/store/api/generated';
 import { selectActiveNotices, selectFilteredParkPois } from '@/store/poi-selectors';
@@ -19,12 +19,16 @@ import { selectActiveNotices, selectFilteredParkPois } from '@/store/poi-selecto
 import { LocationBanner } from './location-banner';
 import { ParkPicker } from './park-picker';
 
+/** In points at the default text size. Below it, the banners and a card would hide the whole map. */
+const MIN_FULL_HEIGHT = 700;
+
 interface MapHeaderProps {
   park: Park;
   /** The POI that the AR view points to. */
   selectedPoiId?: string;
   /** A route hides the filtered pins, so the chips give way to the map. */
   hasRoute: boolean;
+  hasCard: boolean;
   onParkChange: (park: Park) => void;
 }
 
@@ -33,11 +37,14 @@ export function MapHeader({
   park,
   selectedPoiId,
   hasRoute,
+  hasCard,
   onParkChange,
 }: MapHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const paddingTop = useSafeAreaInsets().top + spacing.sm;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = hasCard && height / Math.min(fontScale, maxFontScales.pinned) < MIN_FULL_HEIGHT;
   const hasMatches = useAppSelector((state) => selectFilteredParkPois(state).length > 0);
   const notices = useAppSelector(selectActiveNotices).filter(
     (notice) => notice.parkId === null || notice.parkId === park.id,
@@ -55,15 +62,19 @@ export function MapHeader({
           onPress={() => navigation.navigate('Ar', { poiId: selectedPoiId })}
         />
       </View>
-      {!hasRoute && <TypeChipRow />}
-      <ConnectionBanner />
-      <View style={styles.banners}>
-        {notices.map((notice) => (
-          <Notice key={notice.id} tone="warning" icon="bell" message={notice.text} />
-        ))}
-        <LocationBanner />
-        {!hasMatches && !hasRoute && <NoMatchNotice message={t('map.noMatches')} />}
-      </View>
+      {!isCompact && (
+        <>
+          {!hasRoute && <TypeChipRow />}
+          <ConnectionBanner />
+          <View style={styles.banners}>
+            {notices.map((notice) => (
+              <Notice key={notice.id} tone="warning" icon="bell" message={notice.text} />
+            ))}
+            <LocationBanner />
+            {!hasMatches && !hasRoute && <NoMatchNotice message={t('map.noMatches')} />}
+          </View>
+        </>
+      )}
     </PinnedBar>
   );
 }

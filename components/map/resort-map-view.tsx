@@ -103,6 +103,7 @@ export function ResortMapView({
         park={park}
         selectedPoiId={request.poiId}
         hasRoute={focus.route !== null}
+        hasCard={hasCard}
         onParkChange={showPark}
       />
       <PinnedBar style={[styles.footer, { paddingBottom: clearance }]}>

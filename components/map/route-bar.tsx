@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { IconBadge } from '@/components/ui/icon-badge';
 import { IconButton } from '@/components/ui/icon-button';
+import { useIsSingleColumn } from '@/hooks/use-is-narrow';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 interface RouteSummaryProps {
@@ -17,10 +18,11 @@ interface RouteSummaryProps {
 export function RouteSummary({ title, subtitle, onEnd }: RouteSummaryProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isSingleColumn = useIsSingleColumn();
 
   return (
     <View style={styles.bar}>
-      <IconBadge icon="walk" accent="blue" />
+      {!isSingleColumn && <IconBadge icon="walk" accent="blue" />}
       <View style={styles.main}>
         <AppText variant="label" weight="bold">
           {title}

@@ -49,8 +49,8 @@ export function simulateFontScale(): void {
   Dimensions.addEventListener('change', reportFontScale);
 
   const observer = new MutationObserver(() => {
-    // react-native-web gives every text and input a `dir` attribute.
-    for (const element of document.querySelectorAll<HTMLElement>('[dir]')) {
+    // react-native-web gives an input or outer text a `dir` attribute, and makes nested text a span.
+    for (const element of document.querySelectorAll<HTMLElement>('[dir], span')) {
       scaleText(element, fontScale);
     }
   });

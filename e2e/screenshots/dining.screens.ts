@@ -108,6 +108,9 @@ test('Bookings that cannot be cancelled', async ({ page }) => {
   await stubJson(page, '/table-bookings', [{ ...booking, status: 'completed' }]);
   await page.reload();
   await captureWhenVisible(page, 'Thanks for coming', 'dining-completed');
+  await stubJson(page, '/table-bookings', [{ ...booking, status: 'waitlisted' }]);
+  await page.reload();
+  await captureWhenVisible(page, 'Contact', 'dining-unknown-status');
 });
 
 test('Slots after midnight', async ({ page }) => {

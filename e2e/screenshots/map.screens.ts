@@ -6,7 +6,7 @@ import { captureScreen } from '../support/capture-screen';
 import { API_URL } from '../support/environment';
 import { sendReadings } from '../support/feed';
 import { setLocation } from '../support/location';
-import { setOffline, test } from '../support/phone';
+import { setFontScale, setOffline, test } from '../support/phone';
 
 const IN_PARK = { access: 'precise', position: SIERRA_ROJA } as const;
 const STOP_IDS = 'carrusel-del-puerto,mina-de-plata,tramontana,circo-del-viento,serpiente-de-jade';
@@ -119,4 +119,13 @@ test('filters that match nothing', async ({ page }) => {
   await pressButton(page, /^Park:/);
   await page.getByRole('radio', { name: 'Laguna' }).click();
   await captureMap(page, 'no-match');
+});
+
+test('a route without a position or a signal, at 200% text and 320 points', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await setFontScale(page, 2);
+  await page.goto('/map?poiId=la-cueva-del-contrabandista&showRoute=true');
+  await page.getByTestId('map-idle').waitFor({ state: 'attached' });
+  await setOffline(page, true);
+  await captureScreen(page, 'large-text-narrow-map-route');
 });
