@@ -15,6 +15,16 @@ export function* repairPreviousOrder(
   return yield* insertAbsentStops(route, space);
 }
 
+/** Whether `route` drops a stop of `previous` without gaining any of a higher priority. */
+export function isTradingStops(route: Route, previous: Route): boolean {
+  const lostNodes = previous.nodes.filter((node) => !route.nodes.includes(node));
+  if (lostNodes.length === 0) return false;
+  const maxLostWeight = Math.max(...lostNodes.map(({ weight }) => weight));
+  const sumHigherWeights = ({ nodes }: Route) =>
+    nodes.reduce((sum, { weight }) => (weight > maxLostWeight ? sum + weight : sum), 0);
+  return sumHigherWeights(route) <= sumHigherWeights(previous);
+}
+
 export function isWorthReordering(best: Route, previous: Route, thresholdMinutes: number): boolean {
   if (best.weight !== previous.weight) return best.weight > previous.weight;
   if (best.finish > previous.finish) return false;

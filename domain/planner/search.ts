@@ -16,7 +16,7 @@ function* findOrder(space: SearchSpace, widthFactor = 1): Task<Route> {
 }
 
 /** Alternates between adding stops and reordering the chosen ones, which frees time for more. */
-function* fillRoute(route: Route, space: SearchSpace): Task<Route> {
+export function* fillRoute(route: Route, space: SearchSpace): Task<Route> {
   let best = yield* insertAbsentStops(route, space);
   for (let round = 0; round < MAX_REFILL_COUNT; round++) {
     const reordered = pickBetterRoute(best, yield* findOrder({ ...space, nodes: best.nodes }));

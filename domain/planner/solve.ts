@@ -1,7 +1,12 @@
 import { buildNodes, type StopNode } from './model';
-import { isWorthReordering, measureSavedMinutes, repairPreviousOrder } from './previous-order';
+import {
+  isTradingStops,
+  isWorthReordering,
+  measureSavedMinutes,
+  repairPreviousOrder,
+} from './previous-order';
 import { EMPTY_ROUTE, evaluateRoute, type Route, type SearchSpace } from './route';
-import { findBestRoute } from './search';
+import { fillRoute, findBestRoute } from './search';
 import { buildSolution } from './solution';
 import { runTask, type Task } from './task';
 import type { PlannerProblem, PlannerSolution } from './types';
@@ -37,8 +42,9 @@ function* solveProblem(problem: PlannerProblem): Task<PlannerSolution> {
   if (!problem.previousOrder) return buildSolution(problem, nodes, route, 0);
 
   const previous = yield* repairPreviousOrder(problem.previousOrder, space);
-  return isWorthReordering(route, previous, problem.reorderThresholdMinutes ?? 0)
-    ? buildSolution(problem, nodes, route, measureSavedMinutes(route, previous))
+  const candidate = isTradingStops(route, previous) ? yield* fillRoute(previous, space) : route;
+  return isWorthReordering(candidate, previous, problem.reorderThresholdMinutes ?? 0)
+    ? buildSolution(problem, nodes, candidate, measureSavedMinutes(candidate, previous))
     : buildSolution(problem, nodes, previous, 0);
 }
 

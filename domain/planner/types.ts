@@ -30,7 +30,10 @@ export interface PlannerProblem {
   stops: readonly PlannerStop[];
   /** Stays first, unless it cannot be visited or would cost a fixed stop. */
   firstStopId?: string;
-  /** Is kept, unless another order fits more stops or saves `reorderThresholdMinutes`. */
+  /**
+   * Is kept, unless another order adds stops or saves `reorderThresholdMinutes`. One of its stops
+   * that still fits gives way only to a stop of higher priority.
+   */
   previousOrder?: readonly string[];
   reorderThresholdMinutes?: number;
 }

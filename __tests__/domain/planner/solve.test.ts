@@ -116,6 +116,35 @@ describe('previousOrder', () => {
     });
   });
 
+  it('does not trade a stop that still fits for shorter ones', async () => {
+    const stops = [createRide('long', { waitMinutes: [30] }), createRide('a'), createRide('b')];
+    const problem = createProblem(stops, { ...stability, previousOrder: ['long'], endMinute: 640 });
+
+    expect(await solveOrder(problem)).toEqual(['long']);
+  });
+
+  it('gives up a stop for one of higher priority', async () => {
+    const stops = [
+      createRide('long', { waitMinutes: [30] }),
+      createRide('a', { isRequired: true }),
+    ];
+    const problem = createProblem(stops, { ...stability, previousOrder: ['long'], endMinute: 640 });
+
+    expect(await solveOrder(problem)).toEqual(['a']);
+  });
+
+  it('is reordered with its own stops when other stops would end sooner', async () => {
+    const stops = [
+      createRide('a', { waitMinutes: [5, 30], durationMinutes: 20 }),
+      createRide('b', { openWindows: [{ startMinute: 600, endMinute: 650 }] }),
+      createRide('short', { waitMinutes: [0], durationMinutes: 1, startMinutes: [605] }),
+    ];
+
+    const order = await solveOrder(createProblem(stops, { ...stability, endMinute: 675 }));
+
+    expect(order).toEqual(['a', 'b']);
+  });
+
   it('gains a stop that it did not contain', async () => {
     const stops = [createRide('a'), createRide('b'), createRide('c', { waitMinutes: [30, 30, 5] })];
 
