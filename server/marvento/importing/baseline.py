@@ -35,6 +35,9 @@ class Baseline:
     previous_values: Mapping[str, Values] | None
     next_values: dict[str, dict[str, Any]]
 
+    def store_values(self, key: str, values: Values) -> None:
+        self.next_values[key] = {**self.next_values.get(key, {}), **to_jsonable_python(values)}
+
     def compare_values(
         self, key: str, stored: Values, incoming: Values, *, may_be_edited: bool
     ) -> Comparison:
@@ -42,8 +45,8 @@ class Baseline:
 
         `stored` is empty for a missing row. `may_be_edited` matters only without a baseline.
         """
+        self.store_values(key, incoming)
         stored, incoming = to_jsonable_python(stored), to_jsonable_python(incoming)
-        self.next_values[key] = {**self.next_values.get(key, {}), **incoming}
         different_names = [name for name in incoming if stored.get(name) != incoming[name]]
         if self.previous_values is None:
             edited_names = different_names if may_be_edited else []

@@ -44,9 +44,12 @@ async def save_rows(
         )
         report_edit(source, row.record, comparison.resolution, ", ".join(comparison.edited_names))
         if record is None:
-            session.add(model(**row.defaults, **row.values, sort_order=sort_order, updated_at=now))
-        else:
-            values = row.values if comparison.resolution is Resolution.WRITE else {}
-            apply_values(record, {**values, "sort_order": sort_order}, now)
+            record = model(**row.defaults, **row.values, sort_order=sort_order, updated_at=now)
+            session.add(record)
+        if record.version == 1:
+            # Otherwise a default counts as a staff edit once the file sets its field.
+            baseline.store_values(record.id, {name: getattr(record, name) for name in row.defaults})
+        values = row.values if comparison.resolution is Resolution.WRITE else {}
+        apply_values(record, {**values, "sort_order": sort_order}, now)
     await save_baseline(session, table_name, baseline)
     await session.flush()

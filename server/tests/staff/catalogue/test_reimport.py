@@ -3,9 +3,10 @@
 import pytest
 from sqlmodel import delete
 
-from marvento.catalogue.models import ParkDay, Poi
+from marvento.catalogue.models import ParkDay, Poi, Promotion
 from marvento.importing.models import ImportBaseline
 from marvento.importing.source import EditPolicy
+from tests.catalogue.test_import import PROMOTION
 from tests.factories.catalogue import PARK_ID
 from tests.factories.sales import VISIT_DATE
 from tests.staff.catalogue.page_forms import (
@@ -19,6 +20,7 @@ from tests.tickets.test_import import RANGE, write_sale_files
 
 POIS_FILE = "pois/main-park.toml"
 DAY = {"first_date": VISIT_DATE, "last_date": VISIT_DATE}
+PROMOTION_DATES = "valid_from = 2027-07-01\nvalid_to = 2027-08-31"
 RATES = f'[[rates]]\nroom_type_id = "double-room"\n{RANGE}price_cents = 9000\nroom_count = 5'
 
 
@@ -102,6 +104,29 @@ def test_a_record_can_change_in_the_files_twice(import_files, run_import, db):
     run_import()
 
     assert db.get(Poi, "coaster").min_height_cm == 140
+
+
+def test_an_undated_promotion_can_get_dates_in_the_file(import_files, run_import, db):
+    import_files.write("promotions.toml", PROMOTION)
+    run_import()
+    import_files.write("promotions.toml", PROMOTION + PROMOTION_DATES)
+
+    assert run_import() == []
+    assert str(db.get(Promotion, "dinner").valid_to) == "2027-08-31"
+
+
+def test_edited_dates_of_an_undated_promotion_conflict_with_dates_in_the_file(
+    administrator, import_files, run_import
+):
+    import_files.write("promotions.toml", PROMOTION)
+    run_import()
+    page = administrator.get(f"{RECORDS_PATH}/promotions/dinner/edit")
+    submit_form(administrator, page, {"valid_to": "2027-12-31"})
+    import_files.write("promotions.toml", PROMOTION + PROMOTION_DATES)
+
+    [error] = run_import()
+
+    assert "promotions['dinner']: valid_to: edited in the staff console" in error
 
 
 def test_a_closed_day_is_not_reopened(closed_day, run_import, db):
