@@ -55,6 +55,16 @@ def test_a_day_is_stored_an_hour_after_it_ends(db, run_job, clock, local_time, i
     assert (TODAY in db.exec(select(DailyRevenue.day)).all()) == is_stored
 
 
+def test_today_is_summed_after_the_clock_is_set_back(read_sales, run_job, clock, visitor, order):
+    clock.set_local("01:00", TOMORROW)
+    run_job()
+    clock.set_local("13:00", TODAY)
+
+    visitor.pay(visitor.create_order())
+
+    assert "Wed 16 Jun 2027 €200.00" in read_sales()
+
+
 def test_the_job_corrects_a_stored_day(db, read_sales, run_job, clock, order):
     create_stored_day(db, ticket_cents=1)
     clock.set_local("01:00", TOMORROW)

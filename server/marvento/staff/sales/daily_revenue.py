@@ -2,7 +2,7 @@
 
 from datetime import date, datetime, timedelta
 
-from sqlmodel import col, select
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from marvento.clock import get_local_date, list_dates
@@ -22,8 +22,9 @@ def list_recent_dates(today: date) -> list[date]:
 async def list_recent_revenue(session: AsyncSession, today: date) -> list[DailyRevenue]:
     """Return the recent days in date order. A day that is not stored is summed from the ledger."""
     dates = list_recent_dates(today)
-    stored_rows = await session.exec(select(DailyRevenue).where(col(DailyRevenue.day).in_(dates)))
-    stored_by_date = {revenue.day: revenue for revenue in stored_rows}
+    # A row for `today` exists only if the clock was set back, and is then incomplete.
+    statement = select(DailyRevenue).where(DailyRevenue.day >= dates[0], DailyRevenue.day < today)
+    stored_by_date = {revenue.day: revenue for revenue in await session.exec(statement)}
     return [
         stored_by_date.get(day) or await sum_revenue(session, day, create_calendar_period(day))
         for day in dates
