@@ -10,6 +10,7 @@ import { HotelGate } from '@/components/hotels/hotel-gate';
 import { StaySummary } from '@/components/hotels/stay-summary';
 import { CheckoutBanner } from '@/components/payment/checkout-banner';
 import { PayFooter } from '@/components/payment/pay-footer';
+import { SecurePaymentRow } from '@/components/payment/secure-payment-row';
 import { usePayment } from '@/components/payment/use-payment';
 import { ListGroup, ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
@@ -73,12 +74,7 @@ export function StayCheckoutScreen({ route }: StackScreenProps<'StayCheckout'>):
             title={t('tickets.parkTickets')}
             subtitle={t('hotels.ticketsNotIncluded')}
           />
-          <ListRow
-            icon="shield"
-            accent="teal"
-            title={t('bookings.payment.secureTitle')}
-            subtitle={t('bookings.payment.secure')}
-          />
+          <SecurePaymentRow />
         </ListGroup>
       </Screen>
     );

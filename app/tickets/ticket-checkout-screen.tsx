@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { CheckoutBanner } from '@/components/payment/checkout-banner';
 import { PayFooter } from '@/components/payment/pay-footer';
+import { SecurePaymentRow } from '@/components/payment/secure-payment-row';
 import { usePayment } from '@/components/payment/use-payment';
 import { OrderSummary } from '@/components/tickets/order-summary';
 import { findParks } from '@/components/tickets/order-texts';
@@ -61,12 +62,7 @@ export function TicketCheckoutScreen({ route }: StackScreenProps<'TicketCheckout
           title={t('tickets.checkout.mobileTitle')}
           subtitle={t('tickets.checkout.mobile')}
         />
-        <ListRow
-          icon="shield"
-          accent="teal"
-          title={t('bookings.payment.secureTitle')}
-          subtitle={t('bookings.payment.secure')}
-        />
+        <SecurePaymentRow />
       </ListGroup>
     </Screen>
   );

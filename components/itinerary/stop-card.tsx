@@ -7,10 +7,14 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { spacing } from '@/constants/theme';
 import type { ItineraryStop } from '@/domain/itinerary/types';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { useTheme } from '@/hooks/use-theme';
 
 import { StopPhoto } from './stop-photo';
 import { useStopDetails } from './use-stop-details';
+
+/** In points at the default text size. With less room, `trailing` moves below the texts. */
+const MIN_TEXT_WIDTH = 110;
 
 interface StopCardProps {
   stop: ItineraryStop;
@@ -24,6 +28,7 @@ interface StopCardProps {
 export function StopCard({ stop, date, caption, trailing }: StopCardProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const fontScale = useFontScale();
   const details = useStopDetails(stop, date);
   const isStarred = stop.isRequired && (stop.kind === 'ride' || stop.kind === 'show');
 
@@ -31,7 +36,7 @@ export function StopCard({ stop, date, caption, trailing }: StopCardProps): Reac
     <Card isPadded={false} onPress={details.openDetails} style={styles.card}>
       <StopPhoto poi={details.poi} />
       <View style={styles.body}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <View style={styles.nameRow}>
             <AppText variant="label" style={styles.name}>
               {details.name}
@@ -62,7 +67,7 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
   },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
-  texts: { flexGrow: 1, flexBasis: 110 },
+  texts: { flexGrow: 1 },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flexShrink: 1 },
 });

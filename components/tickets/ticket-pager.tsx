@@ -12,7 +12,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
-import { spacing } from '@/constants/theme';
+import { maxFontScales, spacing } from '@/constants/theme';
 import type { Ticket } from '@/store/api/generated';
 
 const SIDE_INSET = 28;
@@ -77,7 +77,13 @@ export function TicketPager({
             isDisabled={activeIndex === 0}
             onPress={() => scrollToIndex(activeIndex - 1)}
           />
-          <AppText variant="label" align="center" aria-live="polite" style={styles.position}>
+          <AppText
+            variant="label"
+            align="center"
+            aria-live="polite"
+            maxFontSizeMultiplier={maxFontScales.title}
+            style={styles.position}
+          >
             {t('tickets.position', { position: activeIndex + 1, total: tickets.length })}
           </AppText>
           <IconButton

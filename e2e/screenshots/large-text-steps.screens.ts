@@ -9,7 +9,11 @@ import { createOrder, getServerDate, selectDate } from '../support/tickets';
 test('the steps behind the main screens at 200% text and 320 points', async ({ page }) => {
   test.slow();
   const pressButton = (name: string | RegExp) => page.getByRole('button', { name }).last().click();
-  const captureStep = (name: string) => captureScrolledScreen(page, `large-text-step-${name}`, 2);
+  async function captureStep(name: string) {
+    // The toast library's hidden placeholder is 340 points wide, so a click can scroll the window.
+    await page.evaluate(() => window.scrollTo(0, 0));
+    await captureScrolledScreen(page, `large-text-step-${name}`, 2);
+  }
   await page.setViewportSize({ width: 320, height: 640 });
   await setFontScale(page, 2);
   const { headers } = await startSignedIn(page);
