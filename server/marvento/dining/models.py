@@ -59,7 +59,14 @@ class TableBooking(TableModel, table=True):
         CheckConstraint(f"party_size BETWEEN 1 AND {MAX_PARTY_SIZE}", name="party_size_range"),
         CheckConstraint("slot_start < slot_end", name="slot_order"),
         UniqueConstraint("user_id", "idempotency_key"),
-        Index("ix_table_bookings_service_date_restaurant_id", "service_date", "restaurant_id"),
+        Index(
+            "ix_table_bookings_sitting",
+            "service_date",
+            "restaurant_id",
+            "slot_start",
+            "slot_end",
+            postgresql_include=["status", "party_size"],
+        ),
         Index(
             "uq_table_bookings_one_per_day",
             "user_id",

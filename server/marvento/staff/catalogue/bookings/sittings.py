@@ -29,10 +29,10 @@ ParkDays = Mapping[tuple[str, date], ParkDay]
 
 
 class BookedSitting(NamedTuple):
-    """The columns of `TableBooking` that the bookings of one sitting share."""
+    """The columns of `TableBooking` that the bookings of one sitting share, in index order."""
 
-    restaurant_id: str
     service_date: date
+    restaurant_id: str
     slot_start: datetime
     slot_end: datetime
 
