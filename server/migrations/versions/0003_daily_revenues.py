@@ -3,6 +3,8 @@
 import sqlalchemy as sa
 from alembic import op
 
+from marvento.migrations import replace_index
+
 revision = "0003"
 down_revision = "0002"
 
@@ -10,6 +12,21 @@ IS_PAID = sa.text("paid_at IS NOT NULL")
 
 
 def upgrade() -> None:
+    replace_index(
+        "purchases",
+        "ix_purchases_paid_at",
+        "ix_purchases_paid_at_covering",
+        ["paid_at"],
+        postgresql_include=["kind", "total_cents"],
+        postgresql_where=IS_PAID,
+    )
+    replace_index(
+        "admissions",
+        "ix_admissions_admitted_at",
+        "ix_admissions_admitted_at_covering",
+        ["admitted_at"],
+        postgresql_include=["park_id"],
+    )
     op.create_table(
         "daily_revenues",
         sa.Column("day", sa.Date(), nullable=False),
@@ -18,27 +35,20 @@ def upgrade() -> None:
         sa.Column("refunded_cents", sa.BigInteger(), nullable=False),
         sa.PrimaryKeyConstraint("day", name=op.f("pk_daily_revenues")),
     )
-    op.create_index(
-        "ix_purchases_paid_at_covering",
-        "purchases",
-        ["paid_at"],
-        postgresql_include=["kind", "total_cents"],
-        postgresql_where=IS_PAID,
-    )
-    op.create_index(
-        "ix_admissions_admitted_at_covering",
-        "admissions",
-        ["admitted_at"],
-        postgresql_include=["park_id"],
-    )
-    # Last, because dropping an index blocks reads of its table until the commit.
-    op.drop_index("ix_purchases_paid_at", "purchases")
-    op.drop_index("ix_admissions_admitted_at", "admissions")
 
 
 def downgrade() -> None:
-    op.create_index("ix_admissions_admitted_at", "admissions", ["admitted_at"])
-    op.create_index("ix_purchases_paid_at", "purchases", ["paid_at"], postgresql_where=IS_PAID)
-    op.drop_index("ix_admissions_admitted_at_covering", "admissions")
-    op.drop_index("ix_purchases_paid_at_covering", "purchases")
+    replace_index(
+        "admissions",
+        "ix_admissions_admitted_at_covering",
+        "ix_admissions_admitted_at",
+        ["admitted_at"],
+    )
+    replace_index(
+        "purchases",
+        "ix_purchases_paid_at_covering",
+        "ix_purchases_paid_at",
+        ["paid_at"],
+        postgresql_where=IS_PAID,
+    )
     op.drop_table("daily_revenues")

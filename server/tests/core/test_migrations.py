@@ -1,11 +1,24 @@
 """Data stored under an earlier revision survives the upgrade to the latest one."""
 
+from concurrent.futures import ThreadPoolExecutor
+
 import psycopg
 import pytest
 from alembic import command
+from sqlalchemy import NullPool, create_engine
+from sqlmodel import Session, select
 
 from dev.databases import create_temporary_database
+from marvento.database import create_sqlalchemy_url
+from marvento.dining.models import TableBooking
 from marvento.migrations import create_alembic_config, migrate_database
+from tests.factories.dining import create_table_booking
+from tests.polling import wait_until
+
+IS_MIGRATION_WAITING = (
+    "SELECT count(*) > 0 FROM pg_stat_activity"
+    " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+)
 
 
 @pytest.fixture
@@ -39,3 +52,41 @@ def test_a_paid_purchase_survives_the_change_of_its_index(initial_database_url):
 
         rows = connection.execute("SELECT total_cents FROM purchases WHERE paid_at <= now()")
         assert rows.fetchall() == [(4900,)]
+
+
+@pytest.mark.parametrize("table_name", ["purchases", "admissions", "table_bookings"])
+def test_a_request_that_reads_and_then_writes_does_not_deadlock(initial_database_url, table_name):
+    with (
+        ThreadPoolExecutor() as executor,
+        psycopg.connect(initial_database_url, autocommit=True) as observer,
+        psycopg.connect(initial_database_url) as request,
+    ):
+        request.execute(f"SELECT count(*) FROM {table_name}")
+        migration = executor.submit(migrate_database, initial_database_url)
+        wait_until(lambda: observer.execute(IS_MIGRATION_WAITING).fetchone()[0])
+
+        request.execute(f"DELETE FROM {table_name}")
+        request.commit()
+
+        assert migration.exception() is None
+
+
+def test_an_interrupted_index_migration_can_be_repeated(initial_database_url):
+    with psycopg.connect(initial_database_url, autocommit=True) as connection:
+        connection.execute("CREATE INDEX ix_purchases_paid_at_covering ON purchases (id)")
+        connection.execute("DROP INDEX ix_purchases_paid_at")
+
+    migrate_database(initial_database_url)
+
+    command.check(create_alembic_config(initial_database_url))
+
+
+def test_a_table_booking_survives_the_change_of_its_index(initial_database_url):
+    engine = create_engine(create_sqlalchemy_url(initial_database_url), poolclass=NullPool)
+    with Session(engine) as db:
+        reference = create_table_booking(db).reference
+
+    migrate_database(initial_database_url)
+
+    with Session(engine) as db:
+        assert db.exec(select(TableBooking.reference)).all() == [reference]
