@@ -15,6 +15,26 @@ Values = Mapping[str, Any]
 
 CONFLICT_ADVICE = "copy the edit into the file, or pass --staff-edits keep or overwrite"
 
+ORDERED_LIST_NAME = "photo_ids"
+
+
+def normalize_values(values: Values) -> dict[str, Any]:
+    """Return `values` as JSON with sorted lists of strings, which a console form reorders."""
+    return {
+        name: value if name == ORDERED_LIST_NAME else _sort_string_lists(value)
+        for name, value in to_jsonable_python(values).items()
+    }
+
+
+def _sort_string_lists(value: Any) -> Any:
+    if isinstance(value, dict):
+        return {name: _sort_string_lists(item) for name, item in value.items()}
+    if not isinstance(value, list):
+        return value
+    if all(isinstance(item, str) for item in value):
+        return sorted(value)
+    return [_sort_string_lists(item) for item in value]
+
 
 class Resolution(Enum):
     WRITE = auto()
@@ -36,7 +56,7 @@ class Baseline:
     next_values: dict[str, dict[str, Any]]
 
     def store_values(self, key: str, values: Values) -> None:
-        self.next_values[key] = {**self.next_values.get(key, {}), **to_jsonable_python(values)}
+        self.next_values[key] = {**self.next_values.get(key, {}), **normalize_values(values)}
 
     def compare_values(
         self, key: str, stored: Values, incoming: Values, *, may_be_edited: bool
@@ -46,7 +66,7 @@ class Baseline:
         `stored` is empty for a missing row. `may_be_edited` matters only without a baseline.
         """
         self.store_values(key, incoming)
-        stored, incoming = to_jsonable_python(stored), to_jsonable_python(incoming)
+        stored, incoming = normalize_values(stored), normalize_values(incoming)
         different_names = [name for name in incoming if stored.get(name) != incoming[name]]
         if self.previous_values is None:
             edited_names = different_names if may_be_edited else []
@@ -81,7 +101,7 @@ def report_edit(
     """`subject` names the edited fields or dates."""
     if resolution is Resolution.CONFLICT:
         message = f"edited in the staff console, and the file differs; {CONFLICT_ADVICE}"
-        source.report_field(record, subject, message)
+        source.conflicts.append(ImportIssue(record.file, record.label, subject, message))
     elif resolution is Resolution.KEEP:
         source.kept_edits.append(
             ImportIssue(record.file, record.label, subject, "kept the staff edit")

@@ -44,6 +44,6 @@ async def import_directory(
         await step(session, source, now)
     if not source.issues:
         source.report_unopened_files()
-    if source.issues:
-        raise ImportFailedError(source.issues)
+    if errors := source.conflicts + source.issues:
+        raise ImportFailedError(errors)
     return source

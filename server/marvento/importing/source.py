@@ -56,6 +56,8 @@ class ImportSource:
     directory: Path
     edit_policy: EditPolicy | None = None
     issues: list[ImportIssue] = field(default_factory=list)
+    # Separate from `issues`, so that later steps still run and report their conflicts.
+    conflicts: list[ImportIssue] = field(default_factory=list)
     kept_edits: list[ImportIssue] = field(default_factory=list)
     # Ids by table name ("parks", "pois"), including those of invalid records, so that one mistake
     # is not reported again for each reference to its record.

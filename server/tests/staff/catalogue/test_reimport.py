@@ -7,7 +7,7 @@ from marvento.catalogue.models import ParkDay, Poi, Promotion
 from marvento.importing.models import ImportBaseline
 from marvento.importing.source import EditPolicy
 from tests.catalogue.test_import import PROMOTION
-from tests.factories.catalogue import PARK_ID
+from tests.factories.catalogue import HOTEL_ID, PARK_ID
 from tests.factories.sales import VISIT_DATE
 from tests.staff.catalogue.page_forms import (
     DATES_PATH,
@@ -71,6 +71,31 @@ def test_a_record_changed_on_both_sides_is_an_error(edited_coaster, import_files
     [error] = run_import()
 
     assert error.startswith(f"{POIS_FILE}: pois['coaster']: min_height_cm: edited in the staff")
+
+
+def test_conflicts_in_several_files_are_reported_together(
+    edited_coaster, closed_day, import_files, run_import
+):
+    import_files.replace(POIS_FILE, "thrill", "gentle")
+    import_files.replace("calendar.toml", "20:00", "21:00")
+
+    errors = run_import()
+
+    assert [error.split(":")[0] for error in errors] == [POIS_FILE, "calendar.toml"]
+
+
+def test_the_order_in_which_a_form_saves_checkboxes_is_not_an_edit(
+    administrator, import_files, run_import
+):
+    import_files.replace("hotels.toml", "stars = 4", 'stars = 4\namenities = ["wifi", "pool"]')
+    run_import()
+    page = administrator.get(f"{RECORDS_PATH}/hotels/{HOTEL_ID}/edit")
+    submit_form(administrator, page, {"stars": "5"})
+
+    import_files.replace("hotels.toml", "stars = 4", "stars = 3")
+
+    [error] = run_import()
+    assert f"hotels['{HOTEL_ID}']: stars: edited in the staff console" in error
 
 
 def test_copying_the_edit_into_the_file_resolves_it(edited_coaster, import_files, run_import):
