@@ -22,6 +22,11 @@
     {% if stuck_mail_count %}
       {{ ui.alert(stuck_mail_count | count_of("email") ~ " waiting for the mail server. Retries are automatic; call the provider if this lasts.", "danger") }}
     {% endif %}
+    {% if has_affected_bookings %}
+      {% call ui.alert("Visitors still hold bookings for something that is archived, closed or rescheduled.", "warning") %}
+        <a class="button" href="/staff/catalogue/affected-bookings">Review bookings</a>
+      {% endcall %}
+    {% endif %}
 
     <div class="grid">
       {% for attendance in parks %}

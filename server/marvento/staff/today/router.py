@@ -5,6 +5,7 @@ from marvento.clock import SERVICE_DAY_START, create_period, get_service_date
 from marvento.dependencies import NowDep, SessionDep
 from marvento.mail.outbox import count_stuck_mails
 from marvento.payments.refunds import count_stuck_refunds
+from marvento.staff.catalogue.bookings.alert import has_affected_bookings
 from marvento.staff.live.board import load_board
 from marvento.staff.live.router import build_row_path
 from marvento.staff.pages import render_page
@@ -33,5 +34,6 @@ async def show_today(request: Request, session: SessionDep, now: NowDep) -> Resp
         stale_feeds=[row for row in board if row.is_feed_stale],
         stuck_refund_count=await count_stuck_refunds(session),
         stuck_mail_count=await count_stuck_mails(session),
+        has_affected_bookings=await has_affected_bookings(session, now),
         build_row_path=build_row_path,
     )

@@ -120,6 +120,33 @@ def test_bookings_that_can_be_honoured_are_not_listed_as_affected(administrator,
     assert "No bookings are affected" in read_text(administrator.get(AFFECTED_PATH))
 
 
+@pytest.mark.usefixtures("order", "stay")
+@pytest.mark.parametrize("path", BOOKINGS_BY_PATH)
+def test_today_links_to_kept_bookings_until_they_are_cancelled(
+    administrator, archive, cancel_first_cause, path
+):
+    archive(path, booking_action="keep")
+    assert AFFECTED_PATH in administrator.get("/staff/today").text
+
+    cancel_first_cause()
+
+    assert AFFECTED_PATH not in administrator.get("/staff/today").text
+
+
+def test_today_links_to_the_orders_of_a_closed_day(administrator, call_service, order):
+    call_service(close_park, PARK_ID, [TODAY])
+
+    assert AFFECTED_PATH in administrator.get("/staff/today").text
+
+
+def test_today_ignores_the_used_orders_of_a_closed_day(administrator, call_service, order):
+    administrator.post(f"/staff/gate/{PARK_ID}", {"code": order["tickets"][0]["code"]})
+
+    call_service(close_park, PARK_ID, [TODAY])
+
+    assert AFFECTED_PATH not in administrator.get("/staff/today").text
+
+
 def test_restoring_a_record_protects_its_bookings_from_a_stale_page(
     administrator, archive, list_cancelled
 ):

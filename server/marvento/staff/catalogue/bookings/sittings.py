@@ -80,9 +80,7 @@ async def list_unserved_tables(
 ) -> list[TableBooking]:
     """Checks each booked sitting once, and loads only the bookings of the affected days."""
     is_upcoming = match_upcoming_tables(now, restaurants)
-    columns = (getattr(TableBooking, name) for name in BookedSitting._fields)
-    rows = await session.exec(select(*columns).where(is_upcoming).distinct())
-    unserved = await _find_unserved_sittings(session, [BookedSitting(*row) for row in rows])
+    unserved = await find_unserved_sittings(session, is_upcoming)
     if not unserved:
         return []
     tables = await list_bookings(
@@ -95,9 +93,11 @@ async def list_unserved_tables(
     return [table for table in tables if get_sitting(table) in unserved]
 
 
-async def _find_unserved_sittings(
-    session: AsyncSession, sittings: Sequence[BookedSitting]
-) -> set[BookedSitting]:
+async def find_unserved_sittings(session: AsyncSession, tables: Condition) -> set[BookedSitting]:
+    """`tables` is a condition on `TableBooking`."""
+    columns = (getattr(TableBooking, name) for name in BookedSitting._fields)
+    rows = await session.exec(select(*columns).where(tables).distinct())
+    sittings = [BookedSitting(*row) for row in rows]
     if not sittings:
         return set()
     is_booked = col(Poi.id).in_({sitting.restaurant_id for sitting in sittings})
