@@ -2,6 +2,7 @@ import { NavigationContainerRefContext, useLinkTo } from '@react-navigation/nati
 import { use, useEffect, useRef } from 'react';
 import { shallowEqual } from 'react-redux';
 
+import type { Reminder } from '@/domain/reminders';
 import { selectClockOffsetMs } from '@/store/clock-slice';
 import { selectNotificationPermission } from '@/store/notifications-slice';
 import { selectActiveReminders, syncReminders } from '@/store/reminder-sync';
@@ -11,11 +12,19 @@ import { useIsForeground } from './use-is-foreground';
 import { useServices } from './use-services';
 import { useAppDispatch, useAppSelector } from './use-store';
 
+/** A rebuilt itinerary yields new objects for the same reminders. */
+function areRemindersEqual(first: readonly Reminder[], second: readonly Reminder[]): boolean {
+  return (
+    first.length === second.length &&
+    first.every((reminder, index) => shallowEqual(reminder, second[index]))
+  );
+}
+
 /** Synchronises the phone's notifications whenever something that they depend on changes. */
 export function useReminderSync(): void {
   const dispatch = useAppDispatch();
   const { crashReporter } = useServices();
-  const reminders = useAppSelector(selectActiveReminders, shallowEqual);
+  const reminders = useAppSelector(selectActiveReminders, areRemindersEqual);
   const clockOffsetMs = useAppSelector(selectClockOffsetMs);
   const locale = useAppSelector(selectLocale);
   const permission = useAppSelector(selectNotificationPermission);

@@ -1,4 +1,5 @@
-import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 
 import type { ScheduleResult } from '@/domain/itinerary/build-schedule';
 import { listChanges, mergeChanges } from '@/domain/itinerary/changes';
@@ -45,9 +46,13 @@ export const itinerarySlice = createSlice({
       // What follows from the user's own edit is not reported as a change.
       if (itinerary.status === 'ready') {
         const newChanges = listChanges(itinerary.schedule, payload.schedule, payload.savedMinutes);
-        itinerary.changes = mergeChanges(itinerary.changes, newChanges);
+        if (newChanges.length > 0) itinerary.changes = mergeChanges(itinerary.changes, newChanges);
       }
-      itinerary.schedule = payload.schedule;
+      // Most live updates leave the schedule unchanged, and it then neither renders nor is stored.
+      itinerary.schedule = copyWithStructuralSharing(
+        original(itinerary)?.schedule,
+        payload.schedule,
+      );
       itinerary.isNextStopAssigned = true;
       itinerary.status = 'ready';
     },
