@@ -26,6 +26,7 @@ PARK_DAYS = DatedTable(
     get_subject=lambda opening: opening.park_id,
     value_columns=("open_time", "close_time"),
     schedule_slug="calendar",
+    allows_deletion=True,
 )
 
 

@@ -36,6 +36,8 @@ class DatedTable:
     value_columns: tuple[str, ...]
     # The slug of the console's page, which prefixes the table's resource keys in the change log.
     schedule_slug: str
+    # Whether the console can delete a row. Otherwise a missing row is never an edit.
+    allows_deletion: bool = False
 
 
 async def select_writable_dates(
@@ -61,11 +63,13 @@ async def select_writable_dates(
         dates: defaultdict[Resolution, list[date]] = defaultdict(list)
         for day in record.value.list_dates():
             if last_records[subject, day] is record:
+                stored = stored_values.get((subject, day), {})
+                is_editable = bool(stored) or table.allows_deletion
                 comparison = baseline.compare_values(
                     f"{subject}/{day}",
-                    stored_values.get((subject, day), {}),
+                    stored,
                     incoming,
-                    may_be_edited=subject in edited_subjects,
+                    may_be_edited=is_editable and subject in edited_subjects,
                 )
                 dates[comparison.resolution].append(day)
         for resolution, resolved_dates in dates.items():

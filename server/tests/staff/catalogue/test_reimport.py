@@ -4,6 +4,7 @@ import pytest
 from sqlmodel import delete
 
 from marvento.catalogue.models import ParkDay, Poi, Promotion
+from marvento.hotels.models import RoomNight
 from marvento.importing.models import ImportBaseline
 from marvento.importing.source import EditPolicy
 from tests.catalogue.test_import import PROMOTION
@@ -20,6 +21,7 @@ from tests.tickets.test_import import RANGE, write_sale_files
 
 POIS_FILE = "pois/main-park.toml"
 DAY = {"first_date": VISIT_DATE, "last_date": VISIT_DATE}
+NEXT_SEASON_DATE = VISIT_DATE.replace(year=2028)
 PROMOTION_DATES = "valid_from = 2027-07-01\nvalid_to = 2027-08-31"
 RATES = f'[[rates]]\nroom_type_id = "double-room"\n{RANGE}price_cents = 9000\nroom_count = 5'
 
@@ -186,6 +188,26 @@ def test_without_a_baseline_an_edited_date_is_an_error(
     [error] = run_import()
 
     assert f"{VISIT_DATE}: edited in the staff console" in error
+
+
+def test_without_a_baseline_a_closed_day_is_an_error(closed_day, run_import, db):
+    remove_baselines(db)
+
+    [error] = run_import()
+
+    assert f"{VISIT_DATE}: edited in the staff console" in error
+
+
+def test_without_a_baseline_a_new_rate_is_not_an_edit(administrator, import_files, run_import, db):
+    page = administrator.get(f"{DATES_PATH}/room-rates")
+    submit_form(administrator, page, DAY | {"room_count": "3"})
+    remove_baselines(db)
+    new_range = f"first_date = {NEXT_SEASON_DATE}\nlast_date = {NEXT_SEASON_DATE}\n"
+    import_files.write("room_rates.toml", RATES.replace(RANGE, new_range))
+
+    run_import(EditPolicy.KEEP)
+
+    assert db.get(RoomNight, ("double-room", NEXT_SEASON_DATE)) is not None
 
 
 def test_without_a_baseline_an_edited_record_is_an_error(edited_coaster, run_import, db):
