@@ -1,4 +1,4 @@
-import { parseTime } from '@/domain/resort-time';
+import { parseServiceTime } from '@/domain/itinerary/service-day';
 import type { Poi } from '@/store/api/generated';
 
 import { POI_TYPES, type PoiType } from './attributes';
@@ -46,7 +46,7 @@ function getWaitSortKey(poi: Poi, liveByPoiId: LiveByPoiId): number {
   const live = liveByPoiId[poi.id];
   if (live?.status !== 'open') return Infinity;
   const [showTime] = live.nextShowTimes;
-  return live.waitMinutes ?? (showTime ? parseTime(showTime) : Number.MAX_VALUE);
+  return live.waitMinutes ?? (showTime ? parseServiceTime(showTime) : Number.MAX_VALUE);
 }
 
 /** `poisByName` must be sorted by name, which breaks ties in every order. */

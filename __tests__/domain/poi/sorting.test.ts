@@ -37,6 +37,15 @@ it('sorts shows by their next performance in the wait order', () => {
   expect(listIds(sortPois(POIS, 'wait', liveByPoiId, null))).toEqual(['b', 'a', 'c', 'd']);
 });
 
+it('sorts a performance after midnight behind one in the evening', () => {
+  const liveByPoiId = {
+    a: createLive({ waitMinutes: null, nextShowTimes: ['00:15'] }),
+    b: createLive({ waitMinutes: null, nextShowTimes: ['23:30'] }),
+  };
+
+  expect(listIds(sortPois(POIS, 'wait', liveByPoiId, null))).toEqual(['b', 'a', 'c', 'd']);
+});
+
 it('sorts by distance, with unknown distances last', () => {
   const walkMetresByPoiId = new Map([
     ['b', 300],
