@@ -34,6 +34,21 @@ test('a form keeps its text and photo when the session ends before saving', asyn
   await expect(page.getByAltText('Photo 1')).toBeVisible();
 });
 
+test('the sign-in dialog can be used again after an error page', async () => {
+  await page.goto('/staff/users');
+  await page.getByLabel('Email').fill('nuria@marvento.example');
+  await page.context().clearCookies();
+  await page.getByRole('button', { name: 'Add' }).click();
+  const dialog = page.getByRole('dialog');
+  await dialog.getByLabel('Work email').fill('admin@marvento.example');
+  await page.route('**/sign-in', (route) => route.fulfill({ status: 502, body: 'Bad Gateway' }));
+
+  await dialog.getByRole('button', { name: 'Send code' }).click();
+
+  await expect(dialog.getByText('The server isn’t answering')).toBeVisible();
+  await expect(dialog.getByRole('button', { name: 'Send code' })).toBeEnabled();
+});
+
 test('the map zooms around its centre, and dragging pans it without moving the pin', async () => {
   await page.goto(HOTEL_PATH);
   await page.locator('.map-viewport').scrollIntoViewIfNeeded();

@@ -23,7 +23,11 @@ async function showStep(url, options) {
       dialog.close('continue');
       return;
     }
-    dialog.querySelector('#sign-in-step').replaceWith(page.getElementById('sign-in-step'));
+    const step = page.getElementById('sign-in-step');
+    if (!step) {
+      throw new Error(`The response with status ${response.status} has no sign-in step.`);
+    }
+    dialog.querySelector('#sign-in-step').replaceWith(step);
     dialog.querySelector('[autofocus]')?.focus();
   } catch {
     dialog.classList.add('is-unreachable');
