@@ -114,6 +114,8 @@ test('changes that affect booked tables', async ({ page }) => {
   await captureFullPage('archive');
   await pressButton(staffPage, 'Archive and keep the bookings');
   await captureConsole(staffPage, 'catalogue-archived');
+  await staffPage.goto('/staff/today');
+  await captureConsole(staffPage, 'today-affected-bookings');
   await capturePath('/affected-bookings', 'affected');
   await capturePath('/affected-bookings/restaurant:la-lonja', 'affected-restaurant');
   await pressAndConfirm(staffPage, 'Cancel and notify');

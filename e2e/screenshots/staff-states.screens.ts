@@ -5,6 +5,8 @@ import { getServerDate } from '../support/tickets';
 
 test.describe.configure({ timeout: 300_000 });
 
+const MAX_BODY_BYTES = 256 * 1024;
+
 let staffPage: Page;
 
 test.beforeEach(async ({ browser }) => {
@@ -38,6 +40,12 @@ test('Error pages', async ({ browser }) => {
   await captureConsole(staffPage, 'not-found');
   await staffPage.goto('/staff/bookings/unknown');
   await captureConsole(staffPage, 'invalid-link');
+  await staffPage.goto('/staff/users');
+  await staffPage.getByLabel('Email').evaluate((input: HTMLInputElement, length) => {
+    input.value = `${'a'.repeat(length)}@marvento.example`;
+  }, MAX_BODY_BYTES);
+  await pressButton(staffPage, 'Add');
+  await captureConsole(staffPage, 'too-large');
 
   const operatorPage = await openConsole(browser, 'operator');
   await operatorPage.goto('/staff/sales');
@@ -53,7 +61,10 @@ test('Saving after the session has ended', async () => {
   await openFilledForm();
   await staffPage.context().clearCookies();
   await staffPage.getByRole('button', { name: 'Add' }).click();
-  await staffPage.getByLabel('Work email').fill('someone.else@marvento.example');
+  await staffPage
+    .getByRole('dialog')
+    .getByLabel('Work email')
+    .fill('someone.else@marvento.example');
   await captureConsole(staffPage, 'session-ended');
 
   await staffPage.getByRole('button', { name: 'Send code' }).click();
