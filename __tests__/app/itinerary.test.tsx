@@ -7,6 +7,7 @@ import { createOrder } from '../support/booking-factories';
 import { createTableBooking } from '../support/dining-factories';
 import { createLive, createPoi, TOMORROW } from '../support/factories';
 import { sendLiveMessage } from '../support/fake-web-socket';
+import { createPlan, submitPlan } from '../support/itinerary-steps';
 import { listScheduledNotifications } from '../support/native-modules/notifications';
 import { advanceTime, renderApp, restartApp } from '../support/render-app';
 import { storeSession } from '../support/session';
@@ -31,18 +32,6 @@ const POIS = [
 async function press(role: string, name: string | RegExp) {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime(100);
-}
-
-async function submitPlan(...names: string[]) {
-  await press('button', 'Choose rides and shows');
-  for (const name of names) await press('checkbox', new RegExp(`^${name}`));
-  await press('button', /^Plan \d+ stops?$/);
-  await advanceTime(100);
-}
-
-async function createPlan(...names: string[]) {
-  await renderApp('my-day/edit');
-  await submitPlan(...names);
 }
 
 async function setArrivalHour(hour: number) {
@@ -229,6 +218,17 @@ describe('bookings', () => {
 
     expect(screen.getByRole('button', { name: /^Arriving/ })).toHaveTextContent(/13:45/);
     expect(screen.queryByText(/too late for your table/)).toBeNull();
+  });
+
+  it('show no time to set off for a table that the party is late for', async () => {
+    stubBookings({ tables: [{ ...table, slotStart: '2027-07-10T13:55:00+02:00' }] });
+    await renderApp('my-day/edit');
+    await setArrivalHour(14);
+
+    await submitPlan('Abismo');
+
+    expect(screen.getByText('Running late')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Set off by/)).toBeNull();
   });
 
   it('take a cancelled table out of the plan', async () => {

@@ -5,9 +5,10 @@ import * as poiAppearance from '@/components/poi/poi-appearance';
 import * as statusAppearance from '@/components/poi/status-appearance';
 
 import { createRestaurant } from '../support/dining-factories';
-import { pressControl, queryButton } from '../support/explore';
+import { queryButton } from '../support/explore';
 import { createLive, createPoi } from '../support/factories';
 import { sendLiveMessage } from '../support/fake-web-socket';
+import { createPlan } from '../support/itinerary-steps';
 import { coaster, stubMappedResort, tower } from '../support/map-fixtures';
 import { renderMap } from '../support/mapbox';
 import { notificationsModule } from '../support/native-modules/notifications';
@@ -59,11 +60,7 @@ test('on Dining, no row renders', async () => {
 
 describe("with today's plan", () => {
   beforeEach(async () => {
-    await renderApp('my-day/edit');
-    await pressControl('button', 'Choose rides and shows');
-    await pressControl('checkbox', /^Tramontana/);
-    await pressControl('checkbox', /^Circo/);
-    await pressControl('button', 'Plan 2 stops');
+    await createPlan('Tramontana', 'Circo');
     await advanceTime(1_000);
   });
 

@@ -39,6 +39,7 @@ function NextStopSummary({ stop, date }: NextCardProps): ReactElement {
   const isEarly = useAppSelector((state) => selectServiceMinute(state) < getSetOffMinute(stop));
   const walkMinutes = measuredWalkMinutes ?? stop.walkMinutes;
   const minute = reservation?.startMinute ?? getStopMinute(stop);
+  const isLate = getStopMinute(stop) > minute;
   const isRideNow = stop.kind === 'ride' && !isEarly;
 
   const content = (
@@ -59,9 +60,9 @@ function NextStopSummary({ stop, date }: NextCardProps): ReactElement {
         {poi && isRideNow ? (
           <StatusPill poi={poi} />
         ) : (
-          <StopPill isOnTint stop={stop} isLate={getStopMinute(stop) > minute} />
+          <StopPill isOnTint stop={stop} isLate={isLate} />
         )}
-        {isEarly && stop.walkMinutes > 0 && (
+        {isEarly && !isLate && stop.walkMinutes > 0 && (
           <AppText variant="caption" color="textSecondary">
             {t('itinerary.next.setOff', { time: formatMinute(getSetOffMinute(stop)) })}
           </AppText>
