@@ -151,6 +151,16 @@ describe('deleting the account', () => {
     expect(screen.queryByRole('button', { name: 'Delete my account' })).not.toBeOnTheScreen();
   });
 
+  test('says that it needs a new sign-in once the session has expired', async () => {
+    stubRoute('GET /account/deletion-preview', createErrorResponse(401, 'unauthorized'));
+    await renderSignedIn();
+    await pressButton('Delete account');
+
+    await pressButton('Back');
+
+    expect(screen.getByText(/Sign in to delete your account/)).toBeOnTheScreen();
+  });
+
   test('returns to a signed-out Account with no private data', async () => {
     stubRoute('DELETE /account', null);
 

@@ -33,6 +33,7 @@ export function DeleteAccountScreen({
         <EmptyState
           icon="lock"
           title={t('auth.email.expiredHeading')}
+          message={t('account.deletion.sessionExpired')}
           action={{ label: t('auth.signIn'), onPress: () => navigation.navigate('SignIn') }}
         />
       )}
