@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
-  RefreshControl,
   ScrollView,
   View,
   type StyleProp,
@@ -33,8 +32,6 @@ interface ScreenProps extends Partial<ScreenHeaderProps> {
   background?: 'page' | 'panel';
   contentStyle?: StyleProp<ViewStyle>;
   scrollRef?: Ref<ScrollView>;
-  isRefreshing?: boolean;
-  onRefresh?: () => void;
 }
 
 export function Screen({
@@ -46,8 +43,6 @@ export function Screen({
   background = 'page',
   contentStyle,
   scrollRef,
-  isRefreshing = false,
-  onRefresh,
   ...headerProps
 }: ScreenProps): ReactElement {
   const styles = useStyles();
@@ -67,15 +62,6 @@ export function Screen({
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
-          refreshControl={
-            onRefresh && (
-              <RefreshControl
-                refreshing={isRefreshing}
-                onRefresh={onRefresh}
-                tintColor={colors.link}
-              />
-            )
-          }
           contentContainerStyle={[
             styles.content,
             { paddingBottom: footer ? spacing.xl : clearance },
