@@ -8,7 +8,7 @@ interface NotificationsState {
   permission: NotificationPermission | null;
   /** Android allows a second prompt, which the app shows only when the visitor asks for it. */
   hasPrompted: boolean;
-  /** No library reports whether exact alarms are allowed, so the app records only the visit. */
+  /** No library reports whether exact alarms are allowed, so only this is recorded. */
   hasOpenedExactAlarmSettings: boolean;
   /** The lead time that each active reminder was first scheduled with, by `getReminderKey`. */
   leadMinutesByKey: Record<string, number>;

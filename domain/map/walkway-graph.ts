@@ -4,7 +4,7 @@ import KDBush from 'kdbush';
 import { createRuler, toLngLat, type Coordinates, type LngLat } from './geometry';
 
 /** Every point of an edge is within this distance of one of the edge's indexed samples. */
-const SAMPLE_REACH_METRES = 10;
+const MAX_SAMPLE_DISTANCE_METRES = 10;
 
 /** The wire format: `[lng, lat]` nodes and `[fromIndex, toIndex]` edges, walkable both ways. */
 export interface Walkways {
@@ -46,9 +46,9 @@ export interface SnappedPoint {
 function sampleEdge(edge: GraphEdge): { edge: GraphEdge; lng: number; lat: number }[] {
   const [startLng, startLat] = edge.start.point;
   const [endLng, endLat] = edge.end.point;
-  const length = Math.floor(edge.metres / (2 * SAMPLE_REACH_METRES)) + 1;
-  return Array.from({ length }, (_, index) => {
-    const fraction = (index + 0.5) / length;
+  const sampleCount = Math.floor(edge.metres / (2 * MAX_SAMPLE_DISTANCE_METRES)) + 1;
+  return Array.from({ length: sampleCount }, (_, index) => {
+    const fraction = (index + 0.5) / sampleCount;
     const lng = startLng + (endLng - startLng) * fraction;
     return { edge, lng, lat: startLat + (endLat - startLat) * fraction };
   });
@@ -60,7 +60,11 @@ function indexEdges(edges: GraphEdge[], { kx, ky }: CheapRuler): WalkwayGraph['l
   for (const { lng, lat } of samples) index.add(lng * kx, lat * ky);
   index.finish();
   return ([lng, lat], radiusMetres) => {
-    const sampleIndexes = index.within(lng * kx, lat * ky, radiusMetres + SAMPLE_REACH_METRES);
+    const sampleIndexes = index.within(
+      lng * kx,
+      lat * ky,
+      radiusMetres + MAX_SAMPLE_DISTANCE_METRES,
+    );
     return new Set(sampleIndexes.map((sampleIndex) => samples[sampleIndex]!.edge));
   };
 }
@@ -91,7 +95,7 @@ export function buildWalkwayGraph(walkways: Walkways): WalkwayGraph | null {
 function findNearestEdge(
   graph: WalkwayGraph,
   location: LngLat,
-  radiusMetres = SAMPLE_REACH_METRES,
+  radiusMetres = MAX_SAMPLE_DISTANCE_METRES,
 ): { edge: GraphEdge; metres: number } {
   let nearest: { edge: GraphEdge; metres: number } | undefined;
   for (const edge of graph.listNearbyEdges(location, radiusMetres)) {
