@@ -2,6 +2,7 @@
 import { registerApp } from '@/app/register-app';
 
 import { simulateFontScale } from './fakes/font-scale';
+import { overrideSwitchThumbColor } from './fakes/switch-thumb';
 import { DEV_API_PORT } from './ports';
 import { createPreviewServices } from './preview-services';
 
@@ -15,4 +16,5 @@ declare global {
 const apiUrl = window.previewApiUrl ?? `http://${window.location.hostname}:${DEV_API_PORT}`;
 
 simulateFontScale();
+overrideSwitchThumbColor();
 registerApp(createPreviewServices(apiUrl));
