@@ -46,7 +46,7 @@ async def _has_affected_orders(session: AsyncSession, today: date) -> bool:
 
 async def _has_affected_stays(session: AsyncSession, today: date) -> bool:
     statement = (
-        select(RoomNight.date)
+        select(RoomNight.room_type_id)
         .join(RoomType)
         .join(Hotel)
         .where(RoomNight.date >= today, RoomNight.reserved_count > 0)
