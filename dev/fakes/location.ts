@@ -8,7 +8,8 @@ export interface FakeLocationState {
   access: LocationAccess;
   /** The access after the prompt, which is shown when `access` is `requestable`. */
   promptResult: LocationAccess;
-  position: Coordinates;
+  /** Null while the phone has no GPS fix. */
+  position: Coordinates | null;
   settingsOpenCount: number;
 }
 
@@ -44,8 +45,9 @@ function subscribeToState(listener: () => void): () => void {
   return () => listeners.delete(listener);
 }
 
-function readPosition(): UserPosition {
-  return { ...readState().position, accuracyMetres: ACCURACY_METRES };
+function readPosition(): UserPosition | null {
+  const { position } = readState();
+  return position && { ...position, accuracyMetres: ACCURACY_METRES };
 }
 
 window.setPreviewLocation = updateState;
@@ -62,10 +64,17 @@ export const fakeLocation: LocationService = {
   async getCurrentPosition() {
     const { access } = readState();
     if (!isLocationGranted(access)) throw new Error(`Location access is ${access}`);
-    return readPosition();
+    const position = readPosition();
+    if (!position) throw new Error('The position is null: there is no GPS fix.');
+    return position;
   },
   async watchPosition(listener) {
-    listener(readPosition());
-    return subscribeToState(() => readState().access === 'precise' && listener(readPosition()));
+    function reportPosition(): void {
+      const position = readPosition();
+      if (position) listener(position);
+    }
+
+    reportPosition();
+    return subscribeToState(() => readState().access === 'precise' && reportPosition());
   },
 };

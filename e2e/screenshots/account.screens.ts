@@ -121,6 +121,15 @@ test('expired session', async ({ page }) => {
   await captureScreen(page, 'account-session-expired');
 });
 
+test('deletion with an expired session', async ({ page }) => {
+  await startWithProfile(page);
+  await stubError(page, '/account/deletion-preview', 401, 'unauthorized');
+  await pressButton(page, 'Delete account');
+  await page.getByRole('textbox', { name: 'Email' }).waitFor();
+  await pressButton(page, 'Back');
+  await captureWhenVisible(page, 'Please sign in again', 'account-delete-session-expired');
+});
+
 test('deletion', async ({ page }) => {
   await startWithProfile(page);
   await pressButton(page, 'Delete account');

@@ -49,6 +49,13 @@ test('AR view with refused permissions', async ({ page }) => {
   }
 });
 
+test('AR view without a GPS fix', async ({ page }) => {
+  await setLocation(page, { access: 'precise', position: null });
+  await openAr(page, { cameraAccess: 'granted' });
+  await expect(page.getByText('Finding where you are')).toBeVisible();
+  await captureScreen(page, 'ar-locating');
+});
+
 test('AR view with nothing nearby', async ({ page }) => {
   await setLocation(page, { access: 'precise', position: CABO_NORTE });
   await stubCatalogue(page, () => ({ pois: [] }));

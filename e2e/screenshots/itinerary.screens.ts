@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 import { getResortTime, MINUTE_MS } from '../../domain/resort-time';
 import { startSignedIn } from '../support/auth';
 import { captureScreen, captureWhenVisible } from '../support/capture-screen';
-import { createTableBooking } from '../support/dining';
+import { createImminentBooking, createTableBooking } from '../support/dining';
 import { API_URL } from '../support/environment';
 import { sendReadings } from '../support/feed';
 import { createPlan, submitPlan } from '../support/itinerary';
@@ -109,7 +109,7 @@ test('with a party and a table', async ({ page }) => {
     data: { restaurantId: 'la-barca', slotStart, partySize: 4, notes: '', guestName: 'Ana Puig' },
     failOnStatusCode: true,
   });
-  await page.goto('/my-day/edit');
+  await page.goto(`/my-day/edit?date=${params.date}`);
   await pressButton(page, /^Who's coming/);
   await addMembers(page, { Ana: '168', Marc: '181', Laia: '124', Pau: '104' });
   await pressButton(page, 'Back');
@@ -129,6 +129,26 @@ test('late for a table', async ({ page }) => {
   await setTime(page, 'Arriving', arrivalTime);
   await submitPlan(page, STOPS.slice(0, 2));
   await captureWhenVisible(page, 'Running late', 'itinerary-late');
+});
+
+test('late for the next stop', async ({ page }) => {
+  const { headers } = await startSignedIn(page);
+  const { slotStart } = await createImminentBooking(page, headers);
+  await page.goto(`/my-day/edit?date=${await getServerDate(page)}`);
+  await setTime(page, 'Arriving', getResortTime(Date.parse(slotStart) + 5 * MINUTE_MS));
+  await submitPlan(page, STOPS.slice(0, 2));
+  await expect(page.getByRole('group', { name: 'Next stop' })).toContainText('Running late');
+  await capture(page, 'next-late');
+});
+
+test('presets without rides', async ({ page }) => {
+  await page.goto('/my-day/edit');
+  await pressButton(page, /^Who's coming/);
+  await addMembers(page, { Pau: '85' });
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Choose rides and shows');
+  await page.getByRole('checkbox', { name: 'Thrills' }).click();
+  await captureWhenVisible(page, 'Nothing of this kind', 'itinerary-editor-empty-preset');
 });
 
 test('a full plan', async ({ page }) => {

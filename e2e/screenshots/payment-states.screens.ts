@@ -111,6 +111,26 @@ test('tickets at the gate', async ({ page }) => {
   await captureScreen(page, 'tickets-used-extra-charge');
 });
 
+test('a payment page that does not open', async ({ page }) => {
+  const { headers } = await startSignedIn(page);
+  await page.addInitScript(() => (window.open = () => null));
+  await openOrder(page, await createOrder(page, headers));
+  await page.getByRole('button', { name: 'Continue payment' }).click();
+  await captureWhenVisible(page, "We couldn't open the payment page", 'payment-page-failed');
+});
+
+test('a ticket that cannot be shared', async ({ page }) => {
+  await openOrder(page, await startWithTickets(page));
+  // The fake share sheet downloads the picture through a link.
+  await page.evaluate(() => {
+    HTMLAnchorElement.prototype.click = () => {
+      throw new Error('The download is blocked.');
+    };
+  });
+  await page.getByRole('button', { name: /^Share/ }).click();
+  await captureWhenVisible(page, "We couldn't share the ticket", 'tickets-share-failed');
+});
+
 test('the success animation', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'no-preference' });
   await page.clock.install();

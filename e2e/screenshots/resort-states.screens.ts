@@ -74,6 +74,10 @@ test('a weak signal', async ({ page }) => {
   await page.reload();
   await captureLink(page, '/', 'Slow connection', 'slow-connection');
 
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'resort-retrying');
+
   await stubError(page, '/catalogue', 500, 'internal_error');
   await page.getByRole('button', { name: 'Try again' }).click();
   await captureLink(page, '/explore', "Couldn't refresh", 'refresh-failed');

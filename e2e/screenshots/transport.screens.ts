@@ -41,6 +41,14 @@ test('Getting here without a position or a town list', async ({ page }) => {
   await captureScreen(page, 'transport-search-offline');
 });
 
+test('Getting here without a GPS fix', async ({ page }) => {
+  await setLocation(page, { position: null });
+  await page.goto('/getting-here');
+  await page.getByRole('button', { name: 'Use my location' }).click();
+  await expect(page.getByText("We couldn't find your position")).toBeVisible();
+  await captureScreen(page, 'transport-location-failed');
+});
+
 test('Getting here from London', async ({ page }) => {
   await page.route(`${API_URL}/transport-options*`, () => undefined);
   await page.goto('/getting-here');
