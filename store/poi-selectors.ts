@@ -1,6 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
+import { parseServiceTime } from '@/domain/itinerary/service-day';
 import { filterPois, type LiveByPoiId, type PoiFilters } from '@/domain/poi/filters';
 import { getLiveStatus, listUpcomingShowTimes, type LiveStatus } from '@/domain/poi/live-status';
 import { hasOpenedSince } from '@/domain/poi/park-hours';
@@ -137,7 +138,7 @@ export const selectUpcomingShows = createSelector(
       const live = liveByPoiId[show.id];
       return (live && listUpcomingShowTimes(live, now, isOffline)[0]) ?? '';
     };
-    return sortPoisByKey(shows.filter(getNextTime), getNextTime);
+    return sortPoisByKey(shows.filter(getNextTime), (show) => parseServiceTime(getNextTime(show)));
   },
   STABLE_ARRAY_OPTIONS,
 );

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '@/domain/resort-time';
 
 import { pressControl } from '../support/explore';
-import { createPark, TOMORROW } from '../support/factories';
+import { createLive, createPark, createPoi, TOMORROW } from '../support/factories';
 import { stubHangingRoute, stubRoute } from '../support/fake-api';
 import { setNetworkConnected } from '../support/native-modules/device';
 import { advanceTime, renderApp, restartApp } from '../support/render-app';
@@ -28,6 +28,21 @@ describe('Home', () => {
     await pressControl('button', /Laguna/);
 
     expect(screen.getByRole('tab', { name: 'Laguna' })).toBeSelected();
+  });
+
+  it('lists a show after midnight behind the evening shows', async () => {
+    const pois = ['Aurora', 'Zenit'].map((name) =>
+      createPoi({ id: name, name, type: 'show', hasFeed: false }),
+    );
+    stubResort({ pois }, [
+      createLive({ poiId: 'Aurora', waitMinutes: null, nextShowTimes: ['00:15'] }),
+      createLive({ poiId: 'Zenit', waitMinutes: null, nextShowTimes: ['23:30'] }),
+    ]);
+
+    await renderApp();
+
+    const names = screen.getAllByText(/^(Aurora|Zenit)$/).map((text) => text.props.children);
+    expect(names).toEqual(['Zenit', 'Aurora']);
   });
 
   it('removes a notice when it expires', async () => {
