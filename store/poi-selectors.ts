@@ -1,7 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
-import { parseServiceTime } from '@/domain/itinerary/service-day';
+import { getServiceDate, parseServiceTime } from '@/domain/itinerary/service-day';
 import { filterPois, type LiveByPoiId, type PoiFilters } from '@/domain/poi/filters';
 import { getLiveStatus, listUpcomingShowTimes, type LiveStatus } from '@/domain/poi/live-status';
 import { hasOpenedSince } from '@/domain/poi/park-hours';
@@ -57,9 +57,14 @@ export function selectLiveStatus(state: RootState, poi: Poi): LiveStatus | null 
   return isOutdated ? null : status;
 }
 
+/** Undefined without live data of the current service day. */
 export function selectRemainingShowTimes(state: RootState, poiId: string): string[] | undefined {
   const live = selectPoiLive(state, poiId);
-  return live && listUpcomingShowTimes(live, selectNow(state), selectIsOffline(state));
+  const now = selectNow(state);
+  const isCurrentDay = getServiceDate(selectLiveReceivedAt(state) ?? now) === getServiceDate(now);
+  return live && isCurrentDay
+    ? listUpcomingShowTimes(live, now, selectIsOffline(state))
+    : undefined;
 }
 
 const selectPoisByName = createSelector(selectPois, sortPoisByName);

@@ -1,9 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { DAY_MS } from '@/domain/resort-time';
 import type { MenuItem } from '@/store/api/generated';
 
 import { pressControl } from '../support/explore';
 import { createLive, createPoi } from '../support/factories';
+import { setNetworkConnected } from '../support/native-modules/device';
 import { renderApp, restartApp } from '../support/render-app';
 import { stubResort } from '../support/stub-resort';
 
@@ -36,6 +38,19 @@ describe('POI detail', () => {
     await renderApp('poi/circus');
 
     expect(screen.getByLabelText(/no longer available/)).toHaveTextContent('11:00');
+  });
+
+  it("does not apply yesterday's stored performances to today", async () => {
+    const show = createPoi({ id: 'circus', type: 'show', showTimes: ['16:00'] });
+    stubResort({ pois: [show] }, [createLive({ poiId: 'circus', waitMinutes: null })]);
+    await renderApp('poi/circus');
+    await act(async () => setNetworkConnected(false));
+    jest.setSystemTime(Date.now() + DAY_MS);
+
+    await restartApp('poi/circus');
+
+    expect(screen.getByText('16:00')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/no longer available/)).toBeNull();
   });
 
   it('offers no table at a restaurant without table service', async () => {
