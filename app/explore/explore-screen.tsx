@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
@@ -29,7 +29,8 @@ export function ExploreScreen({ route: { params } }: TabScreenProps<'Explore'>):
   // A query belongs to the params it was typed under, so a link from another screen clears it.
   const [search, setSearch] = useState({ params, text: '' });
   const searchText = search.params === params ? search.text : '';
-  const query = searchText.trim();
+  // A keystroke renders only the field; the memoised lists follow in a render that can be interrupted.
+  const query = useDeferredValue(searchText.trim());
   useLiveUpdates();
   useLocationTracking();
 

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,7 +24,7 @@ import { SortSheet } from './sort-sheet';
 import { TypeChipRow } from './type-chip-row';
 
 /** The filtered POIs of one park, grouped by type. */
-export function ParkPois(): ReactElement {
+export const ParkPois = memo(function ParkPois(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const parkId = useAppSelector(selectCurrentPark)?.id;
@@ -89,7 +89,7 @@ export function ParkPois(): ReactElement {
       {isSortSheetOpen && <SortSheet onClose={() => setIsSortSheetOpen(false)} />}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tabs: { paddingHorizontal: spacing.gutter, paddingBottom: 6 },

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -12,21 +12,21 @@ import { selectSearchCandidates } from '@/store/poi-selectors';
 import { PoiList } from './poi-list';
 import { selectSearchIndex } from './search-index';
 
-export function SearchResults({ query }: { query: string }): ReactElement {
+export const SearchResults = memo(function SearchResults({
+  query,
+}: {
+  query: string;
+}): ReactElement {
   const { t } = useTranslation();
-  const deferredQuery = useDeferredValue(query);
   const index = useAppSelector(selectSearchIndex);
   const candidates = useAppSelector(selectSearchCandidates);
-  const results = useMemo(
-    () => searchPois(index, candidates, deferredQuery),
-    [candidates, deferredQuery, index],
-  );
+  const results = useMemo(() => searchPois(index, candidates, query), [candidates, query, index]);
 
   return (
     <PoiList
       isParkShown
       items={results}
-      scrollResetKey={deferredQuery}
+      scrollResetKey={query}
       ListHeaderComponent={
         results.length > 0 ? (
           <SectionHeader
@@ -40,13 +40,13 @@ export function SearchResults({ query }: { query: string }): ReactElement {
         <EmptyState
           icon="search"
           accent="teal"
-          title={t('explore.search.emptyTitle', { query: deferredQuery })}
+          title={t('explore.search.emptyTitle', { query })}
           message={t('explore.search.emptyMessage')}
         />
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { paddingVertical: spacing.md },
