@@ -23,7 +23,7 @@ const config: ExpoConfig = {
   name: 'Marvento',
   slug: 'marvento',
   scheme: 'marvento',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   icon: './assets/icon.png',

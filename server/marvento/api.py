@@ -40,7 +40,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     """Build the routes alone, which is all that the OpenAPI export needs."""
     api = FastAPI(
         title="Marvento API",
-        version="1.0.0",
+        version="1.1.0",
         lifespan=lifespan,
         docs_url=None,
         redoc_url=None,
