@@ -8,6 +8,7 @@ import { createContext, useContext, useState, type ReactElement, type ReactNode 
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { maxFontScales } from '@/constants/theme';
@@ -77,6 +78,7 @@ export function Sheet({ isOpen, onClose, title, footer, children }: SheetProps):
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const bottomOffset = useBottomOffset();
+  const isMotionReduced = useReducedMotion();
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
@@ -84,7 +86,7 @@ export function Sheet({ isOpen, onClose, title, footer, children }: SheetProps):
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={isMotionReduced ? 'none' : 'fade'}
       aria-label={title}
       visible={isOpen}
       onRequestClose={onClose}
